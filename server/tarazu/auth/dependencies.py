@@ -1,0 +1,30 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from tarazu.auth.models import UserSession
+from tarazu.auth.sessions import authenticate_token
+from tarazu.dependencies import DatabaseSession
+from tarazu.errors import UnauthorizedError
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+def get_user_session(credentials: BearerCredentials, session: DatabaseSession) -> UserSession:
+    if credentials is None:
+        raise UnauthorizedError("The Authorization header has no bearer token")
+    return authenticate_token(session, credentials.credentials)
+
+
+CurrentSession = Annotated[UserSession, Depends(get_user_session)]
+
+
+async def get_user_id(user_session: CurrentSession) -> UUID:
+    return user_session.user_id
+
+
+CurrentUserId = Annotated[UUID, Depends(get_user_id)]

@@ -1,0 +1,16 @@
+from uuid import uuid4
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, select
+
+from tarazu.auth.models import User
+from tarazu.clock import get_time_ms
+
+
+def get_or_create_user(session: Session, email: str) -> User:
+    session.exec(
+        insert(User)
+        .values(id=uuid4(), email=email, display_name=email.split("@")[0], created_at=get_time_ms())
+        .on_conflict_do_nothing(index_elements=["email"])
+    )
+    return session.exec(select(User).where(User.email == email)).one()

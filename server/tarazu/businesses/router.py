@@ -1,0 +1,21 @@
+from fastapi import APIRouter
+
+from tarazu.access.dependencies import OwnerAccess
+from tarazu.auth.dependencies import CurrentUserId
+from tarazu.businesses import service
+from tarazu.businesses.schemas import CreateBusinessRequest, CreateStoreRequest
+from tarazu.dependencies import DatabaseSession
+
+router = APIRouter(prefix="/businesses", tags=["businesses"])
+
+
+@router.post("", status_code=204)
+def create_business(
+    body: CreateBusinessRequest, user_id: CurrentUserId, session: DatabaseSession
+) -> None:
+    service.create_business(session, user_id, body)
+
+
+@router.post("/{business_id}/stores", status_code=204)
+def create_store(body: CreateStoreRequest, access: OwnerAccess, session: DatabaseSession) -> None:
+    service.create_store(session, access, body)

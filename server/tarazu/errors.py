@@ -1,0 +1,81 @@
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+
+from tarazu.schemas import ApiModel
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+
+
+class ApiError(Exception):
+    """`code` is the stable value that the app translates; `message` is for developers."""
+
+    status_code = 400
+    default_code = "bad_request"
+
+    def __init__(self, message: str, code: str | None = None) -> None:
+        super().__init__(message)
+        self.code = code or self.default_code
+        self.headers: dict[str, str] = {}
+
+
+class UnauthorizedError(ApiError):
+    status_code = 401
+    default_code = "unauthorized"
+
+
+class ForbiddenError(ApiError):
+    status_code = 403
+    default_code = "forbidden"
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+    default_code = "not_found"
+
+
+class ConflictError(ApiError):
+    status_code = 409
+    default_code = "conflict"
+
+
+class InvalidRequestError(ApiError):
+    status_code = 422
+    default_code = "invalid_request"
+
+
+class RateLimitError(ApiError):
+    status_code = 429
+    default_code = "rate_limited"
+
+    def __init__(self, retry_after_seconds: int) -> None:
+        super().__init__(f"Rate limit exceeded; retry after {retry_after_seconds} s")
+        self.headers = {"Retry-After": str(retry_after_seconds)}
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = 503
+    default_code = "unavailable"
+
+
+def build_error_response(error: ApiError) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=str(error))
+    return JSONResponse(body.model_dump(), error.status_code, error.headers)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        # FastAPI's default handler echoes the input, which can be large or not encodable.
+        first_error = error.errors()[0]
+        message = f"{first_error['loc']!a}: {first_error['type']}"
+        return build_error_response(InvalidRequestError(message))

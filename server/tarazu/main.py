@@ -1,0 +1,51 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from tarazu import health
+from tarazu.auth.router import router as auth_router
+from tarazu.businesses.router import router as businesses_router
+from tarazu.database import create_database_engine
+from tarazu.errors import ErrorResponse, register_error_handlers
+from tarazu.mail import Mailer, SmtpMailer
+from tarazu.numbers.router import router as numbers_router
+from tarazu.settings import Settings, SmtpSettings
+from tarazu.sync.router import router as sync_router
+
+ROUTERS = (
+    health.router,
+    auth_router,
+    businesses_router,
+    numbers_router,
+    sync_router,
+)
+
+
+def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        engine.dispose()
+
+    app = FastAPI(
+        title="Tarazu",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.settings = settings
+    app.state.engine = engine
+    app.state.mailer = mailer
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    """Read the settings from the environment, and raise when a required one is missing."""
+    return create_app(Settings(), SmtpMailer(SmtpSettings()))

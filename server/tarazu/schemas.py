@@ -1,0 +1,46 @@
+"""The base model and the value types that API schemas and tables share."""
+
+import datetime
+from typing import Annotated
+
+from pydantic import StringConstraints
+from pydantic.alias_generators import to_camel
+from sqlalchemy import BigInteger
+from sqlmodel import Field, SQLModel
+from sqlmodel.main import SQLModelConfig  # type: ignore[attr-defined]
+
+MAX_AMOUNT_PAISE = 10**12
+MAX_QUANTITY_MILLI = 10**12
+MAX_TIMESTAMP_MS = 2**53 - 1
+
+
+class ApiModel(SQLModel):
+    """Attributes are snake_case in Python and PostgreSQL, and camelCase in JSON."""
+
+    model_config = SQLModelConfig(alias_generator=to_camel, validate_by_name=True)
+
+
+# PostgreSQL text columns cannot store NUL.
+_WITHOUT_NUL = r"^[^\x00]*$"
+
+Name = Annotated[str, StringConstraints(min_length=1, max_length=200, pattern=_WITHOUT_NUL)]
+ShortText = Annotated[str, StringConstraints(max_length=200, pattern=_WITHOUT_NUL)]
+LongText = Annotated[str, StringConstraints(max_length=2000, pattern=_WITHOUT_NUL)]
+StateCode = Annotated[str, StringConstraints(pattern=r"^[0-9]{2}$")]
+Gstin = Annotated[
+    str, StringConstraints(pattern=r"^[0-9]{2}[A-Z]{5}[0-9]{4}[A-Z][0-9A-Z]Z[0-9A-Z]$")
+]
+ImageHash = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{64}$")]
+BusinessDate = datetime.date
+
+Paise = Annotated[int, Field(ge=0, le=MAX_AMOUNT_PAISE, sa_type=BigInteger)]
+OptionalPaise = Annotated[int | None, Field(ge=0, le=MAX_AMOUNT_PAISE, sa_type=BigInteger)]
+SignedPaise = Annotated[int, Field(ge=-MAX_AMOUNT_PAISE, le=MAX_AMOUNT_PAISE, sa_type=BigInteger)]
+Quantity = Annotated[int, Field(ge=0, le=MAX_QUANTITY_MILLI, sa_type=BigInteger)]
+OptionalQuantity = Annotated[int | None, Field(ge=0, le=MAX_QUANTITY_MILLI, sa_type=BigInteger)]
+SignedQuantity = Annotated[
+    int, Field(ge=-MAX_QUANTITY_MILLI, le=MAX_QUANTITY_MILLI, sa_type=BigInteger)
+]
+BasisPoints = Annotated[int, Field(ge=0, le=10_000)]
+Timestamp = Annotated[int, Field(ge=0, le=MAX_TIMESTAMP_MS, sa_type=BigInteger)]
+OptionalTimestamp = Annotated[int | None, Field(ge=0, le=MAX_TIMESTAMP_MS, sa_type=BigInteger)]

@@ -1,0 +1,99 @@
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlmodel import Field
+
+from tarazu.access.permissions import Permission, Role
+from tarazu.records import businesses, documents, expenses, items, parties, payments, stock
+from tarazu.schemas import ApiModel, Timestamp
+
+MAX_CHANGES_PER_PUSH = 200
+
+SyncRecord = (
+    documents.DocumentRecord
+    | payments.PaymentRecord
+    | payments.AllocationRecord
+    | items.ItemRecord
+    | items.RedactedItemRecord
+    | stock.StockEntryRecord
+    | stock.RedactedStockEntryRecord
+    | parties.PartyRecord
+    | parties.PartyGroupRecord
+    | parties.OpeningBalanceRecord
+    | parties.ReminderRecord
+    | expenses.ExpenseRecord
+    | expenses.ExpenseCategoryRecord
+    | businesses.BusinessRecord
+    | businesses.StoreRecord
+    | businesses.StaffNameRecord
+    | businesses.NumberSeriesRecord
+)
+
+RejectionCode = Literal["forbidden", "invalid", "duplicate_number"]
+
+
+class RecordPatch(ApiModel):
+    """`record_type` and `values` are validated per change, so an invalid one is rejected alone."""
+
+    record_type: str
+    id: UUID
+    values: dict[str, Any]
+
+
+class Change(ApiModel):
+    id: UUID
+    timestamp: Timestamp
+    records: list[RecordPatch]
+
+
+class PushRequest(ApiModel):
+    business_id: UUID
+    device_id: UUID
+    changes: list[Change] = Field(max_length=MAX_CHANGES_PER_PUSH)
+
+
+class Rejection(ApiModel):
+    code: RejectionCode
+    message: str
+
+
+class ChangeResult(ApiModel):
+    change_id: UUID
+    status: Literal["accepted", "duplicate", "rejected"]
+    rejection: Rejection | None
+    # Parallel to the change's records; null for one that is absent or hidden from the member.
+    records: list[SyncRecord | None]
+
+
+class PushResponse(ApiModel):
+    results: list[ChangeResult]
+    server_time: Timestamp
+
+
+class PullResponse(ApiModel):
+    # The member's scope changed: delete the business's server data and pull from `cursor`.
+    reset: bool
+    records: list[SyncRecord]
+    cursor: str
+    # More pages follow while version < latest_version.
+    version: int
+    latest_version: int
+    server_time: Timestamp
+
+
+class MembershipsRequest(ApiModel):
+    device_id: UUID
+
+
+class MembershipResponse(ApiModel):
+    business_id: UUID
+    role: Role
+    permissions: list[Permission]
+    store_ids: list[UUID]
+    # Null after a business has used all two-character codes.
+    device_code: str | None
+
+
+class MembershipsResponse(ApiModel):
+    memberships: list[MembershipResponse]
+    server_time: Timestamp
