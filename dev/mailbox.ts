@@ -1,0 +1,39 @@
+import { create as createAxios } from 'axios'
+
+import { createApiClient, type ApiTransport } from '@/api/api-client'
+import type { Schemas } from '@/api/types'
+
+export interface SentMail {
+  recipient: string
+  subject: string
+  body: string
+}
+
+/** Returns the newest mail that the dev server has sent to `recipient`. */
+export async function readLatestMail(
+  { baseUrl, adapter }: ApiTransport,
+  recipient: string,
+): Promise<SentMail> {
+  const http = createAxios({ baseURL: baseUrl, adapter })
+  const mail = (await http.get<SentMail[]>('/dev/mail', { params: { recipient } })).data.at(-1)
+  if (!mail) throw new Error(`No mail was sent to ${recipient}`)
+  return mail
+}
+
+export async function readSignInCode(transport: ApiTransport, email: string): Promise<string> {
+  const { subject } = await readLatestMail(transport, email)
+  const code = /\d{6}/.exec(subject)?.[0]
+  if (!code) throw new Error(`The subject "${subject}" contains no sign-in code`)
+  return code
+}
+
+/** Runs the real email sign-in, reading the code from the dev mailbox. */
+export async function signInByEmail(
+  transport: ApiTransport,
+  email: string,
+): Promise<Schemas['SessionResponse']> {
+  const api = createApiClient(transport)
+  await api.request('post', '/auth/email/request', { body: { email } })
+  const code = await readSignInCode(transport, email)
+  return api.request('post', '/auth/email/verify', { body: { email, code } })
+}

@@ -1,0 +1,36 @@
+import { noop } from 'es-toolkit'
+
+import { showToast } from '@/components/overlay/toast'
+import { cryptography } from '@/platform/cryptography'
+import { locale } from '@/platform/locale'
+import { network } from '@/platform/network'
+import type { AppServices } from '@/platform/services'
+
+import { DatePicker } from './date-picker'
+import { fileSharing } from './file-sharing'
+import { pagePrinter } from './page-printer'
+import { readPreviewSetting } from './preview-storage'
+import { secureStore } from './secure-store'
+import { sqlite } from './sqlite'
+
+const DEV_API_URL = 'http://127.0.0.1:8000'
+
+export function createPreviewServices(): AppServices {
+  return {
+    apiTransport: { baseUrl: readPreviewSetting('apiUrl') ?? DEV_API_URL },
+    crashReporter: { reportError: (error) => console.error(error) },
+    cryptography,
+    fileSharing,
+    haptics: { signalSuccess: noop },
+    links: {
+      openUrl: async (url) => showToast(`A phone would open ${url}`),
+      openAppSettings: async () => showToast('A phone would open the system settings'),
+    },
+    locale,
+    network,
+    pagePrinter,
+    secureStore,
+    sqlite,
+    DatePicker,
+  }
+}

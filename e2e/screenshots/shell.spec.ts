@@ -1,0 +1,32 @@
+import { chooseOption, fillField, openAppAs, tapButton } from '../support/app'
+import { captureScreen } from '../support/capture'
+import { createUniqueEmail, expect, test } from '../support/fixtures'
+
+test('shell', async ({ page }) => {
+  await openAppAs(page, createUniqueEmail())
+  await fillField(page, 'GSTIN', '29ZZZCZ0002Z1Z')
+  await tapButton(page, 'Create business')
+  await captureScreen(page, 'shell/form')
+  await tapButton(page, /^State/)
+  await captureScreen(page, 'shell/picker')
+  await tapButton(page, 'Close')
+  await fillField(page, 'GSTIN', '')
+  await fillField(page, 'Business name', 'Gupta General Store')
+  await chooseOption(page, 'State', 'Maharashtra')
+  await tapButton(page, 'Create business')
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible()
+  await captureScreen(page, 'shell/more')
+  await tapButton(page, 'Open menu')
+  await captureScreen(page, 'shell/drawer')
+  await tapButton(page, 'Add business or store')
+  await captureScreen(page, 'shell/add')
+  await tapButton(page, /^New business/)
+  await fillField(page, 'Business name', 'Second')
+  await tapButton(page, 'Close')
+  await captureScreen(page, 'shell/discard')
+  await tapButton(page, 'Keep editing')
+  await fillField(page, 'GSTIN', '29ZZZCZ0002Z1ZV')
+  await tapButton(page, 'Create business')
+  await tapButton(page, 'Open menu')
+  await expect(page.getByRole('radiogroup', { name: 'Second' }).getByRole('radio')).toBeChecked()
+})

@@ -1,0 +1,57 @@
+import path from 'node:path'
+
+import type { Page } from '@playwright/test'
+import type Axe from 'axe-core'
+
+import { OUTPUT_DIRECTORY } from '@dev/scripts/paths'
+
+import { expect } from './fixtures'
+
+const SETTLE_DELAY_MS = 300
+
+/** Labels, roles and contrast. Axe's other rules concern web pages, not a phone's screens. */
+const ACCESSIBILITY_RULES = [
+  'aria-command-name',
+  'aria-dialog-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-required-attr',
+  'aria-roles',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'label',
+  'nested-interactive',
+  'role-img-alt',
+]
+
+/** For `test.use`: the smallest supported screen, in Hindi. */
+export const SMALL_HINDI_PHONE = { viewport: { width: 360, height: 640 }, locale: 'hi-IN' }
+
+/** Saves `output/screenshots/<name>.{light,dark}.png` and checks accessibility in both themes. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme })
+    await page.waitForTimeout(SETTLE_DELAY_MS)
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, 'screenshots', `${name}.${colorScheme}.png`),
+    })
+    expect.soft(await findAccessibilityViolations(page), `${name} (${colorScheme})`).toEqual([])
+  }
+}
+
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') })
+  }
+  return page.evaluate(async (rules) => {
+    const { axe } = window as unknown as { axe: typeof Axe }
+    const { violations } = await axe.run(
+      { exclude: '[aria-hidden=true]' },
+      { runOnly: rules, iframes: false, resultTypes: ['violations'] },
+    )
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
+    )
+  }, ACCESSIBILITY_RULES)
+}

@@ -1,0 +1,28 @@
+const ES_MODULE_PACKAGES = ['gifted-charts-core', 'uuid', 'uqr', '@point-of-sale', '@shopify']
+
+function createProject(platform) {
+  const preset = `jest-expo/${platform}`
+  const [packagePattern, ...otherPatterns] = require(
+    `${preset}/jest-preset`,
+  ).transformIgnorePatterns
+  return {
+    preset,
+    displayName: platform,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    // Vitest runs the other tests, which need no React Native.
+    testMatch: ['**/*.test.tsx', '**/src/platform/**/*.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.js'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+  }
+}
+
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  testTimeout: 180_000,
+  maxWorkers: 2,
+}

@@ -1,0 +1,48 @@
+import { sql } from 'drizzle-orm'
+
+import { createDatabase, type Database, type Executor, type SqliteConnection } from './database'
+
+export interface SqliteConnections {
+  primary: SqliteConnection
+  /** A second connection to the same file, where the platform supports one. */
+  reader?: SqliteConnection
+}
+
+export interface UserDatabases {
+  database: Database
+  /** For long reads such as reports and exports, so that a sale does not wait for them. */
+  reportDatabase: Executor
+  closeDatabases(): Promise<void>
+}
+
+export async function openDatabases(
+  connections: SqliteConnections,
+  migrationScripts: readonly string[],
+): Promise<UserDatabases> {
+  const database = createDatabase(connections.primary)
+  await database.run(sql`PRAGMA journal_mode = WAL`)
+  // In WAL mode, only FULL keeps a committed bill through a power cut.
+  await database.run(sql`PRAGMA synchronous = FULL`)
+  await migrateDatabase(database, migrationScripts)
+
+  const reader = connections.reader && createDatabase(connections.reader)
+  async function closeDatabases(): Promise<void> {
+    await reader?.close()
+    await database.close()
+  }
+  return { database, reportDatabase: reader ?? database, closeDatabases }
+}
+
+/** `user_version` counts the applied scripts and commits with each, so an interruption resumes. */
+async function migrateDatabase(database: Database, scripts: readonly string[]): Promise<void> {
+  const [pragma] = await database.selectRows<{ user_version: number }>(sql`PRAGMA user_version`)
+  for (const [index, script] of scripts.entries()) {
+    if (index < (pragma?.user_version ?? 0)) continue
+    await database.runTransaction(async (transaction) => {
+      for (const statement of script.split('--> statement-breakpoint')) {
+        await transaction.run(sql.raw(statement))
+      }
+      await transaction.run(sql.raw(`PRAGMA user_version = ${index + 1}`))
+    })
+  }
+}

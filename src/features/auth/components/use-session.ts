@@ -1,0 +1,18 @@
+import { createContext } from 'react'
+
+import { useRequiredContext } from '@/hooks/use-required-context'
+
+import type { SessionController } from '../session-controller'
+import type { UserSession } from '../user-session'
+
+export const SessionControllerContext = createContext<SessionController | null>(null)
+export const SessionContext = createContext<UserSession | null>(null)
+
+export function useSessionController(): SessionController {
+  return useRequiredContext(SessionControllerContext, 'SessionControllerContext')
+}
+
+/** Available to the routes under `(session)`. */
+export function useSession(): UserSession {
+  return useRequiredContext(SessionContext, 'SessionContext')
+}

@@ -1,0 +1,66 @@
+import { Mutex } from 'async-mutex'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { Schemas } from '@/api/types'
+
+import { CREDENTIALS_KEY, loadCredentials, saveCredentials, type Credentials } from './credentials'
+import { openUserSession, type SessionDependencies, type UserSession } from './user-session'
+
+export type SessionEndReason = 'signed_out' | 'expired' | 'wrong_pins' | 'account_deleted'
+
+export interface SessionState {
+  session: UserSession | null
+  /** Why the previous session ended, for the sign-in screen. */
+  endReason: SessionEndReason | null
+}
+
+export interface SessionController {
+  state: StoreApi<SessionState>
+  startSession(response: Schemas['SessionResponse']): Promise<void>
+  /** The user's database and outbox stay, and resume when the same user signs in. */
+  endSession(reason: SessionEndReason): Promise<void>
+}
+
+/** Resolves after any stored session has been reopened. */
+export async function createSessionController(
+  dependencies: SessionDependencies,
+): Promise<SessionController> {
+  const { secureStore, crashReporter, getTime } = dependencies
+  const state = createStore<SessionState>(() => ({ session: null, endReason: null }))
+  // A sign-in waits until the previous session has closed its database.
+  const mutex = new Mutex()
+
+  async function openSession(credentials: Credentials): Promise<void> {
+    const session = await openUserSession(dependencies, credentials, () => {
+      if (state.getState().session === session)
+        endSession('expired').catch(crashReporter.reportError)
+    })
+    state.setState({ session, endReason: null })
+  }
+
+  function startSession(response: Schemas['SessionResponse']): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const credentials = { ...response, issuedAt: getTime() }
+      await saveCredentials(secureStore, credentials)
+      await openSession(credentials)
+    })
+  }
+
+  function endSession(endReason: SessionEndReason): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const { session } = state.getState()
+      if (!session) return
+      await secureStore.deleteItem(CREDENTIALS_KEY)
+      state.setState({ session: null, endReason })
+      // Offline, the server's copy of the session is left to expire.
+      session.context.api.request('post', '/auth/signout', {}).catch(() => undefined)
+      await session.close()
+      // A token refresh that was in flight has stored the credentials again.
+      await secureStore.deleteItem(CREDENTIALS_KEY)
+    })
+  }
+
+  const storedCredentials = await loadCredentials(secureStore)
+  if (storedCredentials) await openSession(storedCredentials)
+  return { state, startSession, endSession }
+}

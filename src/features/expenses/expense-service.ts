@@ -1,0 +1,52 @@
+import type { Business } from '@/db/schema'
+import { requireUnlockedDates } from '@/features/businesses/books-lock'
+import { requirePermission } from '@/features/businesses/permissions'
+import type { ServiceContext } from '@/features/businesses/service-context'
+import { getGstinStateCode } from '@/features/gst/gstin'
+import { calculateTaxAmounts } from '@/features/gst/tax-amounts'
+import { commitChange } from '@/features/sync/change-service'
+import { requireRecord } from '@/features/sync/record-repository'
+import type { RecordFields } from '@/features/sync/records'
+
+type ExpenseFields = Omit<RecordFields<'expense'>, 'storeId' | 'cancelledAt'>
+
+export interface ExpenseInput extends Pick<
+  ExpenseFields,
+  'categoryId' | 'date' | 'mode' | 'amountPaise' | 'note'
+> {
+  /** Null for an expense without GST. `amountPaise` includes the tax. */
+  gst: Pick<ExpenseFields, 'taxRateBps' | 'supplierGstin' | 'billNumber' | 'hasInputCredit'> | null
+}
+
+export function buildExpenseFields(
+  business: Business,
+  { gst, ...input }: ExpenseInput,
+): ExpenseFields {
+  const taxRateBps = gst?.taxRateBps ?? 0
+  const supplierGstin = gst?.supplierGstin ?? null
+  const isIntraState = !supplierGstin || getGstinStateCode(supplierGstin) === business.stateCode
+  return {
+    ...input,
+    ...calculateTaxAmounts(input.amountPaise, { taxRateBps, priceIncludesTax: true, isIntraState }),
+    isGst: gst !== null,
+    taxRateBps,
+    supplierGstin,
+    billNumber: gst?.billNumber ?? null,
+    hasInputCredit: gst?.hasInputCredit === true && business.registrationType === 'regular',
+  }
+}
+
+export async function createExpense(context: ServiceContext, input: ExpenseInput): Promise<string> {
+  requirePermission(context.membership, 'manage_expenses')
+  const expenseId = context.generateId()
+  await commitChange(context, async (change) => {
+    await requireUnlockedDates(change.transaction, context.businessId, [input.date])
+    const business = await requireRecord(change.transaction, 'business', context.businessId)
+    change.createRecord('expense', expenseId, {
+      ...buildExpenseFields(business, input),
+      storeId: context.storeId,
+      cancelledAt: null,
+    })
+  })
+  return expenseId
+}

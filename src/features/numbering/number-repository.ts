@@ -1,0 +1,83 @@
+import { and, eq, type SQL } from 'drizzle-orm'
+import { range } from 'es-toolkit'
+
+import type { Executor } from '@/db/database'
+import {
+  documents,
+  numberBlocks,
+  numberSeries,
+  type DocumentType,
+  type numberRequests,
+} from '@/db/schema'
+import { isOneOf } from '@/db/sql-helpers'
+
+import { formatDocumentNumber, getStartNumber, MAX_NUMBER_LENGTH } from './document-numbers'
+
+export interface SeriesKey {
+  businessId: string
+  storeId: string
+  documentType: DocumentType
+  fiscalYear: string
+}
+
+export interface ReservedNumber {
+  requestId: string
+  sequence: number
+  number: string
+}
+
+export function isInSeries(
+  table: typeof numberBlocks | typeof numberRequests,
+  key: SeriesKey,
+): SQL | undefined {
+  return and(
+    eq(table.storeId, key.storeId),
+    eq(table.documentType, key.documentType),
+    eq(table.fiscalYear, key.fiscalYear),
+  )
+}
+
+/** The numbers that this device can still issue under the series' current prefix, lowest first. */
+export async function listAvailableNumbers(
+  executor: Executor,
+  key: SeriesKey,
+): Promise<ReservedNumber[]> {
+  const [series] = await executor
+    .select()
+    .from(numberSeries)
+    .where(
+      and(eq(numberSeries.storeId, key.storeId), eq(numberSeries.documentType, key.documentType)),
+    )
+  if (!series) return []
+
+  const blocks = await executor
+    .select()
+    .from(numberBlocks)
+    .where(isInSeries(numberBlocks, key))
+    .orderBy(numberBlocks.nextNumber)
+  const startNumber = getStartNumber(series, key.fiscalYear)
+  const reserved = blocks
+    .flatMap(({ requestId, nextNumber, lastNumber }) =>
+      range(nextNumber, lastNumber + 1).map((sequence) => ({
+        requestId,
+        sequence,
+        number: formatDocumentNumber(series.prefix, key.fiscalYear, sequence),
+      })),
+    )
+    .filter(({ sequence, number }) => sequence >= startNumber && number.length <= MAX_NUMBER_LENGTH)
+
+  // Filtering by business in SQL would let the planner choose the business index over this one.
+  const sameNumbered = await executor
+    .select({ businessId: documents.businessId, number: documents.number })
+    .from(documents)
+    .where(
+      isOneOf(
+        documents.number,
+        reserved.map(({ number }) => number),
+      ),
+    )
+  const usedNumbers = new Set(
+    sameNumbered.filter((row) => row.businessId === key.businessId).map((row) => row.number),
+  )
+  return reserved.filter(({ number }) => !usedNumbers.has(number))
+}

@@ -1,0 +1,39 @@
+import { Stack } from 'expo-router'
+import { useEffect, type ReactNode } from 'react'
+
+import { OverlayHost } from '@/components/overlay/overlay-host'
+import {
+  ActiveWorkspaceContext,
+  useServiceContext,
+  useToday,
+  useWorkspaceState,
+} from '@/features/businesses/components/use-workspace'
+import { prepareStoreForBilling } from '@/features/numbering/number-reservation'
+import { useServices } from '@/hooks/use-services'
+
+export function WorkspaceLayout(): ReactNode {
+  const { workspace } = useWorkspaceState()
+  if (!workspace) return null
+  return (
+    <ActiveWorkspaceContext value={workspace}>
+      <WorkspaceNavigator />
+    </ActiveWorkspaceContext>
+  )
+}
+
+function WorkspaceNavigator(): ReactNode {
+  const { crashReporter } = useServices()
+  const context = useServiceContext()
+  const today = useToday()
+  useEffect(() => {
+    prepareStoreForBilling(context).catch(crashReporter.reportError)
+  }, [context, crashReporter, today])
+
+  return (
+    <OverlayHost>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(drawer)" />
+      </Stack>
+    </OverlayHost>
+  )
+}

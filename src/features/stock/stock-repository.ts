@@ -1,0 +1,36 @@
+import { and, eq } from 'drizzle-orm'
+
+import type { Executor } from '@/db/database'
+import { stockLevels, type StockLevel } from '@/db/schema'
+import type { ServiceContext } from '@/features/businesses/service-context'
+import { findRecord } from '@/features/sync/record-repository'
+import { divideProduct, MILLI_PER_UNIT } from '@/lib/money'
+
+async function findStockLevel(
+  executor: Executor,
+  itemId: string,
+  storeId: string,
+): Promise<StockLevel | undefined> {
+  const [level] = await executor
+    .select()
+    .from(stockLevels)
+    .where(and(eq(stockLevels.itemId, itemId), eq(stockLevels.storeId, storeId)))
+  return level
+}
+
+export async function getStockQuantity(context: ServiceContext, itemId: string): Promise<number> {
+  return (await findStockLevel(context.database, itemId, context.storeId))?.quantityMilli ?? 0
+}
+
+/** The current moving average, or the item's purchase price when no valued stock is on hand. */
+export async function getUnitCost(
+  executor: Executor,
+  itemId: string,
+  storeId: string,
+): Promise<number | null> {
+  const level = await findStockLevel(executor, itemId, storeId)
+  if (level && level.quantityMilli > 0 && level.valuePaise > 0) {
+    return divideProduct([level.valuePaise, MILLI_PER_UNIT], level.quantityMilli)
+  }
+  return (await findRecord(executor, 'item', itemId))?.purchasePricePaise ?? null
+}

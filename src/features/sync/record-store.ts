@@ -1,0 +1,63 @@
+import { eq } from 'drizzle-orm'
+
+import type { Executor } from '@/db/database'
+import {
+  appliedAllocations,
+  ledgerEntries,
+  partyBalances,
+  stockLevels,
+  stockMovements,
+} from '@/db/schema'
+import { refreshLedger } from '@/features/payments/ledger-derivation'
+import { findRepricedItemIds, refreshStock } from '@/features/stock/stock-derivation'
+
+import { deleteRecordRows, loadRecords, writeRecordRows } from './record-repository'
+import { RECORD_TYPES, selectBatch, type RecordState } from './records'
+
+export const DERIVED_TABLES = [
+  ledgerEntries,
+  appliedAllocations,
+  partyBalances,
+  stockMovements,
+  stockLevels,
+]
+
+/**
+ * The only write path for synced records, local or pulled. Afterwards the derived tables depend
+ * only on the stored records, never on the order of arrival. `states` must have distinct keys.
+ */
+export async function storeRecords(
+  transaction: Executor,
+  states: readonly RecordState[],
+): Promise<void> {
+  const documents = selectBatch(states, 'document')
+  const allocations = selectBatch(states, 'allocation')
+  const previousAllocations = await loadRecords(transaction, 'allocation', allocations.ids)
+  const repricedItemIds = await findRepricedItemIds(transaction, selectBatch(states, 'item'))
+
+  for (const recordType of RECORD_TYPES) {
+    await writeRecordRows(transaction, recordType, selectBatch(states, recordType))
+  }
+
+  await refreshLedger(transaction, {
+    documents,
+    payments: selectBatch(states, 'payment'),
+    openingBalances: selectBatch(states, 'opening_balance'),
+    allocations: [...previousAllocations, ...allocations.records],
+  })
+  await refreshStock(transaction, {
+    documents,
+    stockEntries: selectBatch(states, 'stock_entry'),
+    repricedItemIds,
+  })
+}
+
+export async function deleteBusinessRecords(
+  transaction: Executor,
+  businessId: string,
+): Promise<void> {
+  await deleteRecordRows(transaction, businessId)
+  for (const table of DERIVED_TABLES) {
+    await transaction.delete(table).where(eq(table.businessId, businessId))
+  }
+}

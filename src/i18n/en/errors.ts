@@ -1,0 +1,12 @@
+export const errors = {
+  loadTitle: 'This did not load',
+  unexpected: 'Something went wrong. Please try again.',
+  offline: 'This needs internet. Check your connection and try again.',
+  timeout: 'The connection is too slow. Please try again.',
+  server: 'Tarazu cannot be reached right now. Please try again shortly.',
+  rateLimited: 'Too many tries. Please wait a while and try again.',
+  forbidden: 'Your role does not allow this. Ask the owner.',
+  notFound: 'This record is no longer available.',
+  booksLocked: 'The books are locked through {{date}}.',
+  noNumbers: 'Connect to the internet once to get bill numbers for this phone.',
+}

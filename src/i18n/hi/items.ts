@@ -1,0 +1,3 @@
+import type * as en from '../en'
+
+export const items: typeof en.items = {}

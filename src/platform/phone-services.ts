@@ -1,0 +1,29 @@
+import { crashReporter } from './crash-reporter'
+import { cryptography } from './cryptography'
+import { DatePicker } from './date-picker'
+import { fileSharing } from './file-sharing'
+import { haptics } from './haptics'
+import { links } from './links'
+import { locale } from './locale'
+import { network } from './network'
+import { pagePrinter } from './page-printer'
+import { secureStore } from './secure-store'
+import type { AppServices } from './services'
+import { sqlite } from './sqlite'
+
+export function createPhoneServices(apiUrl: string): AppServices {
+  return {
+    apiTransport: { baseUrl: apiUrl },
+    crashReporter,
+    cryptography,
+    fileSharing,
+    haptics,
+    links,
+    locale,
+    network,
+    pagePrinter,
+    secureStore,
+    sqlite,
+    DatePicker,
+  }
+}

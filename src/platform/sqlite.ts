@@ -1,0 +1,35 @@
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite'
+
+import type { SqliteConnection } from '@/db/database'
+import type { SqliteConnections } from '@/db/open-database'
+
+export interface Sqlite {
+  openConnections(fileName: string): Promise<SqliteConnections>
+  /** Every connection to the file must be closed first. */
+  deleteDatabase(fileName: string): Promise<void>
+}
+
+export async function openSqliteConnection(fileName: string): Promise<SqliteConnection> {
+  const database = await openDatabaseAsync(fileName, { useNewConnection: true })
+  return {
+    async execute(sql, parameters) {
+      const statement = await database.prepareAsync(sql)
+      try {
+        const result = await statement.executeForRawResultAsync(parameters as SQLiteBindValue[])
+        const rows = await result.getAllAsync()
+        return { rows, columnNames: rows.length > 0 ? await statement.getColumnNamesAsync() : [] }
+      } finally {
+        await statement.finalizeAsync()
+      }
+    },
+    close: () => database.closeAsync(),
+  }
+}
+
+export const sqlite: Sqlite = {
+  openConnections: async (fileName) => ({
+    primary: await openSqliteConnection(fileName),
+    reader: await openSqliteConnection(fileName),
+  }),
+  deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
+}
