@@ -15,9 +15,11 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before any navigation removes the screen while `hasUnsavedChanges`. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => Promise<void>): void {
   const navigation = useNavigation()
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action)
+    if (!(await confirmDiscard())) return
+    await onDiscard?.()
+    navigation.dispatch(data.action)
   })
 }

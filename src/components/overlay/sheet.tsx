@@ -32,6 +32,8 @@ export interface SheetProps {
   children: ReactNode
   /** Full height, for children that scroll themselves. Otherwise the sheet fits its children. */
   isTall?: boolean
+  /** Set this while `onClose` may keep the sheet open, because a drag has already hidden it. */
+  isDragDisabled?: boolean
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
@@ -45,7 +47,13 @@ export function Sheet(props: SheetProps): ReactNode {
   )
 }
 
-function SheetFrame({ title, onClose, children, isTall = false }: SheetProps): ReactNode {
+function SheetFrame({
+  title,
+  onClose,
+  children,
+  isTall = false,
+  isDragDisabled = false,
+}: SheetProps): ReactNode {
   const t = useTranslate()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -78,7 +86,7 @@ function SheetFrame({ title, onClose, children, isTall = false }: SheetProps): R
         snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
         enableDynamicSizing={!isTall}
         enableContentPanningGesture={false}
-        enablePanDownToClose
+        enablePanDownToClose={!isDragDisabled}
         animationConfigs={ANIMATION}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
