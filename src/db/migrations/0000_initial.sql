@@ -150,7 +150,7 @@ CREATE TABLE `drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,
 	`store_id` text NOT NULL,
-	`is_held` integer NOT NULL,
+	`route_key` text,
 	`content` text NOT NULL,
 	`updated_at` integer NOT NULL
 );

@@ -5,7 +5,9 @@ export const drafts = sqliteTable('drafts', {
   id: text().primaryKey(),
   businessId: text().notNull(),
   storeId: text().notNull(),
-  isHeld: integer({ mode: 'boolean' }).notNull(),
+  /** Identifies the editor route that reopens this draft. Null while the draft is on hold. */
+  routeKey: text(),
+  /** A `DocumentDraft`. */
   content: text({ mode: 'json' }).notNull(),
   updatedAt: integer().notNull(),
 })
