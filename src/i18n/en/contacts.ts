@@ -1,1 +1,25 @@
-export const contacts = {}
+export const contacts = {
+  title: 'Import from contacts',
+  search: 'Name or phone',
+  selectAll: 'Select all',
+  clearSelection: 'Select none',
+  existingParty: 'Already a party: {{name}}',
+  repeatedPhone: 'Same number as {{name}}',
+  duplicate: 'Duplicate',
+  chooseContacts: 'Choose contacts',
+  add: {
+    customer_one: 'Add {{count}} customer',
+    customer_other: 'Add {{count}} customers',
+    supplier_one: 'Add {{count}} supplier',
+    supplier_other: 'Add {{count}} suppliers',
+  },
+  added_one: '{{count}} party added',
+  added_other: '{{count}} parties added',
+  emptyTitle: 'No contacts to add',
+  emptyMessage: 'No contact with an Indian phone number was found.',
+  deniedTitle: 'Contacts access is off',
+  deniedMessage:
+    'Allow it in Settings to pick parties from your phone book. Only the names and numbers that you pick are saved.',
+  limited: 'Tarazu can see only the contacts that you shared.',
+  shareMore: 'Share more',
+}

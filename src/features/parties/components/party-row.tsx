@@ -1,0 +1,42 @@
+import { compact } from 'es-toolkit'
+import type { ReactNode } from 'react'
+
+import { ListRow } from '@/components/data/list-row'
+import { Badge } from '@/components/ui/badge'
+import { IconTile } from '@/components/ui/icon-tile'
+import { useTranslate } from '@/i18n/use-translate'
+import { formatMoneyShort } from '@/lib/number-format'
+import { formatPhone } from '@/lib/phone'
+
+import type { PartySummary } from '../party-repository'
+import { useBalanceLabel } from './use-balance-label'
+
+interface PartyRowProps {
+  summary: PartySummary
+  onPress(): void
+}
+
+export function PartyRow({ summary, onPress }: PartyRowProps): ReactNode {
+  const { party, balancePaise, overduePaise } = summary
+  const t = useTranslate()
+  const balanceLabel = useBalanceLabel(summary)
+  const details = [
+    party.deletedAt === null ? t(`parties.type.${party.type}`) : t('parties.deletedLabel'),
+    party.phone && formatPhone(party.phone),
+  ]
+  const balance = balancePaise !== 0 && {
+    value: formatMoneyShort(Math.abs(balancePaise)),
+    valueDetail:
+      overduePaise > 0 ? <Badge label={t('parties.overdue')} tone="destructive" /> : balanceLabel,
+  }
+  return (
+    <ListRow
+      title={party.name}
+      subtitle={compact(details).join(' · ')}
+      leading={<IconTile name={party.name} />}
+      valueColor={balancePaise > 0 ? 'inflow' : 'outflow'}
+      onPress={onPress}
+      {...balance}
+    />
+  )
+}

@@ -1,0 +1,202 @@
+import { and, eq, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm'
+
+import { ledgerEntries, parties, partyBalances, type LedgerType, type Party } from '@/db/schema'
+import { containsText, isOneOf, sumIntegers } from '@/db/sql-helpers'
+import { getToday, type ServiceContext } from '@/features/businesses/service-context'
+import { IS_OPEN_ENTRY } from '@/features/payments/ledger-repository'
+import { normalizeDigits } from '@/lib/number-parsing'
+import { createPage, PAGE_SIZE, type Page } from '@/lib/paging'
+import { normalizePhone } from '@/lib/phone'
+import { RuleError } from '@/lib/rule-error'
+
+import { canSeeSuppliers, isVisibleLedger, isVisibleParty } from './party-visibility'
+
+export const BALANCE_SIDES = ['toCollect', 'toPay'] as const
+export type BalanceSide = (typeof BALANCE_SIDES)[number]
+
+const SORT_NAME = sql`${parties.name} COLLATE NOCASE`
+
+export interface PartyCriteria {
+  /** Matches the name, phone or GSTIN. */
+  searchText?: string
+  /** Customers for `sales`, suppliers for `purchase`. A party of type `both` matches either. */
+  ledgerType?: LedgerType | null
+  groupId?: string | null
+}
+
+export interface PartyFilter extends PartyCriteria {
+  storeIds: readonly string[]
+  balanceSide?: BalanceSide | null
+  /** By default a deleted party stays listed until its balance is settled. */
+  excludesDeleted?: boolean
+}
+
+export interface PartySummary {
+  party: Party
+  /** Positive when the party owes the business. */
+  balancePaise: number
+  /** What is left on sales bills past their due date. */
+  overduePaise: number
+}
+
+export interface BalanceTotals {
+  toCollectPaise: number
+  toPayPaise: number
+}
+
+export type PartyCursor = Pick<Party, 'name' | 'id'>
+
+export async function listPartyPage(
+  context: ServiceContext,
+  filter: PartyFilter,
+  cursor: PartyCursor | null,
+): Promise<Page<PartySummary, PartyCursor>> {
+  const balance = selectBalance(context, filter.storeIds)
+  const rows = await selectSummaries(
+    context,
+    filter.storeIds,
+    and(
+      matchesCriteria(filter),
+      or(isNull(parties.deletedAt), filter.excludesDeleted ? undefined : sql`${balance} <> 0`),
+      filter.balanceSide === 'toCollect' ? sql`${balance} > 0` : undefined,
+      filter.balanceSide === 'toPay' ? sql`${balance} < 0` : undefined,
+      cursor ? isAfterCursor(cursor) : undefined,
+    ),
+  )
+  return createPage(rows, ({ party }) => ({ name: party.name, id: party.id }))
+}
+
+/** Refuses a party of another business, and a supplier for a cashier. */
+export async function requirePartySummary(
+  context: ServiceContext,
+  partyId: string,
+  storeIds: readonly string[],
+): Promise<PartySummary> {
+  const [summary] = await selectSummaries(context, storeIds, eq(parties.id, partyId))
+  if (!summary) throw new RuleError('errors.notFound')
+  return summary
+}
+
+/** Each party is netted over `storeIds` first. Deleted parties count too. */
+export async function getBalanceTotals(
+  context: ServiceContext,
+  storeIds: readonly string[],
+  criteria: PartyCriteria = {},
+): Promise<BalanceTotals> {
+  const { database, businessId, membership } = context
+  const net = database
+    .select({ paise: sumIntegers(partyBalances.balancePaise).as('paise') })
+    .from(partyBalances)
+    .leftJoin(parties, eq(parties.id, partyBalances.partyId))
+    .where(
+      and(
+        eq(partyBalances.businessId, businessId),
+        isOneOf(partyBalances.storeId, storeIds),
+        isVisibleLedger(membership, partyBalances.ledgerType),
+        isVisibleParty(membership),
+        matchesCriteria(criteria),
+      ),
+    )
+    .groupBy(partyBalances.partyId)
+    .as('net')
+  const [totals] = await database
+    .select({
+      toCollectPaise: sumIntegers(net.paise, sql`${net.paise} > 0`),
+      toPayPaise: sumIntegers(sql`-${net.paise}`, sql`${net.paise} < 0`),
+    })
+    .from(net)
+  return canSeeSuppliers(membership) ? totals! : { ...totals!, toPayPaise: 0 }
+}
+
+/** Maps each phone number in use to a party that has it. */
+export async function loadPartiesByPhone(
+  context: ServiceContext,
+): Promise<Map<string, Pick<Party, 'id' | 'name'>>> {
+  const rows = await context.database
+    .select({ id: parties.id, name: parties.name, phone: parties.phone })
+    .from(parties)
+    .where(
+      and(
+        eq(parties.businessId, context.businessId),
+        isNull(parties.deletedAt),
+        isVisibleParty(context.membership),
+      ),
+    )
+  return new Map(rows.flatMap(({ phone, ...party }) => (phone ? [[phone, party]] : [])))
+}
+
+function selectSummaries(
+  context: ServiceContext,
+  storeIds: readonly string[],
+  condition: SQL | undefined,
+): Promise<PartySummary[]> {
+  const balance = selectBalance(context, storeIds)
+  return context.database
+    .select({
+      party: parties,
+      balancePaise: sql<number>`${balance}`,
+      // An advance that is not allocated yet still covers an overdue bill.
+      overduePaise: sql<number>`max(0, min(${balance}, ${selectOverdue(context, storeIds)}))`,
+    })
+    .from(parties)
+    .where(
+      and(
+        eq(parties.businessId, context.businessId),
+        isVisibleParty(context.membership),
+        condition,
+      ),
+    )
+    .orderBy(SORT_NAME, parties.id)
+    .limit(PAGE_SIZE)
+}
+
+function selectBalance(context: ServiceContext, storeIds: readonly string[]): SQL {
+  return sql`(
+    SELECT ${sumIntegers(partyBalances.balancePaise)} FROM ${partyBalances}
+    WHERE ${and(
+      eq(partyBalances.partyId, parties.id),
+      isOneOf(partyBalances.storeId, storeIds),
+      isVisibleLedger(context.membership, partyBalances.ledgerType),
+    )})`
+}
+
+function selectOverdue(context: ServiceContext, storeIds: readonly string[]): SQL {
+  return sql`(
+    SELECT ${sumIntegers(ledgerEntries.remainingPaise)} FROM ${ledgerEntries}
+    WHERE ${and(
+      IS_OPEN_ENTRY,
+      eq(ledgerEntries.businessId, context.businessId),
+      eq(ledgerEntries.partyId, parties.id),
+      eq(ledgerEntries.role, 'debit'),
+      eq(ledgerEntries.ledgerType, 'sales'),
+      isOneOf(ledgerEntries.storeId, storeIds),
+      lt(ledgerEntries.dueDate, getToday(context)),
+    )})`
+}
+
+function matchesCriteria({ searchText, ledgerType, groupId }: PartyCriteria): SQL | undefined {
+  return and(
+    searchText ? matchesSearch(searchText) : undefined,
+    ledgerType === 'sales' ? ne(parties.type, 'supplier') : undefined,
+    ledgerType === 'purchase' ? ne(parties.type, 'customer') : undefined,
+    groupId ? eq(parties.groupId, groupId) : undefined,
+  )
+}
+
+function matchesSearch(searchText: string): SQL | undefined {
+  return or(
+    containsText(parties.name, searchText),
+    containsText(parties.phone, normalizePhoneSearch(searchText)),
+    // A GSTIN starts with digits; letters alone would match parts of unrelated ones.
+    /^\d\d[a-z]/i.test(searchText) ? containsText(parties.gstin, searchText) : undefined,
+  )
+}
+
+/** Converts a whole or partly typed phone number to the form in which phones are stored. */
+export function normalizePhoneSearch(searchText: string): string {
+  return normalizePhone(searchText) ?? normalizeDigits(searchText).replace(/\s/g, '')
+}
+
+function isAfterCursor({ name, id }: PartyCursor): SQL {
+  return sql`${SORT_NAME} >= ${name} AND (${SORT_NAME} > ${name} OR ${parties.id} > ${id})`
+}
