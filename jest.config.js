@@ -1,4 +1,11 @@
-const ES_MODULE_PACKAGES = ['gifted-charts-core', 'uuid', 'uqr', '@point-of-sale', '@shopify']
+const ES_MODULE_PACKAGES = [
+  'gifted-charts-core',
+  'uuid',
+  'hucre',
+  'uqr',
+  '@point-of-sale',
+  '@shopify',
+]
 
 function createProject(platform) {
   const preset = `jest-expo/${platform}`
@@ -14,6 +21,7 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.js'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
       ...otherPatterns,
