@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config'
 
 const NAVY = '#0d244f'
+const CAMERA_PURPOSE = 'Tarazu uses the camera to scan barcodes and photograph your items and logo.'
 const APPLICATION_ID = 'app.tarazu.billing'
 
 const config: ExpoConfig = {
@@ -26,6 +27,18 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PURPOSE,
+        photosPermission: 'Tarazu uses the photos that you choose for your items and logo.',
+        microphonePermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY },

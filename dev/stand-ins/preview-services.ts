@@ -6,8 +6,10 @@ import { locale } from '@/platform/locale'
 import { network } from '@/platform/network'
 import type { AppServices } from '@/platform/services'
 
+import { BarcodeCamera } from './barcode-camera'
 import { DatePicker } from './date-picker'
 import { fileSharing } from './file-sharing'
+import { imagePicker } from './image-picker'
 import { pagePrinter } from './page-printer'
 import { readPreviewSetting } from './preview-storage'
 import { secureStore } from './secure-store'
@@ -22,6 +24,7 @@ export function createPreviewServices(): AppServices {
     cryptography,
     fileSharing,
     haptics: { signalSuccess: noop },
+    imagePicker,
     links: {
       openUrl: async (url) => showToast(`A phone would open ${url}`),
       openAppSettings: async () => showToast('A phone would open the system settings'),
@@ -31,6 +34,7 @@ export function createPreviewServices(): AppServices {
     pagePrinter,
     secureStore,
     sqlite,
+    BarcodeCamera,
     DatePicker,
   }
 }

@@ -1,8 +1,10 @@
+import { BarcodeCamera } from './barcode-camera'
 import { crashReporter } from './crash-reporter'
 import { cryptography } from './cryptography'
 import { DatePicker } from './date-picker'
 import { fileSharing } from './file-sharing'
 import { haptics } from './haptics'
+import { imagePicker } from './image-picker'
 import { links } from './links'
 import { locale } from './locale'
 import { network } from './network'
@@ -18,12 +20,14 @@ export function createPhoneServices(apiUrl: string): AppServices {
     cryptography,
     fileSharing,
     haptics,
+    imagePicker,
     links,
     locale,
     network,
     pagePrinter,
     secureStore,
     sqlite,
+    BarcodeCamera,
     DatePicker,
   }
 }

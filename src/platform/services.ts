@@ -2,11 +2,13 @@ import type { ComponentType } from 'react'
 
 import type { ApiTransport } from '@/api/api-client'
 
+import type { BarcodeCameraProps } from './barcode-camera'
 import type { CrashReporter } from './crash-reporter'
 import type { Cryptography } from './cryptography'
 import type { DatePickerProps } from './date-picker'
 import type { FileSharing } from './file-sharing'
 import type { Haptics } from './haptics'
+import type { ImagePicker } from './image-picker'
 import type { Links } from './links'
 import type { Locale } from './locale'
 import type { Network } from './network'
@@ -21,11 +23,13 @@ export interface AppServices {
   cryptography: Cryptography
   fileSharing: FileSharing
   haptics: Haptics
+  imagePicker: ImagePicker
   links: Links
   locale: Locale
   network: Network
   pagePrinter: PagePrinter
   secureStore: SecureStore
   sqlite: Sqlite
+  BarcodeCamera: ComponentType<BarcodeCameraProps>
   DatePicker: ComponentType<DatePickerProps>
 }

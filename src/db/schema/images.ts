@@ -12,3 +12,5 @@ export const images = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.businessId, table.hash] })],
 )
+
+export type StoredImageRow = typeof images.$inferSelect

@@ -1,7 +1,9 @@
 import { and, eq } from 'drizzle-orm'
 
 import type { Executor } from '@/db/database'
-import { stockLevels, type StockLevel } from '@/db/schema'
+import { stockLevels, type Membership, type StockLevel } from '@/db/schema'
+import { isOneOf } from '@/db/sql-helpers'
+import { hasStoreAccess } from '@/features/businesses/permissions'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { findRecord } from '@/features/sync/record-repository'
 import { divideProduct, MILLI_PER_UNIT } from '@/lib/money'
@@ -16,6 +18,19 @@ async function findStockLevel(
     .from(stockLevels)
     .where(and(eq(stockLevels.itemId, itemId), eq(stockLevels.storeId, storeId)))
   return level
+}
+
+/** Leaves out stores outside `membership`, of which this phone knows only the transfers. */
+export async function listStockLevels(
+  executor: Executor,
+  membership: Membership,
+  itemIds: readonly string[],
+): Promise<StockLevel[]> {
+  const levels = await executor
+    .select()
+    .from(stockLevels)
+    .where(isOneOf(stockLevels.itemId, itemIds))
+  return levels.filter((level) => hasStoreAccess(membership, level.storeId))
 }
 
 export async function getStockQuantity(context: ServiceContext, itemId: string): Promise<number> {

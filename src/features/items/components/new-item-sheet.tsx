@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react'
+
+import { DetailRow } from '@/components/data/detail-row'
+import { SubmitButton } from '@/components/form/submit-button'
+import { confirmDiscard } from '@/components/form/use-discard-guard'
+import { useSchemaForm } from '@/components/form/use-schema-form'
+import { Sheet } from '@/components/overlay/sheet'
+import type { Item } from '@/db/schema'
+import { useServiceContext } from '@/features/businesses/components/use-workspace'
+import { requireRecord } from '@/features/sync/record-repository'
+import { useTranslate } from '@/i18n/use-translate'
+
+import { buildItemFormInput, itemFormSchema } from '../item-form'
+import { createItem } from '../item-service'
+import { ItemMainFields } from './item-main-fields'
+
+interface NewItemSheetProps {
+  initialName?: string
+  initialBarcode?: string
+  /** Called after `onClose`. */
+  onCreate(item: Item): void
+  onClose(): void
+}
+
+/** Adds an item without leaving the bill. */
+export function NewItemSheet({
+  initialName,
+  initialBarcode,
+  onCreate,
+  onClose,
+}: NewItemSheetProps): ReactNode {
+  const t = useTranslate()
+  const context = useServiceContext()
+  const form = useSchemaForm({
+    schema: itemFormSchema,
+    defaultValues: buildItemFormInput({ name: initialName, barcode: initialBarcode }),
+    async onSubmit({ openings: _openings, ...fields }) {
+      const itemId = await createItem(context, fields)
+      const item = await requireRecord(context.database, 'item', itemId)
+      onClose()
+      onCreate(item)
+    },
+  })
+
+  async function closeSheet(): Promise<void> {
+    if (form.state.isDefaultValue || (await confirmDiscard())) onClose()
+  }
+
+  return (
+    <Sheet title={t('items.newItem')} onClose={closeSheet}>
+      <ItemMainFields form={form} />
+      {initialBarcode !== undefined && (
+        <DetailRow label={t('items.barcode')} value={initialBarcode} />
+      )}
+      <SubmitButton form={form} label={t('common.save')} />
+    </Sheet>
+  )
+}
