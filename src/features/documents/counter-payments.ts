@@ -1,19 +1,18 @@
 import { and, eq, isNull } from 'drizzle-orm'
-import { sumBy } from 'es-toolkit'
 
-import { payments, type DocumentHeader } from '@/db/schema'
+import type { Executor } from '@/db/database'
+import { ledgerEntries, payments, type DocumentHeader } from '@/db/schema'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { getSettlingDirection } from '@/features/payments/ledger-entries'
 import { writePayment } from '@/features/payments/payment-service'
 import type { ChangeWriter } from '@/features/sync/change-service'
-import { RuleError } from '@/lib/rule-error'
 
 import type { CounterPayment } from './document-draft'
 import { DOCUMENT_RULES } from './document-rules'
 
-type PaidDocument = Pick<
+export type PaidDocument = Pick<
   DocumentHeader,
-  'id' | 'revisionId' | 'storeId' | 'type' | 'partyId' | 'date' | 'grandTotalPaise'
+  'id' | 'revisionId' | 'storeId' | 'type' | 'partyId' | 'date'
 >
 
 /** Adds `counterPayments` and their allocations to the change that saves `document`. */
@@ -26,10 +25,6 @@ export function writeCounterPayments(
   const { ledgerType, ledgerRole } = DOCUMENT_RULES[document.type]
   if (ledgerRole === null) return
   const isWalkIn = document.partyId === null
-  const paidPaise = sumBy(counterPayments, (payment) => payment.amountPaise)
-  if (paidPaise > document.grandTotalPaise) throw new RuleError('documents.errors.overpaid')
-  if (isWalkIn && paidPaise < document.grandTotalPaise)
-    throw new RuleError('documents.errors.partyRequired')
 
   for (const { mode, amountPaise } of counterPayments) {
     if (amountPaise === 0) continue
@@ -48,6 +43,33 @@ export function writeCounterPayments(
     }
     writePayment(context, change, fields, [{ entryId: document.id, amountPaise }])
   }
+}
+
+/** The payments of a walk-in document's current revision. A party's document has none. */
+export function listWalkInPayments(
+  executor: Executor,
+  documentId: string,
+): Promise<CounterPayment[]> {
+  return executor
+    .select({ mode: payments.mode, amountPaise: payments.amountPaise })
+    .from(payments)
+    .innerJoin(ledgerEntries, eq(ledgerEntries.id, payments.id))
+    .where(eq(payments.walkInDocumentId, documentId))
+    .orderBy(payments.id)
+}
+
+/** Keeps the modes of `counterPayments` and changes the last ones to add up to `totalPaise`. */
+export function resizePayments(
+  counterPayments: readonly CounterPayment[],
+  totalPaise: number,
+): CounterPayment[] {
+  let unpaidPaise = totalPaise
+  return counterPayments.map(({ mode, amountPaise }, index) => {
+    const isLast = index === counterPayments.length - 1
+    const sharePaise = isLast ? unpaidPaise : Math.min(amountPaise, unpaidPaise)
+    unpaidPaise -= sharePaise
+    return { mode, amountPaise: sharePaise }
+  })
 }
 
 export async function cancelWalkInPayments(

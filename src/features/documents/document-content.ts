@@ -2,13 +2,24 @@
 import { pick, sumBy } from 'es-toolkit'
 
 import type { Business, DocumentHeader } from '@/db/schema'
-import { calculateDocumentTotals, calculateLineAmount } from '@/features/gst/document-totals'
-import { getTotalPaise, sumTaxAmounts } from '@/features/gst/tax-amounts'
+import {
+  calculateDocumentTotals,
+  calculateLineAmount,
+  type DocumentTotals,
+} from '@/features/gst/document-totals'
+import { getTotalPaise } from '@/features/gst/tax-amounts'
 import type { RecordFields } from '@/features/sync/records'
 import { BPS_PER_WHOLE, divideProduct } from '@/lib/money'
 
-import { DRAFT_HEADER_FIELDS, type DocumentDraft, type DraftLine } from './document-draft'
-import { DOCUMENT_RULES } from './document-rules'
+import {
+  DRAFT_HEADER_FIELDS,
+  toDraftLine,
+  type DocumentDraft,
+  type DraftLine,
+} from './document-draft'
+import { DOCUMENT_RULES, isNoteType } from './document-rules'
+import type { DraftSource } from './draft-source'
+import { applyOriginalTerms, calculateReturnTotals } from './return-totals'
 
 export const BUSINESS_COPY_FIELDS = [
   'businessName',
@@ -42,15 +53,49 @@ export function calculateBillDiscount({ billDiscount, lines }: DocumentDraft): n
   return divideProduct([sumBy(lines, calculateLineAmount), billDiscount.bps], BPS_PER_WHOLE)
 }
 
+/** `source` comes from `loadDraftSource`, for a conversion, return or note. */
 export function buildDocumentContent(
-  draft: DocumentDraft,
+  enteredDraft: DocumentDraft,
   business: BusinessCopy,
+  source: DraftSource | null = null,
 ): DocumentContent {
+  const isReturn = source?.kind === 'return'
+  const draft = isReturn
+    ? applyOriginalTerms(enteredDraft, source)
+    : applyRegistration(enteredDraft, business)
+  const totals = isReturn
+    ? calculateReturnTotals(draft, source, calculateDraftTotals(draft, source.document))
+    : calculateDraftTotals(draft, business)
+  return {
+    ...pick(draft, DRAFT_HEADER_FIELDS),
+    ...pick(business, BUSINESS_COPY_FIELDS),
+    ...totals,
+    lines: draft.lines.map((line, index) => ({
+      ...toDraftLine(line),
+      ...totals.lines[index]!,
+      stockChangeMilli: calculateStockChange(draft, line, source),
+    })),
+    charges: draft.charges.map(({ id, label, taxRateBps }, index) => ({
+      ...totals.charges[index]!,
+      id,
+      label,
+      taxRateBps,
+    })),
+    billDiscountBps: draft.billDiscount.kind === 'percent' ? draft.billDiscount.bps : null,
+  }
+}
+
+/** A composition or unregistered business pays tax on purchases but cannot charge it. */
+function applyRegistration(draft: DocumentDraft, business: BusinessCopy): DocumentDraft {
   const isSale = DOCUMENT_RULES[draft.type].ledgerType === 'sales'
-  // A composition or unregistered business pays tax on purchases but cannot charge it.
-  const isGst = draft.isGst && (!isSale || business.businessRegistrationType === 'regular')
+  const canCarryTax = !isSale || business.businessRegistrationType === 'regular'
+  return { ...draft, isGst: draft.isGst && canCarryTax }
+}
+
+function calculateDraftTotals(draft: DocumentDraft, business: BusinessCopy): DocumentTotals {
+  const isSale = DOCUMENT_RULES[draft.type].ledgerType === 'sales'
   const totals = calculateDocumentTotals({
-    isGst,
+    isGst: draft.isGst,
     supplierStateCode: isSale
       ? business.businessStateCode
       : (draft.partyStateCode ?? business.businessStateCode),
@@ -59,34 +104,21 @@ export function buildDocumentContent(
     lines: draft.lines,
     charges: draft.charges,
   })
-  const lines = draft.lines.map((line, index) => ({
-    ...line,
-    ...totals.lines[index]!,
-    stockChangeMilli: calculateStockChange(draft, line),
-  }))
-  const charges = draft.charges.map(({ id, label, taxRateBps }, index) => ({
-    id,
-    label,
-    taxRateBps,
-    ...totals.charges[index]!,
-  }))
-  const amounts = sumTaxAmounts([...lines, ...charges])
   const roundOffPaise = draft.roundOffOverridePaise ?? totals.roundOffPaise
-  return {
-    ...pick(draft, DRAFT_HEADER_FIELDS),
-    ...pick(business, BUSINESS_COPY_FIELDS),
-    ...amounts,
-    isGst,
-    lines,
-    charges,
-    billDiscountPaise: totals.billDiscountPaise,
-    billDiscountBps: draft.billDiscount.kind === 'percent' ? draft.billDiscount.bps : null,
-    roundOffPaise,
-    grandTotalPaise: getTotalPaise(amounts) + roundOffPaise,
-  }
+  return { ...totals, roundOffPaise, grandTotalPaise: getTotalPaise(totals) + roundOffPaise }
 }
 
-function calculateStockChange(draft: DocumentDraft, line: DraftLine): number {
-  if (!draft.movesStock || line.itemId === null || line.isService) return 0
-  return DOCUMENT_RULES[draft.type].stockDirection * line.quantityMilli
+function calculateStockChange(
+  draft: DocumentDraft,
+  line: DraftLine,
+  source: DraftSource | null,
+): number {
+  if (line.itemId === null || line.isService) return 0
+  if (isNoteType(draft.type) && !draft.movesStock) return 0
+  const { stockDirection } = DOCUMENT_RULES[draft.type]
+  const isMovedBySource =
+    source !== null &&
+    line.sourceLineId !== null &&
+    DOCUMENT_RULES[source.document.type].stockDirection === stockDirection
+  return isMovedBySource ? 0 : stockDirection * line.quantityMilli
 }

@@ -1,18 +1,23 @@
 /** What the editor holds. Drafts are stored as JSON, so changing these types needs a migration. */
+import { pick } from 'es-toolkit'
+
 import type {
   Business,
+  DocumentCharge,
   DocumentHeader,
   DocumentLine,
   DocumentType,
   Item,
   Party,
   PaymentMode,
+  TradeDocument,
 } from '@/db/schema'
-import type { LineTotals } from '@/features/gst/document-totals'
+import { roundToRupee, type LineTotals } from '@/features/gst/document-totals'
+import { getTotalPaise } from '@/features/gst/tax-amounts'
 import { addDaysToDate, type BusinessDate } from '@/lib/dates'
 import { MILLI_PER_UNIT } from '@/lib/money'
 
-import { DOCUMENT_RULES } from './document-rules'
+import { DOCUMENT_RULES, isNoteType } from './document-rules'
 
 export type DraftLine = Omit<DocumentLine, keyof LineTotals | 'stockChangeMilli'>
 
@@ -26,18 +31,22 @@ export interface DraftCharge {
 export type BillDiscount =
   { kind: 'amount'; amountPaise: number } | { kind: 'percent'; bps: number }
 
-export const DRAFT_HEADER_FIELDS = [
-  'type',
-  'date',
-  'dueDate',
-  'placeOfSupply',
-  'isGst',
+export const PARTY_COPY_FIELDS = [
   'partyId',
   'partyName',
   'partyAddress',
   'partyPhone',
   'partyGstin',
   'partyStateCode',
+] as const
+
+export const DRAFT_HEADER_FIELDS = [
+  'type',
+  'date',
+  'dueDate',
+  'placeOfSupply',
+  'isGst',
+  ...PARTY_COPY_FIELDS,
   'sourceDocumentId',
   'originalNumber',
   'originalDate',
@@ -144,4 +153,50 @@ export function createItemLine(
     taxRateBps: item.taxRateBps,
     zeroRateType: item.zeroRateType,
   }
+}
+
+/** The draft from which `document` would be saved again unchanged. */
+export function toDraft(document: TradeDocument): DocumentDraft {
+  const { billDiscountBps, billDiscountPaise, grandTotalPaise } = document
+  const isRoundedByHand = grandTotalPaise !== roundToRupee(getTotalPaise(document))
+  return {
+    ...pick(document, ['id', ...DRAFT_HEADER_FIELDS]),
+    lines: document.lines.map(toDraftLine),
+    charges: document.charges.map(toDraftCharge),
+    billDiscount:
+      billDiscountBps === null
+        ? { kind: 'amount', amountPaise: billDiscountPaise }
+        : { kind: 'percent', bps: billDiscountBps },
+    roundOffOverridePaise: isRoundedByHand ? document.roundOffPaise : null,
+    movesStock:
+      !isNoteType(document.type) || document.lines.some((line) => line.stockChangeMilli !== 0),
+  }
+}
+
+/** Keeps only the fields that the user enters. */
+export function toDraftLine(line: DraftLine): DraftLine {
+  return pick(line, [
+    'id',
+    'itemId',
+    'sourceLineId',
+    'description',
+    'hsnSac',
+    'unit',
+    'isService',
+    'quantityMilli',
+    'ratePaise',
+    'priceIncludesTax',
+    'discountBps',
+    'taxRateBps',
+    'zeroRateType',
+  ])
+}
+
+export function toDraftCharge({
+  id,
+  label,
+  taxablePaise,
+  taxRateBps,
+}: DocumentCharge): DraftCharge {
+  return { id, label, amountPaise: taxablePaise, taxRateBps }
 }

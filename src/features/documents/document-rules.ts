@@ -68,3 +68,20 @@ export function getLedgerPermission(ledgerType: LedgerType, action: 'create' | '
   if (ledgerType === 'purchase') return 'manage_purchases'
   return action === 'create' ? 'create_sales' : 'edit_sales'
 }
+
+export type LinkKind = 'conversion' | 'return'
+
+/** How a document of `type` relates to its source. A credit or debit note counts as a return. */
+export function getLinkKind(type: DocumentType): LinkKind {
+  return DOCUMENT_RULES[type].ledgerRole === 'credit' ? 'return' : 'conversion'
+}
+
+/** Only a note has the "Goods returned" switch. */
+export function isNoteType(type: DocumentType): boolean {
+  return type === 'credit_note' || type === 'debit_note'
+}
+
+export function canLinkTypes(sourceType: DocumentType, type: DocumentType): boolean {
+  const { conversionTypes, returnTypes } = DOCUMENT_RULES[sourceType]
+  return conversionTypes.includes(type) || returnTypes.includes(type)
+}

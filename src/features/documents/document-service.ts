@@ -10,21 +10,26 @@ import { findRecord, requireRecord } from '@/features/sync/record-repository'
 import { getFiscalYear } from '@/lib/dates'
 import { RuleError } from '@/lib/rule-error'
 
-import { cancelWalkInPayments, writeCounterPayments } from './counter-payments'
+import { cancelWalkInPayments } from './counter-payments'
 import { buildDocumentContent, copyBusiness } from './document-content'
-import type { CounterPayment, DocumentDraft } from './document-draft'
+import type { DocumentDraft } from './document-draft'
+import { writeDocumentEdit } from './document-edit'
+import { loadLinkedDocuments, requireDocument } from './document-repository'
 import { DOCUMENT_RULES, getLedgerPermission } from './document-rules'
-import { requireValidContent } from './document-validation'
+import { writeSettlement, type Settlement } from './document-settlement'
+import { requireValidContent, requireValidLink } from './document-validation'
+import { loadDraftSource } from './draft-source'
 
-export interface Settlement {
-  payments?: readonly CounterPayment[]
-}
+export type { Settlement }
 
-/** Saves `draft` in the context's store, with its number and payments, as one change. */
+/**
+ * Saves `draft` with its number and payments as one change. A conversion or return goes to its
+ * source's store, and any other document to the context's.
+ */
 export async function createDocument(
   context: ServiceContext,
   draft: DocumentDraft,
-  { payments = [] }: Settlement = {},
+  settlement: Settlement = {},
 ): Promise<TradeDocument> {
   requirePermission(
     context.membership,
@@ -37,31 +42,42 @@ export async function createDocument(
     if (isAlreadySaved) return
 
     const business = await requireRecord(transaction, 'business', context.businessId)
-    const content = buildDocumentContent(draft, copyBusiness(business))
+    const source = await loadDraftSource(transaction, draft)
+    const content = buildDocumentContent(draft, copyBusiness(business), source)
     requireValidContent(draft, content)
+    requireValidLink(content, source, context.businessId)
     await requireUnlockedDates(transaction, context.businessId, [draft.date])
+    const storeId = source?.document.storeId ?? context.storeId
     const fields = {
       ...content,
-      storeId: context.storeId,
-      number: await assignDocumentNumber(context, transaction, draft.type, draft.date),
+      storeId,
+      number: await assignDocumentNumber(
+        { ...context, storeId },
+        transaction,
+        draft.type,
+        draft.date,
+      ),
       revisionId: context.generateId(),
       cancelledAt: null,
       cancelReason: null,
     }
     change.createRecord('document', draft.id, fields)
-    writeCounterPayments(context, change, { ...fields, id: draft.id }, payments)
+    await writeSettlement(context, change, { ...fields, id: draft.id }, settlement)
   })
   return requireRecord(context.database, 'document', draft.id)
 }
 
-/** `payments` replace a walk-in document's payments, and are added to a party's. */
+/**
+ * `settlement.payments` are added to a party's payments, and replace a walk-in's. When they are
+ * omitted, a walk-in's payments keep their modes and follow the new total.
+ */
 export async function updateDocument(
   context: ServiceContext,
   draft: DocumentDraft,
-  { payments = [] }: Settlement = {},
+  settlement: Settlement = {},
 ): Promise<TradeDocument> {
   await commitChange(context, async (change) => {
-    const stored = await requireRecord(change.transaction, 'document', draft.id)
+    const stored = await requireDocument(change.transaction, context.businessId, draft.id)
     requireEditPermission(context, stored)
     if (stored.cancelledAt !== null) throw new RuleError('documents.errors.cancelled')
     if (getFiscalYear(draft.date) !== getFiscalYear(stored.date)) {
@@ -70,12 +86,7 @@ export async function updateDocument(
       })
     }
     await requireUnlockedDates(change.transaction, context.businessId, [stored.date, draft.date])
-
-    const content = { ...buildDocumentContent(draft, stored), revisionId: context.generateId() }
-    requireValidContent(draft, content)
-    change.updateRecord('document', draft.id, content)
-    await cancelWalkInPayments(context, change, draft.id)
-    writeCounterPayments(context, change, { ...stored, ...content }, payments)
+    await writeDocumentEdit(context, change, stored, draft, settlement)
     await change.transaction.delete(drafts).where(eq(drafts.id, draft.id))
   })
   return requireRecord(context.database, 'document', draft.id)
@@ -87,10 +98,12 @@ export async function cancelDocument(
   reason: string | null = null,
 ): Promise<void> {
   await commitChange(context, async (change) => {
-    const stored = await requireRecord(change.transaction, 'document', documentId)
+    const stored = await requireDocument(change.transaction, context.businessId, documentId)
     requireEditPermission(context, stored)
     if (stored.cancelledAt !== null) return
     await requireUnlockedDates(change.transaction, context.businessId, [stored.date])
+    const [linked] = await loadLinkedDocuments(change.transaction, documentId)
+    if (linked) throw new RuleError('documents.errors.cancelLinkedFirst', { number: linked.number })
     change.updateRecord('document', documentId, {
       cancelledAt: context.getTime(),
       cancelReason: reason,

@@ -1,10 +1,16 @@
+import { sumBy } from 'es-toolkit'
+
+import type { DocumentType } from '@/db/schema'
 import { getTotalPaise } from '@/features/gst/tax-amounts'
+import { formatDate } from '@/i18n/date-format'
 import { MAX_AMOUNT_PAISE, MAX_QUANTITY_MILLI, multiplyByQuantity } from '@/lib/money'
+import { formatMoneyShort, formatQuantity } from '@/lib/number-format'
 import { RuleError } from '@/lib/rule-error'
 
 import { calculateBillDiscount, type DocumentContent } from './document-content'
 import type { DocumentDraft } from './document-draft'
-import { MAX_CHARGE_COUNT, MAX_LINE_COUNT } from './document-rules'
+import { canLinkTypes, getLinkKind, MAX_CHARGE_COUNT, MAX_LINE_COUNT } from './document-rules'
+import { findSourceLine, type DraftSource } from './draft-source'
 
 /** Refuses on the phone what the server would reject after the bill is printed. */
 export function requireValidContent(draft: DocumentDraft, content: DocumentContent): void {
@@ -18,7 +24,9 @@ export function requireValidContent(draft: DocumentDraft, content: DocumentConte
     throw new RuleError('documents.errors.zeroQuantity')
   if (lines.some((line) => line.quantityMilli > MAX_QUANTITY_MILLI))
     throw new RuleError('validation.quantity.tooLarge')
-  if (calculateBillDiscount(draft) > content.billDiscountPaise)
+  // A return from a bill takes that bill's discount and ignores the draft's.
+  const isLinkedReturn = draft.sourceDocumentId !== null && getLinkKind(draft.type) === 'return'
+  if (!isLinkedReturn && calculateBillDiscount(draft) > content.billDiscountPaise)
     throw new RuleError('documents.errors.discountTooLarge')
   if (content.grandTotalPaise < 0) throw new RuleError('documents.errors.negativeTotal')
 
@@ -31,4 +39,59 @@ export function requireValidContent(draft: DocumentDraft, content: DocumentConte
   ]
   if (amounts.some((amountPaise) => amountPaise > MAX_AMOUNT_PAISE))
     throw new RuleError('validation.amount.tooLarge')
+}
+
+export function requireUsableSource(
+  source: DraftSource | null,
+  businessId: string,
+  type: DocumentType,
+): asserts source is DraftSource {
+  if (source?.document.businessId !== businessId) throw new RuleError('errors.notFound')
+  const { type: sourceType, number, cancelledAt } = source.document
+  if (!canLinkTypes(sourceType, type))
+    throw new RuleError('documents.errors.cannotLink', { number })
+  if (cancelledAt !== null) throw new RuleError('documents.linkProblem.sourceCancelled', { number })
+}
+
+/** Refuses a conversion or return that takes more than its source has left. */
+export function requireValidLink(
+  content: DocumentContent,
+  source: DraftSource | null,
+  businessId: string,
+): void {
+  if (content.sourceDocumentId === null) return
+  requireUsableSource(source, businessId, content.type)
+  const { number, partyId } = source.document
+  const canChooseParty = source.kind === 'conversion' && partyId === null
+  if (!canChooseParty && content.partyId !== partyId)
+    throw new RuleError('documents.errors.partyDiffers', { number })
+
+  for (const line of content.lines) {
+    if (source.kind === 'conversion' && line.sourceLineId === null) continue
+    const values = { number, item: line.description }
+    const sourceLine = findSourceLine(source, line)
+    if (sourceLine?.original.itemId !== line.itemId)
+      throw new RuleError('documents.errors.lineNotInSource', values)
+    const takenLines = content.lines.filter((other) => other.sourceLineId === line.sourceLineId)
+    if (sumBy(takenLines, (taken) => taken.quantityMilli) > sourceLine.limitMilli) {
+      const quantity = formatQuantity(sourceLine.limitMilli)
+      throw new RuleError('documents.errors.quantityExceeded', { ...values, quantity })
+    }
+    const limitPaise = getTotalPaise(sourceLine.remainingAmounts)
+    if (source.kind === 'return' && sumBy(takenLines, getTotalPaise) > limitPaise) {
+      const amount = formatMoneyShort(limitPaise)
+      throw new RuleError('documents.errors.lineAmountExceeded', { ...values, amount })
+    }
+  }
+  if (source.kind === 'return') requireReturnWithinBill(content, source)
+}
+
+function requireReturnWithinBill(content: DocumentContent, source: DraftSource): void {
+  const { number, date } = source.document
+  if (content.date < date)
+    throw new RuleError('documents.errors.dateBeforeSource', { number, date: formatDate(date) })
+  if (getTotalPaise(content) > source.remainingTotalPaise) {
+    const amount = formatMoneyShort(source.remainingGrandTotalPaise)
+    throw new RuleError('documents.errors.amountExceeded', { number, amount })
+  }
 }
