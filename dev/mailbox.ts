@@ -27,6 +27,13 @@ export async function readSignInCode(transport: ApiTransport, email: string): Pr
   return code
 }
 
+export async function readInvitationCode(transport: ApiTransport, email: string): Promise<string> {
+  const { subject, body } = await readLatestMail(transport, email)
+  const code = /^\w{4}-\w{4}$/m.exec(body)?.[0]
+  if (!code) throw new Error(`The mail "${subject}" contains no invitation code`)
+  return code.replace('-', '')
+}
+
 /** Runs the real email sign-in, reading the code from the dev mailbox. */
 export async function signInByEmail(
   transport: ApiTransport,

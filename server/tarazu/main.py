@@ -8,16 +8,20 @@ from tarazu.auth.router import router as auth_router
 from tarazu.businesses.router import router as businesses_router
 from tarazu.database import create_database_engine
 from tarazu.errors import ErrorResponse, register_error_handlers
+from tarazu.images.router import router as images_router
 from tarazu.mail import Mailer, SmtpMailer
 from tarazu.numbers.router import router as numbers_router
 from tarazu.settings import Settings, SmtpSettings
+from tarazu.staff.router import router as staff_router
 from tarazu.sync.router import router as sync_router
 
 ROUTERS = (
     health.router,
     auth_router,
     businesses_router,
+    images_router,
     numbers_router,
+    staff_router,
     sync_router,
 )
 

@@ -8,6 +8,8 @@ class RateLimits(BaseModel):
     code_requests_per_email_per_hour: int = 5
     code_requests_per_ip_per_hour: int = 30
     sign_in_attempts_per_ip_per_hour: int = 100
+    invitations_per_user_per_hour: int = 30
+    invitation_attempts_per_user_per_hour: int = 10
 
 
 class DatabaseSettings(BaseSettings):

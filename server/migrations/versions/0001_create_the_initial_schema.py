@@ -48,6 +48,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_businesses_owner_id"), "businesses", ["owner_id"], unique=False)
     op.create_table(
+        "user_identities",
+        sa.Column("provider", sa.Text(), nullable=False),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("apple_refresh_token", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject"),
+    )
+    op.create_index(
+        op.f("ix_user_identities_user_id"), "user_identities", ["user_id"], unique=False
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -124,6 +139,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_change_log_record", "change_log", ["business_id", "record_id"], unique=False
     )
+    op.create_index("ix_change_log_version", "change_log", ["business_id", "version"], unique=False)
     op.create_table(
         "devices",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -160,6 +176,18 @@ def upgrade() -> None:
         "expense_categories",
         ["business_id", "version"],
         unique=False,
+    )
+    op.create_table(
+        "images",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("mime_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+        ),
+        sa.PrimaryKeyConstraint("business_id", "hash"),
     )
     op.create_table(
         "items",
@@ -200,6 +228,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("invite_email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("invite_code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("invite_expires_at", sa.BigInteger(), nullable=True),
         sa.Column("role", sa.Text(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("store_ids", sa.ARRAY(sa.Uuid()), nullable=False),
@@ -215,6 +245,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("business_id", "id"),
         sa.UniqueConstraint("business_id", "user_id"),
+    )
+    op.create_index(
+        op.f("ix_memberships_invite_code_hash"), "memberships", ["invite_code_hash"], unique=False
     )
     op.create_index(
         op.f("ix_memberships_invite_email"), "memberships", ["invite_email"], unique=False

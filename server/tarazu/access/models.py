@@ -5,6 +5,7 @@ from sqlalchemy import ARRAY, BigInteger, Column, Text, UniqueConstraint, Uuid
 from sqlmodel import Field, SQLModel
 
 from tarazu.access.permissions import Role
+from tarazu.schemas import OptionalTimestamp
 
 MembershipStatus = Literal["invited", "active", "revoked"]
 
@@ -17,6 +18,9 @@ class Membership(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID | None = Field(foreign_key="users.id", index=True)
     invite_email: str = Field(index=True)
+    # Both are set only while the status is `invited`.
+    invite_code_hash: str | None = Field(default=None, index=True)
+    invite_expires_at: OptionalTimestamp = None
     role: Role = Field(sa_type=Text)
     status: MembershipStatus = Field(sa_type=Text)
     store_ids: list[UUID] = Field(sa_column=Column(ARRAY(Uuid), nullable=False))

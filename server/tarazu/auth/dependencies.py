@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from tarazu.auth.models import UserSession
+from tarazu.auth.models import User, UserSession
 from tarazu.auth.sessions import authenticate_token
 from tarazu.dependencies import DatabaseSession
 from tarazu.errors import UnauthorizedError
@@ -28,3 +28,10 @@ async def get_user_id(user_session: CurrentSession) -> UUID:
 
 
 CurrentUserId = Annotated[UUID, Depends(get_user_id)]
+
+
+def get_user(user_id: CurrentUserId, session: DatabaseSession) -> User:
+    return session.get_one(User, user_id)
+
+
+CurrentUser = Annotated[User, Depends(get_user)]

@@ -4,6 +4,7 @@ import secrets
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session
 
+from tarazu.auth.code_hashes import hash_code
 from tarazu.auth.models import EmailCode, User
 from tarazu.auth.users import get_or_create_user
 from tarazu.clock import MINUTE_MS, get_time_ms
@@ -26,7 +27,7 @@ def send_email_code(session: Session, settings: Settings, mailer: Mailer, email:
     """Never read the users table, so neither the reply nor its timing reveals an account."""
     code = f"{secrets.randbelow(1_000_000):06d}"
     values = {
-        "code_hash": _hash_code(settings, email, code),
+        "code_hash": hash_code(settings, f"{email}:{code}"),
         "failure_count": 0,
         "expires_at": get_time_ms() + CODE_LIFETIME_MINUTES * MINUTE_MS,
     }
@@ -49,7 +50,7 @@ def verify_email_code(session: Session, settings: Settings, email: str, code: st
     email_code = session.get(EmailCode, email, with_for_update=True)
     if email_code is None or email_code.expires_at <= get_time_ms():
         raise InvalidCodeError
-    if not hmac.compare_digest(email_code.code_hash, _hash_code(settings, email, code)):
+    if not hmac.compare_digest(email_code.code_hash, hash_code(settings, f"{email}:{code}")):
         email_code.failure_count += 1
         if email_code.failure_count >= MAX_FAILURE_COUNT:
             session.delete(email_code)
@@ -57,8 +58,3 @@ def verify_email_code(session: Session, settings: Settings, email: str, code: st
         raise InvalidCodeError
     session.delete(email_code)
     return get_or_create_user(session, email)
-
-
-def _hash_code(settings: Settings, email: str, code: str) -> str:
-    key = settings.secret_key.get_secret_value().encode()
-    return hmac.new(key, f"{email}:{code}".encode(), "sha256").hexdigest()

@@ -1,8 +1,12 @@
+from typing import Literal
 from uuid import UUID, uuid4
 
+from sqlalchemy import Text
 from sqlmodel import Field, SQLModel
 
 from tarazu.schemas import Timestamp
+
+ProviderName = Literal["google", "apple"]
 
 
 class User(SQLModel, table=True):
@@ -12,6 +16,18 @@ class User(SQLModel, table=True):
     email: str = Field(unique=True)
     display_name: str
     created_at: Timestamp
+
+
+class UserIdentity(SQLModel, table=True):
+    """A Google or Apple account. Its subject is stable, whereas its email can change."""
+
+    __tablename__ = "user_identities"
+
+    provider: ProviderName = Field(primary_key=True, sa_type=Text)
+    subject: str = Field(primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", index=True)
+    # Kept only to be revoked when the account is deleted.
+    apple_refresh_token: str | None = None
 
 
 class EmailCode(SQLModel, table=True):
