@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from tarazu import health
+from tarazu.auth.providers import IdentityProviders, create_identity_providers
 from tarazu.auth.router import router as auth_router
 from tarazu.businesses.router import router as businesses_router
 from tarazu.database import create_database_engine
@@ -26,7 +27,9 @@ ROUTERS = (
 )
 
 
-def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+def create_app(
+    settings: Settings, mailer: Mailer, identity_providers: IdentityProviders | None = None
+) -> FastAPI:
     engine = create_database_engine(settings.database_url)
 
     @asynccontextmanager
@@ -44,6 +47,7 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
     app.state.settings = settings
     app.state.engine = engine
     app.state.mailer = mailer
+    app.state.identity_providers = identity_providers or IdentityProviders()
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
@@ -52,4 +56,5 @@ def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     """Read the settings from the environment, and raise when a required one is missing."""
-    return create_app(Settings(), SmtpMailer(SmtpSettings()))
+    settings = Settings()
+    return create_app(settings, SmtpMailer(SmtpSettings()), create_identity_providers(settings))

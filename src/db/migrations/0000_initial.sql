@@ -228,6 +228,7 @@ CREATE TABLE `items` (
 --> statement-breakpoint
 CREATE INDEX `items_by_name` ON `items` (`business_id`,name COLLATE NOCASE,`id`);--> statement-breakpoint
 CREATE INDEX `items_by_barcode` ON `items` (`business_id`,`barcode`);--> statement-breakpoint
+CREATE INDEX `items_by_image` ON `items` (`business_id`,`image_hash`) WHERE image_hash IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `applied_allocations` (
 	`allocation_id` text PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,
@@ -469,10 +470,12 @@ CREATE TABLE `outbox_changes` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
 	`business_id` text NOT NULL,
-	`timestamp` integer NOT NULL
+	`timestamp` integer NOT NULL,
+	`summary` text NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `outbox_changes_id_unique` ON `outbox_changes` (`id`);--> statement-breakpoint
+CREATE INDEX `outbox_changes_by_timestamp` ON `outbox_changes` (`timestamp`);--> statement-breakpoint
 CREATE TABLE `outbox_patches` (
 	`change_id` text NOT NULL,
 	`position` integer NOT NULL,
@@ -488,9 +491,9 @@ CREATE TABLE `rejected_changes` (
 	`sequence` integer NOT NULL,
 	`timestamp` integer NOT NULL,
 	`patches` text NOT NULL,
-	`snapshots` text NOT NULL,
-	`code` text NOT NULL,
-	`detail` text NOT NULL
+	`summary` text NOT NULL,
+	`reason` text NOT NULL,
+	`document` text
 );
 --> statement-breakpoint
 CREATE TABLE `server_copies` (

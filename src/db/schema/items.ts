@@ -30,6 +30,10 @@ export const items = sqliteTable(
   (table) => [
     index('items_by_name').on(table.businessId, sql`name COLLATE NOCASE`, table.id),
     index('items_by_barcode').on(table.businessId, table.barcode),
+    // Every sync cycle looks for images to transfer.
+    index('items_by_image')
+      .on(table.businessId, table.imageHash)
+      .where(sql`image_hash IS NOT NULL`),
   ],
 )
 

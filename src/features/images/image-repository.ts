@@ -1,17 +1,19 @@
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { partition } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
 import { images, type StoredImageRow } from '@/db/schema'
+
+function matchImage(businessId: string, hash: string): SQL | undefined {
+  return and(eq(images.businessId, businessId), eq(images.hash, hash))
+}
 
 export async function findImage(
   executor: Executor,
   businessId: string,
   hash: string,
 ): Promise<StoredImageRow | null> {
-  const [image] = await executor
-    .select()
-    .from(images)
-    .where(and(eq(images.businessId, businessId), eq(images.hash, hash)))
+  const [image] = await executor.select().from(images).where(matchImage(businessId, hash))
   return image ?? null
 }
 
@@ -23,4 +25,54 @@ export async function loadImageDataUri(
 ): Promise<string | null> {
   const image = hash === null ? null : await findImage(executor, businessId, hash)
   return image && `data:${image.mimeType};base64,${image.encodedContent}`
+}
+
+function selectReferencedHashes(businessId: string): SQL {
+  return sql`
+    SELECT logo_image_hash AS hash FROM businesses WHERE id = ${businessId}
+    UNION ALL SELECT signature_image_hash FROM businesses WHERE id = ${businessId}
+    UNION ALL SELECT image_hash FROM items
+    WHERE business_id = ${businessId} AND image_hash IS NOT NULL`
+}
+
+export interface PendingImages {
+  uploadHashes: string[]
+  downloadHashes: string[]
+}
+
+/** Covers only images that a record refers to, so a photo from a discarded form is never sent. */
+export async function listPendingImages(
+  executor: Executor,
+  businessId: string,
+): Promise<PendingImages> {
+  const rows = await executor.selectRows<{ hash: string; isStored: number }>(sql`
+    SELECT DISTINCT referenced.hash, images.hash IS NOT NULL AS isStored
+    FROM (${selectReferencedHashes(businessId)}) AS referenced
+    LEFT JOIN images ON images.business_id = ${businessId} AND images.hash = referenced.hash
+    WHERE referenced.hash IS NOT NULL AND images.is_uploaded IS NOT TRUE`)
+  const [stored, missing] = partition(rows, (row) => row.isStored === 1)
+  return {
+    uploadHashes: stored.map((row) => row.hash),
+    downloadHashes: missing.map((row) => row.hash),
+  }
+}
+
+export async function markImageUploaded(
+  executor: Executor,
+  businessId: string,
+  hash: string,
+): Promise<void> {
+  await executor.update(images).set({ isUploaded: true }).where(matchImage(businessId, hash))
+}
+
+export async function deleteImage(
+  executor: Executor,
+  businessId: string,
+  hash: string,
+): Promise<void> {
+  await executor.delete(images).where(matchImage(businessId, hash))
+}
+
+export async function deleteBusinessImages(executor: Executor, businessId: string): Promise<void> {
+  await executor.delete(images).where(eq(images.businessId, businessId))
 }
