@@ -51,6 +51,12 @@ export function createDatabase(connection: SqliteConnection): Database {
   return Object.assign(executor, methods)
 }
 
+/** Drizzle wraps the driver's error, so this also reads `cause`. */
+export function isStorageFullError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false
+  return error.message.includes('database or disk is full') || isStorageFullError(error.cause)
+}
+
 function createExecutor(execute: SqliteConnection['execute']): Executor {
   const queryBuilder = drizzle(
     async (sql, parameters, method) => {

@@ -23,7 +23,10 @@ export async function openDatabases(
   await database.run(sql`PRAGMA journal_mode = WAL`)
   // In WAL mode, only FULL keeps a committed bill through a power cut.
   await database.run(sql`PRAGMA synchronous = FULL`)
+  // A demoted member's phone must not keep purchase prices in the file's free space.
+  await database.run(sql`PRAGMA secure_delete = ON`)
   await migrateDatabase(database, migrationScripts)
+  await truncateWriteAheadLog(database)
 
   const reader = connections.reader && createDatabase(connections.reader)
   async function closeDatabases(): Promise<void> {
@@ -31,6 +34,11 @@ export async function openDatabases(
     await database.close()
   }
   return { database, reportDatabase: reader ?? database, closeDatabases }
+}
+
+/** Until this runs, the log and the main file can hold the earlier content of deleted rows. */
+export async function truncateWriteAheadLog(database: Database): Promise<void> {
+  await database.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`)
 }
 
 /** `user_version` counts the applied scripts and commits with each, so an interruption resumes. */

@@ -12,7 +12,10 @@ class ChangeLogEntry(SQLModel, table=True):
     """One record of one accepted change. This is the edit log of CGST Rule 56(8)."""
 
     __tablename__ = "change_log"
-    __table_args__ = (Index("ix_change_log_record", "business_id", "record_id"),)
+    __table_args__ = (
+        Index("ix_change_log_record", "business_id", "record_id"),
+        Index("ix_change_log_version", "business_id", "version"),
+    )
 
     business_id: UUID = Field(foreign_key="businesses.id", primary_key=True)
     change_id: UUID = Field(primary_key=True)

@@ -9,7 +9,7 @@ from tarazu.records.definitions import RECORD_DEFINITIONS, RecordType
 from tarazu.sync.merge import merge_values, parse_patch_values, validate_fields
 from tarazu.sync.rejections import ChangeRejectedError
 from tarazu.sync.schemas import Change, RecordPatch
-from tarazu.sync.write_access import require_write_access
+from tarazu.sync.write_access import require_deletion_access, require_write_access
 
 RecordKey = tuple[RecordType, UUID]
 
@@ -85,6 +85,7 @@ class PushBatch:
         if stored is not None:
             require_write_access(self.access, record_type, stored, is_new=False)
         values = parse_patch_values(definition, patch.values)
+        require_deletion_access(self.access, record_type, values, stored)
         fields = validate_fields(definition, (stored or {}) | values)
         if stored is None:
             row = fields.model_dump() | self._build_metadata(patch.id, timestamp)

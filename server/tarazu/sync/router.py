@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from tarazu.auth.dependencies import CurrentUserId
 from tarazu.dependencies import DatabaseSession
 from tarazu.sync import memberships, pull, push
+from tarazu.sync.cursors import CURSOR_PATTERN
 from tarazu.sync.schemas import (
     MembershipsRequest,
     MembershipsResponse,
@@ -36,6 +37,7 @@ def pull_records(
     business_id: Annotated[UUID, Query(alias="businessId")],
     user_id: CurrentUserId,
     session: DatabaseSession,
-    since: Annotated[str | None, Query(pattern=pull.CURSOR_PATTERN)] = None,
+    since: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
+    limit: Annotated[int, Query(ge=1, le=pull.MAX_PAGE_RECORD_COUNT)] = pull.MAX_PAGE_RECORD_COUNT,
 ) -> PullResponse:
-    return pull.pull_page(session, user_id, business_id, since)
+    return pull.pull_page(session, user_id, business_id, since, limit)

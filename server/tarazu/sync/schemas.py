@@ -71,8 +71,10 @@ class PushResponse(ApiModel):
 
 
 class PullResponse(ApiModel):
-    # The member's scope changed: delete the business's server data and pull from `cursor`.
+    # The cursor is no longer valid, and this page is the first of a new download.
     reset: bool
+    # The cause of the reset is a restored backup, so the phone can hold records that it lacks.
+    restored: bool
     records: list[SyncRecord]
     cursor: str
     # More pages follow while version < latest_version.

@@ -17,6 +17,20 @@ def require_write_access(
         raise ChangeRejectedError("forbidden", f"The membership cannot write this {record_type}")
 
 
+def require_deletion_access(
+    access: Access, record_type: RecordType, values: Row, stored: Row | None
+) -> None:
+    """Check the patch and not the row: a cashier can edit a party that another phone deleted."""
+    stored_deleted_at = stored.get("deleted_at") if stored else None
+    changes_deletion = values.get("deleted_at", stored_deleted_at) != stored_deleted_at
+    if (
+        record_type == "party"
+        and changes_deletion
+        and not access.has_permission(Permission.MANAGE_PARTIES)
+    ):
+        raise ChangeRejectedError("forbidden", "The membership cannot delete or restore a party")
+
+
 def get_document_permission(document_type: str, *, is_new: bool) -> Permission:
     ledger_type = "purchase" if document_type in PURCHASE_DOCUMENT_TYPES else "sales"
     return _get_ledger_permission(ledger_type, is_new=is_new)
@@ -35,7 +49,7 @@ def _get_write_permission(record_type: RecordType, row: Row, *, is_new: bool) ->
             return None if is_new else Permission.MANAGE_BUSINESS
         case "staff_name" | "number_series":
             return None
-        case "party" if row["type"] != "supplier" and row["deleted_at"] is None:
+        case "party" if row["type"] != "supplier":
             return Permission.MANAGE_CUSTOMERS
         case "party" | "party_group" | "opening_balance":
             return Permission.MANAGE_PARTIES

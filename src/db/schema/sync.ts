@@ -1,6 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
-import type { RecordType, RejectionCode } from './enums'
+import type { TradeDocument } from './documents'
+import type { DocumentType, RecordType, RejectionCode } from './enums'
 
 /** The changed fields of one record. This is stored data: changing its shape needs a migration. */
 export interface RecordPatch {
@@ -11,12 +12,31 @@ export interface RecordPatch {
   values: Record<string, unknown>
 }
 
-export const outboxChanges = sqliteTable('outbox_changes', {
-  sequence: integer().primaryKey({ autoIncrement: true }),
-  id: text().notNull().unique(),
-  businessId: text().notNull(),
-  timestamp: integer().notNull(),
-})
+/** What the Sync screen shows for a change, also when its records are no longer on the phone. */
+export interface ChangeSummary {
+  recordType: RecordType
+  /** The number of records of `recordType`; more than one for an import. */
+  recordCount: number
+  documentType: DocumentType | null
+  action: 'created' | 'edited' | 'cancelled' | 'deleted'
+  /** A document's number, or another record's name. */
+  name: string | null
+  amountPaise: number | null
+}
+
+export type RejectionReason = RejectionCode | 'too_large'
+
+export const outboxChanges = sqliteTable(
+  'outbox_changes',
+  {
+    sequence: integer().primaryKey({ autoIncrement: true }),
+    id: text().notNull().unique(),
+    businessId: text().notNull(),
+    timestamp: integer().notNull(),
+    summary: text({ mode: 'json' }).$type<ChangeSummary>().notNull(),
+  },
+  (table) => [index('outbox_changes_by_timestamp').on(table.timestamp)],
+)
 
 export const outboxPatches = sqliteTable(
   'outbox_patches',
@@ -51,10 +71,10 @@ export const rejectedChanges = sqliteTable('rejected_changes', {
   sequence: integer().notNull(),
   timestamp: integer().notNull(),
   patches: text({ mode: 'json' }).$type<RecordPatch[]>().notNull(),
-  /** Parallel to `patches`: each record as the phone showed it, so a bill can still be shared. */
-  snapshots: text({ mode: 'json' }).$type<unknown[]>().notNull(),
-  code: text().$type<RejectionCode>().notNull(),
-  detail: text().notNull(),
+  summary: text({ mode: 'json' }).$type<ChangeSummary>().notNull(),
+  reason: text().$type<RejectionReason>().notNull(),
+  /** The bill as the phone showed it, because the customer may already hold it. */
+  document: text({ mode: 'json' }).$type<TradeDocument>(),
 })
 
 export const syncCursors = sqliteTable('sync_cursors', {

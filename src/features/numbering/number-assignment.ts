@@ -6,8 +6,18 @@ import type { ServiceContext } from '@/features/businesses/service-context'
 import type { BusinessDate } from '@/lib/dates'
 import { RuleError } from '@/lib/rule-error'
 
-import { BLOCK_SIZE, formatDocumentNumber, getOverflowPrefix } from './document-numbers'
-import { isInSeries, listAvailableNumbers, type SeriesKey } from './number-repository'
+import {
+  BLOCK_SIZE,
+  formatDocumentNumber,
+  getOverflowPrefix,
+  MAX_NUMBER_LENGTH,
+} from './document-numbers'
+import {
+  findUsedNumbers,
+  isInSeries,
+  listAvailableNumbers,
+  type SeriesKey,
+} from './number-repository'
 import { getSeriesKey, queueNumberRequest } from './number-reservation'
 
 /** Call inside the transaction that saves the document, so a failed save uses no number. */
@@ -35,11 +45,26 @@ export async function assignDocumentNumber(
 
 async function assignOverflowNumber(
   transaction: Executor,
-  { businessId, documentType, fiscalYear }: SeriesKey,
+  key: SeriesKey,
   deviceCode: string | null,
 ): Promise<string> {
   if (deviceCode === null) throw new RuleError('errors.noNumbers')
-  const prefix = getOverflowPrefix(documentType, deviceCode)
+  const prefix = getOverflowPrefix(key.documentType, deviceCode)
+  for (;;) {
+    const sequence = await incrementOverflowCounter(transaction, key, prefix)
+    const number = formatDocumentNumber(prefix, key.fiscalYear, sequence)
+    if (number.length > MAX_NUMBER_LENGTH) throw new RuleError('errors.noNumbers')
+    // A server restored from a backup can give this device a code that another has used.
+    const usedNumbers = await findUsedNumbers(transaction, key.businessId, [number])
+    if (!usedNumbers.has(number)) return number
+  }
+}
+
+async function incrementOverflowCounter(
+  transaction: Executor,
+  { businessId, fiscalYear }: SeriesKey,
+  prefix: string,
+): Promise<number> {
   const [counter] = await transaction
     .insert(overflowCounters)
     .values({ businessId, prefix, fiscalYear, lastNumber: 1 })
@@ -48,5 +73,5 @@ async function assignOverflowNumber(
       set: { lastNumber: sql`${overflowCounters.lastNumber} + 1` },
     })
     .returning()
-  return formatDocumentNumber(prefix, fiscalYear, counter!.lastNumber)
+  return counter!.lastNumber
 }

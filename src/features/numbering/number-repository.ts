@@ -66,18 +66,21 @@ export async function listAvailableNumbers(
     )
     .filter(({ sequence, number }) => sequence >= startNumber && number.length <= MAX_NUMBER_LENGTH)
 
+  const numbers = reserved.map(({ number }) => number)
+  const usedNumbers = await findUsedNumbers(executor, key.businessId, numbers)
+  return reserved.filter(({ number }) => !usedNumbers.has(number))
+}
+
+/** Those of `numbers` that a document on this phone already has. */
+export async function findUsedNumbers(
+  executor: Executor,
+  businessId: string,
+  numbers: readonly string[],
+): Promise<Set<string>> {
   // Filtering by business in SQL would let the planner choose the business index over this one.
-  const sameNumbered = await executor
+  const rows = await executor
     .select({ businessId: documents.businessId, number: documents.number })
     .from(documents)
-    .where(
-      isOneOf(
-        documents.number,
-        reserved.map(({ number }) => number),
-      ),
-    )
-  const usedNumbers = new Set(
-    sameNumbered.filter((row) => row.businessId === key.businessId).map((row) => row.number),
-  )
-  return reserved.filter(({ number }) => !usedNumbers.has(number))
+    .where(isOneOf(documents.number, numbers))
+  return new Set(rows.filter((row) => row.businessId === businessId).map((row) => row.number))
 }

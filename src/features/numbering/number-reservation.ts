@@ -2,8 +2,12 @@ import { and, eq } from 'drizzle-orm'
 
 import { hasApiErrorCode } from '@/api/api-error'
 import type { Executor } from '@/db/database'
-import { numberBlocks, numberRequests, type DocumentType } from '@/db/schema'
-import { getToday, type ServiceContext } from '@/features/businesses/service-context'
+import { numberBlocks, numberRequests, type DocumentType, type NumberSeries } from '@/db/schema'
+import {
+  getToday,
+  type DeviceContext,
+  type ServiceContext,
+} from '@/features/businesses/service-context'
 import type { SyncContext } from '@/features/sync/sync-context'
 import { addDaysToDate, getFiscalYear, getMonthNumber, type BusinessDate } from '@/lib/dates'
 
@@ -12,11 +16,12 @@ import { isInSeries, listAvailableNumbers, type SeriesKey } from './number-repos
 
 const MARCH = 3
 const DAYS_IN_MARCH = 31
+const REFUSAL_CODES = ['forbidden', 'not_found', 'invalid_request', 'series_exhausted']
 
 type StoreContext = Omit<ServiceContext, 'membership'>
 
 export function getSeriesKey(
-  { businessId, storeId }: StoreContext,
+  { businessId, storeId }: Pick<SeriesKey, 'businessId' | 'storeId'>,
   documentType: DocumentType,
   date: BusinessDate,
 ): SeriesKey {
@@ -37,6 +42,17 @@ export async function queueNumberRequest(
     await transaction.insert(numberRequests).values({ ...key, requestId })
 }
 
+/** Returns whether fewer than one block's numbers remain. */
+async function queueRequestIfLow(
+  context: DeviceContext,
+  transaction: Executor,
+  key: SeriesKey,
+): Promise<boolean> {
+  if ((await listAvailableNumbers(transaction, key)).length >= BLOCK_SIZE) return false
+  await queueNumberRequest(transaction, key, context.generateId())
+  return true
+}
+
 /** Asks for another block when fewer than one block's numbers remain for `date`'s fiscal year. */
 export async function requestNumbers(
   context: StoreContext,
@@ -44,11 +60,9 @@ export async function requestNumbers(
   date: BusinessDate,
 ): Promise<void> {
   const key = getSeriesKey(context, documentType, date)
-  const isLow = await context.database.runTransaction(async (transaction) => {
-    if ((await listAvailableNumbers(transaction, key)).length >= BLOCK_SIZE) return false
-    await queueNumberRequest(transaction, key, context.generateId())
-    return true
-  })
+  const isLow = await context.database.runTransaction((transaction) =>
+    queueRequestIfLow(context, transaction, key),
+  )
   if (isLow) context.notifyChange('outbox')
 }
 
@@ -72,6 +86,19 @@ export async function prepareStoreForBilling(context: ServiceContext): Promise<v
   }
 }
 
+/** A raised start or a longer prefix can make the blocks that this device holds unusable. */
+export async function refillChangedSeries(
+  context: DeviceContext,
+  transaction: Executor,
+  changedSeries: readonly NumberSeries[],
+): Promise<void> {
+  for (const series of changedSeries) {
+    const key = getSeriesKey(series, series.documentType, getToday(context))
+    const blockCount = await transaction.$count(numberBlocks, isInSeries(numberBlocks, key))
+    if (blockCount > 0) await queueRequestIfLow(context, transaction, key)
+  }
+}
+
 export async function sendNumberRequests(context: SyncContext, businessId: string): Promise<void> {
   const requests = await context.database
     .select()
@@ -82,7 +109,7 @@ export async function sendNumberRequests(context: SyncContext, businessId: strin
       .request('post', '/numbers/reserve', { body: { ...request, deviceId: context.deviceId } })
       .catch((error: unknown) => {
         // A refusal is final; billing continues in the overflow series.
-        if (hasApiErrorCode(error, 'forbidden', 'not_found', 'series_exhausted')) return null
+        if (hasApiErrorCode(error, ...REFUSAL_CODES)) return null
         throw error
       })
     await context.database.runTransaction(async (transaction) => {

@@ -1,14 +1,15 @@
 import type { Executor } from '@/db/database'
-import { serverCopies, type RecordPatch, type RecordType } from '@/db/schema'
-import { replaceRows } from '@/db/sql-helpers'
+import type { RecordPatch, RecordType } from '@/db/schema'
 import type { DeviceContext } from '@/features/businesses/service-context'
 import { RuleError } from '@/lib/rule-error'
 
+import { summarizeChange } from './change-summary'
 import { enqueueChange } from './outbox-repository'
 import { applyPatch, createUpdatePatch } from './patches'
+import { retainServerCopies } from './rebase'
 import { loadRecordsByKey } from './record-repository'
 import { storeRecords } from './record-store'
-import { formatRecordKey, type LocalRecord, type RecordFields, type RecordKey } from './records'
+import { formatRecordKey, type RecordFields, type RecordKey } from './records'
 import { createChangeTimestamp } from './server-clock'
 
 export type ChangeContext = DeviceContext & { businessId: string }
@@ -31,10 +32,16 @@ export interface ChangeWriter {
   ): void
 }
 
+interface ChangeOptions {
+  /** An earlier timestamp makes default records lose the merge to any user's edit. */
+  timestamp?: number
+}
+
 /** Runs one user action: its records, their derived rows and its outbox entry commit together. */
 export async function commitChange<Result>(
   context: ChangeContext,
   action: (change: ChangeWriter) => Result | Promise<Result>,
+  options: ChangeOptions = {},
 ): Promise<Result> {
   const result = await context.database.runTransaction(async (transaction) => {
     const writes = new Map<string, RecordPatch>()
@@ -52,7 +59,7 @@ export async function commitChange<Result>(
       createRecord: (recordType, id, fields) => addWrite({ recordType, id }, true, fields),
       updateRecord: (recordType, id, fields) => addWrite({ recordType, id }, false, fields),
     })
-    await saveWrites(context, transaction, [...writes.values()])
+    await saveWrites(context, transaction, [...writes.values()], options)
     return actionResult
   })
   context.notifyChange('outbox')
@@ -63,6 +70,7 @@ async function saveWrites(
   context: ChangeContext,
   transaction: Executor,
   writes: readonly RecordPatch[],
+  options: ChangeOptions,
 ): Promise<void> {
   const { businessId, userId } = context
   const currentRecords = await loadRecordsByKey(transaction, writes)
@@ -74,9 +82,17 @@ async function saveWrites(
   })
   if (patches.length === 0) return
 
-  const timestamp = await createChangeTimestamp(transaction, context.getTime())
+  const timestamp =
+    options.timestamp ?? (await createChangeTimestamp(transaction, context.getTime()))
+  const summary = summarizeChange(patches, currentRecords)
   await retainServerCopies(transaction, patches, currentRecords)
-  await enqueueChange(transaction, { id: context.generateId(), businessId, timestamp, patches })
+  await enqueueChange(transaction, {
+    id: context.generateId(),
+    businessId,
+    timestamp,
+    patches,
+    summary,
+  })
   await storeRecords(
     transaction,
     patches.map((patch) => {
@@ -84,19 +100,4 @@ async function saveWrites(
       return { ...patch, record: applyPatch(current, { businessId, timestamp, patch }, userId) }
     }),
   )
-}
-
-/** Call before queuing patches for `keys`. A record with `syncedAt` is still the server's copy. */
-export function retainServerCopies(
-  transaction: Executor,
-  keys: readonly RecordKey[],
-  currentRecords: ReadonlyMap<string, LocalRecord>,
-): Promise<void> {
-  const copies = keys.flatMap((key) => {
-    const record = currentRecords.get(formatRecordKey(key))
-    return record && record.syncedAt !== null
-      ? [{ ...key, businessId: record.businessId, record }]
-      : []
-  })
-  return replaceRows(transaction, serverCopies, copies)
 }

@@ -1,7 +1,13 @@
+import { and, eq } from 'drizzle-orm'
 import { isEqual } from 'es-toolkit'
 
-import { memberships, type Membership } from '@/db/schema'
+import type { Executor } from '@/db/database'
+import { truncateWriteAheadLog } from '@/db/open-database'
+import { drafts, images, memberships, type Membership } from '@/db/schema'
 import { replaceRows } from '@/db/sql-helpers'
+import { hasPermission, hasStoreAccess } from '@/features/businesses/permissions'
+import type { DocumentDraft } from '@/features/documents/document-draft'
+import { DOCUMENT_RULES, getLedgerPermission } from '@/features/documents/document-rules'
 
 import { resetBusinessData } from './rebase'
 import { recordServerTime } from './server-clock'
@@ -22,12 +28,40 @@ export async function refreshMemberships(context: SyncContext): Promise<Membersh
     for (const { businessId } of stored) {
       if (!activeBusinessIds.has(businessId)) {
         await resetBusinessData(transaction, context.userId, businessId)
+        await deleteUploadedImages(transaction, businessId)
       }
     }
     await transaction.delete(memberships)
     await replaceRows(transaction, memberships, response.memberships)
+    await deleteForbiddenDrafts(transaction, response.memberships)
     return true
   })
-  if (hasChanged) context.notifyChange('data')
+  if (hasChanged) {
+    context.notifyChange('data')
+    await truncateWriteAheadLog(context.database)
+  }
   return response.memberships
+}
+
+async function deleteUploadedImages(transaction: Executor, businessId: string): Promise<void> {
+  await transaction
+    .delete(images)
+    .where(and(eq(images.businessId, businessId), eq(images.isUploaded, true)))
+}
+
+/** A draft copies purchase prices and bills, so it goes when the user can no longer save it. */
+async function deleteForbiddenDrafts(
+  transaction: Executor,
+  activeMemberships: readonly Membership[],
+): Promise<void> {
+  for (const draft of await transaction.select().from(drafts)) {
+    const { ledgerType } = DOCUMENT_RULES[(draft.content as DocumentDraft).type]
+    const canSave = activeMemberships.some(
+      (membership) =>
+        membership.businessId === draft.businessId &&
+        hasStoreAccess(membership, draft.storeId) &&
+        hasPermission(membership, getLedgerPermission(ledgerType, 'create')),
+    )
+    if (!canSave) await transaction.delete(drafts).where(eq(drafts.id, draft.id))
+  }
 }

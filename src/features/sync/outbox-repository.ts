@@ -1,8 +1,8 @@
-import { count, desc, eq, type SQL } from 'drizzle-orm'
+import { count, eq, max, type SQL } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
-import { outboxChanges, outboxPatches, type RecordPatch } from '@/db/schema'
+import { outboxChanges, outboxPatches, type ChangeSummary, type RecordPatch } from '@/db/schema'
 import { isOneOf, replaceRows } from '@/db/sql-helpers'
 
 /** One user action. The server applies it whole or not at all. */
@@ -11,6 +11,7 @@ export interface Change {
   businessId: string
   timestamp: number
   patches: RecordPatch[]
+  summary: ChangeSummary
 }
 
 export interface QueuedChange extends Change {
@@ -28,8 +29,8 @@ export async function enqueueChange(
   transaction: Executor,
   change: Change & { sequence?: number },
 ): Promise<void> {
-  const { id, businessId, timestamp, sequence, patches } = change
-  await transaction.insert(outboxChanges).values({ id, businessId, timestamp, sequence })
+  const { id, businessId, timestamp, sequence, summary, patches } = change
+  await transaction.insert(outboxChanges).values({ id, businessId, timestamp, sequence, summary })
   await replaceRows(
     transaction,
     outboxPatches,
@@ -108,9 +109,7 @@ export async function listQueuedBusinessIds(executor: Executor): Promise<string[
 
 export async function getNewestQueuedTimestamp(executor: Executor): Promise<number> {
   const [newest] = await executor
-    .select()
+    .select({ timestamp: max(outboxChanges.timestamp) })
     .from(outboxChanges)
-    .orderBy(desc(outboxChanges.sequence))
-    .limit(1)
   return newest?.timestamp ?? 0
 }

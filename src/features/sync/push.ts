@@ -1,13 +1,11 @@
 import { ApiError, hasApiErrorCode } from '@/api/api-error'
 import type { Schemas } from '@/api/types'
-import type { Executor } from '@/db/database'
-import { rejectedChanges } from '@/db/schema'
-import { replaceRows } from '@/db/sql-helpers'
+import type { RejectionReason } from '@/db/schema'
 
 import { deleteQueuedChanges, listQueuedChanges, type QueuedChange } from './outbox-repository'
-import { applyServerStates } from './rebase'
-import { loadRecordsByKey } from './record-repository'
-import { convertServerRecord, formatRecordKey, type RecordState } from './records'
+import { applyServerStates, loadServerCopies } from './rebase'
+import { convertServerRecord, type RecordState } from './records'
+import { saveRejectedChange } from './rejected-change-repository'
 import { recordServerTime } from './server-clock'
 import type { SyncContext, SyncObserver } from './sync-context'
 
@@ -18,7 +16,7 @@ interface PushOutcome {
   result: Schemas['ChangeResult']
 }
 
-/** A change leaves the outbox only with its own result, so any failure is safe to retry. */
+/** A change leaves the outbox only with the server's answer, so any failure is safe to retry. */
 export async function pushOutbox(
   context: SyncContext,
   businessId: string,
@@ -26,20 +24,34 @@ export async function pushOutbox(
 ): Promise<void> {
   let batchSize = MAX_CHANGES_PER_PUSH
   for (;;) {
+    observer.throwIfStopped?.()
     const changes = await listQueuedChanges(context.database, businessId, batchSize)
     if (changes.length === 0) return
     try {
       const rejectedCount = await pushBatch(context, businessId, changes)
+      context.notifyChange('data')
       if (rejectedCount > 0) observer.onChangesRejected?.(rejectedCount)
     } catch (error) {
-      if (changes.length === 1 || !isBatchTooLarge(error)) throw error
+      if (changes.length === 1 || !canSmallerBatchSucceed(error)) throw error
       batchSize = Math.ceil(changes.length / 2)
     }
   }
 }
 
-function isBatchTooLarge(error: unknown): boolean {
-  return hasApiErrorCode(error, 'timeout') || (error instanceof ApiError && error.status === 413)
+function isBodyTooLarge(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 413
+}
+
+function canSmallerBatchSucceed(error: unknown): boolean {
+  return hasApiErrorCode(error, 'timeout', 'invalid_request') || isBodyTooLarge(error)
+}
+
+/** Returns null unless sending these changes again would block the outbox forever. */
+function getRequestRejectionReason(error: unknown, changeCount: number): RejectionReason | null {
+  if (hasApiErrorCode(error, 'forbidden')) return 'forbidden'
+  if (changeCount > 1) return null
+  if (hasApiErrorCode(error, 'invalid_request')) return 'invalid'
+  return isBodyTooLarge(error) ? 'too_large' : null
 }
 
 /** Returns the number of rejected changes. */
@@ -48,28 +60,17 @@ async function pushBatch(
   businessId: string,
   changes: readonly QueuedChange[],
 ): Promise<number> {
-  const response = await context.api.request('post', '/sync/push', {
-    body: { businessId, deviceId: context.deviceId, changes: changes.map(serializeChange) },
-  })
-  const outcomes = changes.map((change, index): PushOutcome => {
-    const result = response.results[index]
-    if (result?.changeId !== change.id) throw new ApiError('invalid_response', 200)
-    return { change, result }
-  })
-
-  await context.database.runTransaction(async (transaction) => {
-    await recordServerTime(transaction, response.serverTime, context.getTime())
-    for (const { change, result } of outcomes) {
-      if (result.rejection) await saveRejection(transaction, change, result.rejection)
-    }
-    await deleteQueuedChanges(
-      transaction,
-      changes.map((change) => change.id),
-    )
-    await applyServerStates(transaction, context.userId, outcomes.flatMap(getServerStates))
-  })
-  context.notifyChange('data')
-  return outcomes.filter((outcome) => outcome.result.rejection).length
+  const body = { businessId, deviceId: context.deviceId, changes: changes.map(serializeChange) }
+  try {
+    const response = await context.api.request('post', '/sync/push', { body })
+    await storeResults(context, changes, response)
+    return response.results.filter((result) => result.rejection).length
+  } catch (error) {
+    const reason = getRequestRejectionReason(error, changes.length)
+    if (reason === null) throw error
+    await rejectChanges(context, changes, reason)
+    return changes.length
+  }
 }
 
 export function serializeChange({ id, timestamp, patches }: QueuedChange): Schemas['Change'] {
@@ -79,6 +80,29 @@ export function serializeChange({ id, timestamp, patches }: QueuedChange): Schem
     values: patch.values,
   }))
   return { id, timestamp, records }
+}
+
+async function storeResults(
+  context: SyncContext,
+  changes: readonly QueuedChange[],
+  response: Schemas['PushResponse'],
+): Promise<void> {
+  const outcomes = changes.map((change, index): PushOutcome => {
+    const result = response.results[index]
+    if (result?.changeId !== change.id) throw new ApiError('invalid_response', 200)
+    return { change, result }
+  })
+  await context.database.runTransaction(async (transaction) => {
+    await recordServerTime(transaction, response.serverTime, context.getTime())
+    for (const { change, result } of outcomes) {
+      if (result.rejection) await saveRejectedChange(transaction, change, result.rejection.code)
+    }
+    await deleteQueuedChanges(
+      transaction,
+      changes.map((change) => change.id),
+    )
+    await applyServerStates(transaction, context.userId, outcomes.flatMap(getServerStates))
+  })
 }
 
 function getServerStates({ change, result }: PushOutcome): RecordState[] {
@@ -91,16 +115,22 @@ function getServerStates({ change, result }: PushOutcome): RecordState[] {
   })
 }
 
-async function saveRejection(
-  transaction: Executor,
-  change: QueuedChange,
-  rejection: Schemas['Rejection'],
+/** A refused request returns no records, so they revert to their last server copies. */
+function rejectChanges(
+  context: SyncContext,
+  changes: readonly QueuedChange[],
+  reason: RejectionReason,
 ): Promise<void> {
-  const visibleRecords = await loadRecordsByKey(transaction, change.patches)
-  const snapshots = change.patches.map(
-    (patch) => visibleRecords.get(formatRecordKey(patch)) ?? null,
-  )
-  await replaceRows(transaction, rejectedChanges, [
-    { ...change, snapshots, code: rejection.code, detail: rejection.message },
-  ])
+  return context.database.runTransaction(async (transaction) => {
+    for (const change of changes) await saveRejectedChange(transaction, change, reason)
+    await deleteQueuedChanges(
+      transaction,
+      changes.map((change) => change.id),
+    )
+    const copies = await loadServerCopies(
+      transaction,
+      changes.flatMap((change) => change.patches),
+    )
+    await applyServerStates(transaction, context.userId, copies)
+  })
 }

@@ -7,12 +7,12 @@ import { groupBy, uniqBy } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
 import { serverCopies, syncCursors } from '@/db/schema'
-import { replaceRows } from '@/db/sql-helpers'
+import { isOneOf, replaceRows } from '@/db/sql-helpers'
 
 import { listBusinessPatches, listRecordPatches } from './outbox-repository'
 import { applyPatch } from './patches'
 import { deleteBusinessRecords, storeRecords } from './record-store'
-import { formatRecordKey, type RecordKey, type RecordState } from './records'
+import { formatRecordKey, type LocalRecord, type RecordKey, type RecordState } from './records'
 
 export async function applyServerStates(
   transaction: Executor,
@@ -63,6 +63,38 @@ export async function resetBusinessData(
       record: null,
     })),
   )
+}
+
+/** Call before queuing patches for `keys`. A record with `syncedAt` is still the server's copy. */
+export function retainServerCopies(
+  transaction: Executor,
+  keys: readonly RecordKey[],
+  currentRecords: ReadonlyMap<string, LocalRecord>,
+): Promise<void> {
+  const copies = keys.flatMap((key) => {
+    const record = currentRecords.get(formatRecordKey(key))
+    return record && record.syncedAt !== null
+      ? [{ ...key, businessId: record.businessId, record }]
+      : []
+  })
+  return replaceRows(transaction, serverCopies, copies)
+}
+
+/** The retained server state of each of `keys`; null for a record that the server never sent. */
+export async function loadServerCopies(
+  executor: Executor,
+  keys: readonly RecordKey[],
+): Promise<RecordState[]> {
+  const ids = keys.map((key) => key.id)
+  const copies = await executor.select().from(serverCopies).where(isOneOf(serverCopies.id, ids))
+  const recordsByKey = new Map(
+    copies.map((copy) => [formatRecordKey(copy), copy.record as LocalRecord]),
+  )
+  return keys.map(({ recordType, id }) => ({
+    recordType,
+    id,
+    record: recordsByKey.get(formatRecordKey({ recordType, id })) ?? null,
+  }))
 }
 
 async function deleteServerCopies(

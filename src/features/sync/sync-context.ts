@@ -10,6 +10,8 @@ export interface SyncObserver {
   /** `fraction` runs from 0 to 1 over a pull of several pages. */
   onPullProgress?(fraction: number): void
   onChangesRejected?(changeCount: number): void
+  /** Runs before each batch and page, so that sign-out does not wait for a long sync. */
+  throwIfStopped?(): void
 }
 
 /** For actions that need a connection: they call the API, then pull the result. */

@@ -54,6 +54,7 @@ export function createSyncScheduler({ runCycle, reportError }: SchedulerOptions)
     onPullProgress: (pullProgress) => state.setState({ pullProgress }),
     onChangesRejected: (changeCount) =>
       state.setState(({ rejectionCount }) => ({ rejectionCount: rejectionCount + changeCount })),
+    throwIfStopped,
   }
   const mutex = new Mutex()
   let queuedCycle: Promise<void> | null = null
@@ -62,9 +63,13 @@ export function createSyncScheduler({ runCycle, reportError }: SchedulerOptions)
   let isInForeground = false
   let isStopped = false
 
+  function throwIfStopped(): void {
+    if (isStopped) throw new ApiError('unauthorized')
+  }
+
   async function runQueuedCycle(): Promise<void> {
     queuedCycle = null
-    if (isStopped) throw new ApiError('unauthorized')
+    throwIfStopped()
     clearTimeout(timer)
     state.setState({ isSyncing: true })
     try {
