@@ -9,6 +9,8 @@ import type { AppServices } from '@/platform/services'
 import { BarcodeCamera } from './barcode-camera'
 import { DatePicker } from './date-picker'
 import { fileSharing } from './file-sharing'
+import { fontReader } from './font-reader'
+import { HtmlView } from './html-view'
 import { imagePicker } from './image-picker'
 import { pagePrinter } from './page-printer'
 import { readPreviewSetting } from './preview-storage'
@@ -23,6 +25,7 @@ export function createPreviewServices(): AppServices {
     crashReporter: { reportError: (error) => console.error(error) },
     cryptography,
     fileSharing,
+    fontReader,
     haptics: { signalSuccess: noop },
     imagePicker,
     links: {
@@ -36,5 +39,6 @@ export function createPreviewServices(): AppServices {
     sqlite,
     BarcodeCamera,
     DatePicker,
+    HtmlView,
   }
 }

@@ -3,7 +3,9 @@ import { crashReporter } from './crash-reporter'
 import { cryptography } from './cryptography'
 import { DatePicker } from './date-picker'
 import { fileSharing } from './file-sharing'
+import { fontReader } from './font-reader'
 import { haptics } from './haptics'
+import { HtmlView } from './html-view'
 import { imagePicker } from './image-picker'
 import { links } from './links'
 import { locale } from './locale'
@@ -19,6 +21,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     crashReporter,
     cryptography,
     fileSharing,
+    fontReader,
     haptics,
     imagePicker,
     links,
@@ -29,5 +32,6 @@ export function createPhoneServices(apiUrl: string): AppServices {
     sqlite,
     BarcodeCamera,
     DatePicker,
+    HtmlView,
   }
 }

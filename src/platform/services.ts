@@ -7,7 +7,9 @@ import type { CrashReporter } from './crash-reporter'
 import type { Cryptography } from './cryptography'
 import type { DatePickerProps } from './date-picker'
 import type { FileSharing } from './file-sharing'
+import type { FontReader } from './font-reader'
 import type { Haptics } from './haptics'
+import type { HtmlViewProps } from './html-view'
 import type { ImagePicker } from './image-picker'
 import type { Links } from './links'
 import type { Locale } from './locale'
@@ -22,6 +24,7 @@ export interface AppServices {
   crashReporter: CrashReporter
   cryptography: Cryptography
   fileSharing: FileSharing
+  fontReader: FontReader
   haptics: Haptics
   imagePicker: ImagePicker
   links: Links
@@ -32,4 +35,5 @@ export interface AppServices {
   sqlite: Sqlite
   BarcodeCamera: ComponentType<BarcodeCameraProps>
   DatePicker: ComponentType<DatePickerProps>
+  HtmlView: ComponentType<HtmlViewProps>
 }

@@ -1,0 +1,44 @@
+import type { TemplateId } from '@/db/schema'
+import { translate } from '@/i18n/translate'
+import { html, type Html } from '@/lib/html'
+
+import type { PrintModel } from '../models/print-model'
+import type { PrintPage } from '../print-page'
+import { boldTemplate } from './bold'
+import { classicTemplate } from './classic'
+import { minimalTemplate } from './minimal'
+import { modernTemplate } from './modern'
+import { NARROW_SCREEN_CSS, SECTION_CSS } from './section-styles'
+import type { Template } from './sections'
+
+const TEMPLATES: Record<TemplateId, Template> = {
+  modern: modernTemplate,
+  classic: classicTemplate,
+  minimal: minimalTemplate,
+  bold: boldTemplate,
+}
+
+export const TEMPLATE_IDS = Object.keys(TEMPLATES) as TemplateId[]
+
+export type CopySelection = 'original' | 'all'
+
+function renderCopy(model: PrintModel, copyLabel: string | undefined): Html {
+  return html`<article>
+    ${model.isCancelled && html`<p class="cancelled-mark">${translate('printing.cancelled')}</p>`}
+    ${copyLabel && html`<p class="copy-label muted paper-only">${copyLabel}</p>`}
+    ${model.declaration && html`<p class="declaration">${model.declaration}</p>`}
+    ${TEMPLATES[model.templateId].render(model)}
+  </article>`
+}
+
+export function buildTemplatePage(
+  model: PrintModel,
+  copies: CopySelection = 'original',
+): PrintPage {
+  const copyLabels = copies === 'all' ? model.copyLabels : [model.copyLabels[0]]
+  return {
+    title: model.fileTitle,
+    body: html`${copyLabels.map((copyLabel) => renderCopy(model, copyLabel))}`,
+    css: SECTION_CSS + TEMPLATES[model.templateId].css + NARROW_SCREEN_CSS,
+  }
+}
