@@ -1,5 +1,6 @@
-import { and, between, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm'
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm'
 
+import { matchesDatePage, orderNewestFirst, type DateCursor } from '@/db/date-paging'
 import { expenseCategories, expenses, type Expense } from '@/db/schema'
 import { containsText, isOneOf, sumIntegers } from '@/db/sql-helpers'
 import type { ServiceContext } from '@/features/businesses/service-context'
@@ -17,7 +18,7 @@ export interface ExpenseFilter {
   searchText?: string
 }
 
-export interface ExpenseRow {
+export interface ExpenseSummary {
   expense: Expense
   /** Null until the category has reached this phone. */
   categoryName: string | null
@@ -29,55 +30,46 @@ export interface ExpenseTotals {
   inputCreditPaise: number
 }
 
-export type ExpenseCursor = Pick<Expense, 'date' | 'id'>
-
 /** Newest first. */
 export async function listExpensePage(
   context: ServiceContext,
   filter: ExpenseFilter,
-  cursor: ExpenseCursor | null,
-): Promise<Page<ExpenseRow, ExpenseCursor>> {
-  const range = { from: filter.range.from, to: cursor?.date ?? filter.range.to }
+  cursor: DateCursor | null,
+): Promise<Page<ExpenseSummary, DateCursor>> {
   const rows = await context.database
     .select({ expense: expenses, categoryName: expenseCategories.name })
     .from(expenses)
     .leftJoin(expenseCategories, HAS_CATEGORY)
-    .where(
-      and(
-        matchesFilter(context, { ...filter, range }),
-        cursor
-          ? sql`(${expenses.date}, ${expenses.id}) < (${cursor.date}, ${cursor.id})`
-          : undefined,
-      ),
-    )
-    .orderBy(desc(expenses.date), desc(expenses.id))
+    .where(matchesFilter(context, filter, cursor))
+    .orderBy(...orderNewestFirst(expenses))
     .limit(PAGE_SIZE)
-  return createPage(rows, ({ expense }) => ({ date: expense.date, id: expense.id }))
+  return createPage(rows, ({ expense }) => expense)
 }
 
 export async function getExpenseTotals(
   context: ServiceContext,
   filter: ExpenseFilter,
 ): Promise<ExpenseTotals> {
-  const [totals] = await context.database
+  const [totals] = await context.reportDatabase
     .select({
       amountPaise: sumIntegers(expenses.amountPaise),
       inputCreditPaise: sumIntegers(TAX_PAISE, eq(expenses.hasInputCredit, true)),
     })
     .from(expenses)
     .leftJoin(expenseCategories, HAS_CATEGORY)
-    .where(matchesFilter(context, filter))
+    .where(matchesFilter(context, filter, null))
   return totals!
 }
 
 function matchesFilter(
   context: ServiceContext,
   { storeIds, range, categoryId, searchText }: ExpenseFilter,
+  cursor: DateCursor | null,
 ): SQL | undefined {
   const searchedColumns = [expenseCategories.name, expenses.note, expenses.billNumber]
   return and(
     eq(expenses.businessId, context.businessId),
-    between(expenses.date, range.from, range.to),
+    matchesDatePage(expenses, range, cursor),
     isOneOf(expenses.storeId, storeIds),
     isNull(expenses.cancelledAt),
     categoryId ? eq(expenses.categoryId, categoryId) : undefined,

@@ -1,5 +1,7 @@
-import type { Business } from '@/db/schema'
+import type { Executor } from '@/db/database'
+import type { Business, Expense } from '@/db/schema'
 import { requireUnlockedDates } from '@/features/businesses/books-lock'
+import { requireBusinessRecord } from '@/features/businesses/business-record'
 import { requirePermission } from '@/features/businesses/permissions'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { getGstinStateCode } from '@/features/gst/gstin'
@@ -7,6 +9,7 @@ import { calculateTaxAmounts } from '@/features/gst/tax-amounts'
 import { commitChange } from '@/features/sync/change-service'
 import { requireRecord } from '@/features/sync/record-repository'
 import type { RecordFields } from '@/features/sync/records'
+import { RuleError } from '@/lib/rule-error'
 
 type ExpenseFields = Omit<RecordFields<'expense'>, 'storeId' | 'cancelledAt'>
 
@@ -49,4 +52,39 @@ export async function createExpense(context: ServiceContext, input: ExpenseInput
     })
   })
   return expenseId
+}
+
+/** The expense stays in the store where it was recorded. */
+export async function updateExpense(
+  context: ServiceContext,
+  expenseId: string,
+  input: ExpenseInput,
+): Promise<void> {
+  requirePermission(context.membership, 'manage_expenses')
+  await commitChange(context, async (change) => {
+    const stored = await requireExpense(change.transaction, context.businessId, expenseId)
+    await requireUnlockedDates(change.transaction, context.businessId, [stored.date, input.date])
+    const business = await requireRecord(change.transaction, 'business', context.businessId)
+    change.updateRecord('expense', expenseId, buildExpenseFields(business, input))
+  })
+}
+
+export async function deleteExpense(context: ServiceContext, expenseId: string): Promise<void> {
+  requirePermission(context.membership, 'manage_expenses')
+  await commitChange(context, async (change) => {
+    const stored = await requireExpense(change.transaction, context.businessId, expenseId)
+    await requireUnlockedDates(change.transaction, context.businessId, [stored.date])
+    change.updateRecord('expense', expenseId, { cancelledAt: context.getTime() })
+  })
+}
+
+/** Refuses a deleted expense as not found. */
+export async function requireExpense(
+  executor: Executor,
+  businessId: string,
+  expenseId: string,
+): Promise<Expense> {
+  const expense = await requireBusinessRecord(executor, businessId, 'expense', expenseId)
+  if (expense.cancelledAt !== null) throw new RuleError('errors.notFound')
+  return expense
 }

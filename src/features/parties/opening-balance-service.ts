@@ -1,4 +1,7 @@
-import type { LedgerType, PartyType } from '@/db/schema'
+import { and, eq } from 'drizzle-orm'
+
+import { openingBalances, type LedgerType, type PartyType } from '@/db/schema'
+import { sumIntegers } from '@/db/sql-helpers'
 import { requireUnlockedDates } from '@/features/businesses/books-lock'
 import { requirePermission } from '@/features/businesses/permissions'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
@@ -57,4 +60,13 @@ export async function writeOpeningBalances(
   if (changedDates.length === 0) return
   requirePermission(context.membership, 'manage_parties')
   await requireUnlockedDates(change.transaction, context.businessId, changedDates)
+}
+
+/** The party's opening balance in the context's store; positive when the party owes. */
+export async function getOpeningBalance(context: ServiceContext, partyId: string): Promise<number> {
+  const [row] = await context.database
+    .select({ amountPaise: sumIntegers(openingBalances.amountPaise) })
+    .from(openingBalances)
+    .where(and(eq(openingBalances.partyId, partyId), eq(openingBalances.storeId, context.storeId)))
+  return row!.amountPaise
 }

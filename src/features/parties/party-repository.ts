@@ -3,12 +3,11 @@ import { and, eq, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm'
 import { ledgerEntries, parties, partyBalances, type LedgerType, type Party } from '@/db/schema'
 import { containsText, isOneOf, sumIntegers } from '@/db/sql-helpers'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
-import { IS_OPEN_ENTRY } from '@/features/payments/ledger-repository'
-import { normalizeDigits } from '@/lib/number-parsing'
+import { isOpenPartyEntry } from '@/features/payments/ledger-repository'
 import { createPage, PAGE_SIZE, type Page } from '@/lib/paging'
-import { normalizePhone } from '@/lib/phone'
 import { RuleError } from '@/lib/rule-error'
 
+import { normalizePhoneSearch } from './party-phones'
 import { canSeeSuppliers, isVisibleLedger, isVisibleParty } from './party-visibility'
 
 export const BALANCE_SIDES = ['toCollect', 'toPay'] as const
@@ -108,23 +107,6 @@ export async function getBalanceTotals(
   return canSeeSuppliers(membership) ? totals! : { ...totals!, toPayPaise: 0 }
 }
 
-/** Maps each phone number in use to a party that has it. */
-export async function loadPartiesByPhone(
-  context: ServiceContext,
-): Promise<Map<string, Pick<Party, 'id' | 'name'>>> {
-  const rows = await context.database
-    .select({ id: parties.id, name: parties.name, phone: parties.phone })
-    .from(parties)
-    .where(
-      and(
-        eq(parties.businessId, context.businessId),
-        isNull(parties.deletedAt),
-        isVisibleParty(context.membership),
-      ),
-    )
-  return new Map(rows.flatMap(({ phone, ...party }) => (phone ? [[phone, party]] : [])))
-}
-
 function selectSummaries(
   context: ServiceContext,
   storeIds: readonly string[],
@@ -164,12 +146,9 @@ function selectOverdue(context: ServiceContext, storeIds: readonly string[]): SQ
   return sql`(
     SELECT ${sumIntegers(ledgerEntries.remainingPaise)} FROM ${ledgerEntries}
     WHERE ${and(
-      IS_OPEN_ENTRY,
-      eq(ledgerEntries.businessId, context.businessId),
-      eq(ledgerEntries.partyId, parties.id),
+      isOpenPartyEntry(context.businessId, parties.id, storeIds),
       eq(ledgerEntries.role, 'debit'),
       eq(ledgerEntries.ledgerType, 'sales'),
-      isOneOf(ledgerEntries.storeId, storeIds),
       lt(ledgerEntries.dueDate, getToday(context)),
     )})`
 }
@@ -190,11 +169,6 @@ function matchesSearch(searchText: string): SQL | undefined {
     // A GSTIN starts with digits; letters alone would match parts of unrelated ones.
     /^\d\d[a-z]/i.test(searchText) ? containsText(parties.gstin, searchText) : undefined,
   )
-}
-
-/** Converts a whole or partly typed phone number to the form in which phones are stored. */
-export function normalizePhoneSearch(searchText: string): string {
-  return normalizePhone(searchText) ?? normalizeDigits(searchText).replace(/\s/g, '')
 }
 
 function isAfterCursor({ name, id }: PartyCursor): SQL {

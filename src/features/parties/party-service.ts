@@ -1,7 +1,7 @@
-import type { PartyType } from '@/db/schema'
+import type { Permission } from '@/db/schema'
 import { requirePermission } from '@/features/businesses/permissions'
 import type { ServiceContext } from '@/features/businesses/service-context'
-import { commitChange } from '@/features/sync/change-service'
+import { commitChange, type ChangeWriter } from '@/features/sync/change-service'
 import { requireRecord } from '@/features/sync/record-repository'
 import type { RecordFields } from '@/features/sync/records'
 
@@ -22,28 +22,33 @@ export const DEFAULT_PARTY_FIELDS: Omit<PartyFields, 'name'> = {
   deletedAt: null,
 }
 
-function requirePartyPermission(context: ServiceContext, type: PartyType): void {
-  requirePermission(context.membership, type === 'supplier' ? 'manage_parties' : 'manage_customers')
-}
-
 /** `openingBalancePaise` is positive when the party owes the business. */
-export async function createParty(
+export function createParty(
   context: ServiceContext,
   input: NewParty,
   openingBalancePaise = 0,
 ): Promise<string> {
-  const fields = { ...DEFAULT_PARTY_FIELDS, ...input }
-  requirePartyPermission(context, fields.type)
-  const partyId = context.generateId()
-  await commitChange(context, async (change) => {
-    change.createRecord('party', partyId, fields)
+  return commitChange(context, async (change) => {
+    const partyId = writeParty(context, change, input)
+    const partyType = input.type ?? DEFAULT_PARTY_FIELDS.type
     await writeOpeningBalances(context, change, [
-      { partyId, partyType: fields.type, amountPaise: openingBalancePaise },
+      { partyId, partyType, amountPaise: openingBalancePaise },
     ])
+    return partyId
   })
-  return partyId
 }
 
+/** Creates all of `inputs` or none. */
+export function createParties(
+  context: ServiceContext,
+  inputs: readonly NewParty[],
+): Promise<string[]> {
+  return commitChange(context, (change) =>
+    inputs.map((input) => writeParty(context, change, input)),
+  )
+}
+
+/** Without `openingBalancePaise`, the opening balance in the context's store stays as it is. */
 export async function updateParty(
   context: ServiceContext,
   partyId: string,
@@ -53,12 +58,44 @@ export async function updateParty(
   await commitChange(context, async (change) => {
     const stored = await requireRecord(change.transaction, 'party', partyId)
     const partyType = fields.type ?? stored.type
-    requirePartyPermission(context, stored.type)
-    requirePartyPermission(context, partyType)
+    const permission = partyType === stored.type ? getEditPermission(stored) : 'manage_parties'
+    requirePermission(context.membership, permission)
     change.updateRecord('party', partyId, fields)
     if (openingBalancePaise === undefined) return
     await writeOpeningBalances(context, change, [
       { partyId, partyType, amountPaise: openingBalancePaise },
     ])
   })
+}
+
+/** Its documents, payments and balance stay. */
+export function deleteParty(context: ServiceContext, partyId: string): Promise<void> {
+  return setDeletionTime(context, partyId, context.getTime())
+}
+
+export function restoreParty(context: ServiceContext, partyId: string): Promise<void> {
+  return setDeletionTime(context, partyId, null)
+}
+
+export function getEditPermission(party: PartyFields): Permission {
+  const isActiveCustomer = party.type !== 'supplier' && party.deletedAt === null
+  return isActiveCustomer ? 'manage_customers' : 'manage_parties'
+}
+
+function writeParty(context: ServiceContext, change: ChangeWriter, input: NewParty): string {
+  const fields = { ...DEFAULT_PARTY_FIELDS, ...input }
+  const permission = fields.type === 'customer' ? 'manage_customers' : 'manage_parties'
+  requirePermission(context.membership, permission)
+  const partyId = context.generateId()
+  change.createRecord('party', partyId, fields)
+  return partyId
+}
+
+async function setDeletionTime(
+  context: ServiceContext,
+  partyId: string,
+  deletedAt: number | null,
+): Promise<void> {
+  requirePermission(context.membership, 'manage_parties')
+  await commitChange(context, (change) => change.updateRecord('party', partyId, { deletedAt }))
 }

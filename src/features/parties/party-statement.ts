@@ -4,6 +4,7 @@ import { and, between, desc, eq, gt, sql, type SQL } from 'drizzle-orm'
 import { ledgerEntries, type Party } from '@/db/schema'
 import { isOneOf, sumIntegers } from '@/db/sql-helpers'
 import type { ServiceContext } from '@/features/businesses/service-context'
+import type { PartyScope } from '@/features/payments/ledger-repository'
 import { selectLedgerRows, type LedgerRow } from '@/features/payments/ledger-rows'
 import type { DateRange } from '@/lib/date-ranges'
 import { createPage, PAGE_SIZE, type Page } from '@/lib/paging'
@@ -31,10 +32,8 @@ export interface PartyStatement {
   closingBalancePaise: number
 }
 
-export interface LedgerFilter {
-  partyId: string
+interface LedgerFilter extends PartyScope {
   range: DateRange
-  storeIds: readonly string[]
 }
 
 export async function loadPartyStatement(

@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit'
+
 import type { LedgerEntry } from '@/db/schema'
 import type { DeviceContext } from '@/features/businesses/service-context'
 import type { ChangeWriter } from '@/features/sync/change-service'
@@ -22,6 +24,14 @@ export function planAllocations(
     unallocatedPaise -= sharePaise
   }
   return targets
+}
+
+/** Moves the entry `entryId`, if it is among `entries`, to the front. */
+export function prioritizeEntry<Entry extends { id: string }>(
+  entries: readonly Entry[],
+  entryId: string | undefined,
+): Entry[] {
+  return partition(entries, (entry) => entry.id === entryId).flat()
 }
 
 /** Adds to `change` one allocation between `source` and each target, which has the other role. */

@@ -12,6 +12,7 @@ import type {
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
 
 export const PAYMENT_MODES: readonly PaymentMode[] = ['cash', 'upi', 'card', 'bank', 'cheque']
+export const PAYMENT_DIRECTIONS: readonly PaymentDirection[] = ['in', 'out']
 
 type LedgerSource = Pick<LedgerEntry, 'id' | 'businessId' | 'storeId' | 'partyId' | 'date'>
 type LedgerEffect = Pick<
@@ -27,6 +28,10 @@ export function getSettlingDirection(ledgerType: LedgerType, role: LedgerRole): 
 /** A receipt from a customer or a payment to a supplier is a credit; a refund is a debit. */
 export function getPaymentRole(ledgerType: LedgerType, direction: PaymentDirection): LedgerRole {
   return direction === getSettlingDirection(ledgerType, 'debit') ? 'credit' : 'debit'
+}
+
+export function isRefund(payment: Pick<Payment, 'ledgerType' | 'direction'>): boolean {
+  return getPaymentRole(payment.ledgerType, payment.direction) === 'debit'
 }
 
 export function getOppositeRole(role: LedgerRole): LedgerRole {

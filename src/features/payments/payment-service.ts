@@ -11,7 +11,12 @@ import type { RecordFields } from '@/features/sync/records'
 import { formatMoneyShort } from '@/lib/number-format'
 import { RuleError } from '@/lib/rule-error'
 
-import { planAllocations, writeAllocations, type AllocationTarget } from './allocations'
+import {
+  planAllocations,
+  prioritizeEntry,
+  writeAllocations,
+  type AllocationTarget,
+} from './allocations'
 import { getOppositeRole, getPaymentRole } from './ledger-entries'
 import { listOpenEntries } from './ledger-repository'
 
@@ -24,6 +29,8 @@ export interface NewPayment extends Pick<
   partyId: string
   /** Defaults to the party's open entries, oldest first. */
   allocations?: readonly AllocationTarget[]
+  /** The default allocations settle this entry before the oldest. */
+  firstEntryId?: string
 }
 
 /** Adds a payment and its allocations to `change`, and returns the payment's id. */
@@ -43,7 +50,7 @@ export function writePayment(
 /** Records a party's payment or refund in the context's store, and returns its id. */
 export async function recordPayment(
   context: ServiceContext,
-  { allocations, ...input }: NewPayment,
+  { allocations, firstEntryId, ...input }: NewPayment,
 ): Promise<string> {
   requirePermission(context.membership, getLedgerPermission(input.ledgerType, 'create'))
   const { businessId, storeId } = context
@@ -56,7 +63,8 @@ export async function recordPayment(
       storeId,
       role,
     })
-    const targets = allocations ?? planAllocations(input.amountPaise, openEntries)
+    const targets =
+      allocations ?? planAllocations(input.amountPaise, prioritizeEntry(openEntries, firstEntryId))
     requireValidAllocations(input.amountPaise, targets, openEntries)
     const fields = {
       ...input,

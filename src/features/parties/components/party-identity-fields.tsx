@@ -9,7 +9,7 @@ import { useTranslate } from '@/i18n/use-translate'
 import { normalizePhone } from '@/lib/phone'
 
 import type { PartyFormValues } from '../party-form'
-import { loadPartiesByPhone } from '../party-repository'
+import { loadPartiesByPhone } from '../party-phones'
 
 interface PartyIdentityFieldsProps {
   form: SchemaForm<PartyFormValues>
