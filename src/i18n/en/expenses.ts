@@ -7,7 +7,6 @@ export const expenses = {
   emptyAction: 'Add your first expense',
   spent: 'Spent',
   inputCredit: 'GST credit',
-  category: 'Category',
   gstAmount: 'GST {{amount}}',
   editor: {
     newTitle: 'New expense',
@@ -25,16 +24,6 @@ export const expenses = {
     deleteTitle: 'Delete this expense?',
     deleteMessage: '{{amount}} is removed from your expenses and reports. This cannot be undone.',
     deleted: 'Expense deleted',
-  },
-  categories: {
-    title: 'Expense categories',
-    new: 'New Category',
-    edit: 'Edit category',
-    emptyTitle: 'No categories',
-    emptyMessage: 'Add one for each kind of cost, such as Rent.',
-    deleteMessage: 'Expenses already in this category keep it. New ones cannot use it.',
-    usage_one: '{{count}} expense',
-    usage_other: '{{count}} expenses',
   },
   defaultCategories: {
     rent: 'Rent',

@@ -17,7 +17,6 @@ export const parties = {
   overdue: 'Overdue',
   advance: 'Advance',
   openingBalance: 'Opening balance',
-  group: 'Group',
   creditDays: 'Credit days',
   billingAddress: 'Billing address',
   picker: {
@@ -75,22 +74,5 @@ export const parties = {
     newSale: 'New Sale',
     newPurchase: 'New Purchase',
     newQuotation: 'New Quotation',
-  },
-  groups: {
-    title: 'Party groups',
-    new: 'New Group',
-    edit: 'Edit group',
-    emptyTitle: 'No groups yet',
-    emptyMessage: 'Group parties by area or trade, such as Wholesale or Hotels.',
-    deleteMessage: 'Parties already in this group keep it. No others can join it.',
-    usage_one: '{{count}} party',
-    usage_other: '{{count}} parties',
-  },
-  namedList: {
-    saved: '{{name}} saved',
-    deleteTitle: 'Delete {{name}}?',
-    deleted: '{{name}} deleted',
-    duplicateName: 'This name is already in the list.',
-    addNamed: 'Add “{{name}}”',
   },
 }

@@ -9,7 +9,6 @@ export const expenses: typeof en.expenses = {
   emptyAction: 'पहला खर्चा लिखें',
   spent: 'कुल खर्चा',
   inputCredit: 'GST क्रेडिट',
-  category: 'कैटेगरी',
   gstAmount: 'GST {{amount}}',
   editor: {
     newTitle: 'नया खर्चा',
@@ -27,16 +26,6 @@ export const expenses: typeof en.expenses = {
     deleteTitle: 'यह खर्चा हटाएँ?',
     deleteMessage: '{{amount}} खर्चों और रिपोर्ट से हट जाएगा। यह वापस नहीं होगा।',
     deleted: 'खर्चा हटा दिया',
-  },
-  categories: {
-    title: 'खर्चे की कैटेगरी',
-    new: 'नई कैटेगरी',
-    edit: 'कैटेगरी बदलें',
-    emptyTitle: 'कोई कैटेगरी नहीं',
-    emptyMessage: 'हर तरह के खर्चे के लिए एक जोड़ें, जैसे किराया।',
-    deleteMessage: 'पुराने खर्चे इसी कैटेगरी में रहेंगे। नए खर्चे इसमें नहीं लिखे जाएँगे।',
-    usage_one: '{{count}} खर्चा',
-    usage_other: '{{count}} खर्चे',
   },
   defaultCategories: {
     rent: 'किराया',

@@ -19,7 +19,6 @@ export const parties: typeof en.parties = {
   overdue: 'तारीख निकली',
   advance: 'एडवांस',
   openingBalance: 'पुराना बैलेंस',
-  group: 'ग्रुप',
   creditDays: 'उधार के दिन',
   billingAddress: 'बिल का पता',
   picker: {
@@ -76,22 +75,5 @@ export const parties: typeof en.parties = {
     newSale: 'नई बिक्री',
     newPurchase: 'नई खरीद',
     newQuotation: 'नया कोटेशन',
-  },
-  groups: {
-    title: 'पार्टी ग्रुप',
-    new: 'नया ग्रुप',
-    edit: 'ग्रुप बदलें',
-    emptyTitle: 'अभी कोई ग्रुप नहीं',
-    emptyMessage: 'पार्टियों को इलाके या धंधे से बाँटें, जैसे थोक या होटल।',
-    deleteMessage: 'जो पार्टियाँ इस ग्रुप में हैं वे इसी में रहेंगी। नई पार्टी इसमें नहीं जुड़ेगी।',
-    usage_one: '{{count}} पार्टी',
-    usage_other: '{{count}} पार्टियाँ',
-  },
-  namedList: {
-    saved: '{{name}} सेव हो गया',
-    deleteTitle: '{{name}} हटाएँ?',
-    deleted: '{{name}} हटा दिया',
-    duplicateName: 'यह नाम पहले से लिस्ट में है।',
-    addNamed: '“{{name}}” जोड़ें',
   },
 }

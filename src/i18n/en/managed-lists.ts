@@ -1,0 +1,28 @@
+export const managedLists = {
+  saved: '{{name}} saved',
+  deleteTitle: 'Delete {{name}}?',
+  deleted: '{{name}} deleted',
+  duplicateName: 'This name is already in the list.',
+  party_group: {
+    label: 'Group',
+    title: 'Party groups',
+    new: 'New Group',
+    edit: 'Edit group',
+    emptyTitle: 'No groups yet',
+    emptyMessage: 'Group parties by area or trade, such as Wholesale or Hotels.',
+    deleteMessage: 'Parties already in this group keep it. No others can join it.',
+    usage_one: '{{count}} party',
+    usage_other: '{{count}} parties',
+  },
+  expense_category: {
+    label: 'Category',
+    title: 'Expense categories',
+    new: 'New Category',
+    edit: 'Edit category',
+    emptyTitle: 'No categories',
+    emptyMessage: 'Add one for each kind of cost, such as Rent.',
+    deleteMessage: 'Expenses already in this category keep it. New ones cannot use it.',
+    usage_one: '{{count}} expense',
+    usage_other: '{{count}} expenses',
+  },
+}
