@@ -18,6 +18,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A restored database would share its number blocks with the phone that it came from.
     allowBackup: false,
+    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -30,6 +31,13 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Tarazu lists your contacts so that you can add them as customers or suppliers.',
+      },
     ],
     [
       'expo-image-picker',

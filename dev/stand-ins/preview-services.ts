@@ -7,6 +7,7 @@ import { network } from '@/platform/network'
 import type { AppServices } from '@/platform/services'
 
 import { BarcodeCamera } from './barcode-camera'
+import { contacts } from './contacts'
 import { DatePicker } from './date-picker'
 import { fileSharing } from './file-sharing'
 import { fontReader } from './font-reader'
@@ -22,6 +23,7 @@ const DEV_API_URL = 'http://127.0.0.1:8000'
 export function createPreviewServices(): AppServices {
   return {
     apiTransport: { baseUrl: readPreviewSetting('apiUrl') ?? DEV_API_URL },
+    contacts,
     crashReporter: { reportError: (error) => console.error(error) },
     cryptography,
     fileSharing,

@@ -1,4 +1,5 @@
 import { BarcodeCamera } from './barcode-camera'
+import { contacts } from './contacts'
 import { crashReporter } from './crash-reporter'
 import { cryptography } from './cryptography'
 import { DatePicker } from './date-picker'
@@ -18,6 +19,7 @@ import { sqlite } from './sqlite'
 export function createPhoneServices(apiUrl: string): AppServices {
   return {
     apiTransport: { baseUrl: apiUrl },
+    contacts,
     crashReporter,
     cryptography,
     fileSharing,

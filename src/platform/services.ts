@@ -3,6 +3,7 @@ import type { ComponentType } from 'react'
 import type { ApiTransport } from '@/api/api-client'
 
 import type { BarcodeCameraProps } from './barcode-camera'
+import type { Contacts } from './contacts'
 import type { CrashReporter } from './crash-reporter'
 import type { Cryptography } from './cryptography'
 import type { DatePickerProps } from './date-picker'
@@ -21,6 +22,7 @@ import type { Sqlite } from './sqlite'
 /** Everything that the app needs from the device. The entry point passes it to `AppRoot`. */
 export interface AppServices {
   apiTransport: ApiTransport
+  contacts: Contacts
   crashReporter: CrashReporter
   cryptography: Cryptography
   fileSharing: FileSharing
