@@ -57,7 +57,7 @@ export async function writeDocumentEdit(
 
   const keepsParty = stored.partyId !== null && stored.partyId === content.partyId
   const limitPaise = keepsParty ? content.grandTotalPaise : 0
-  const settledPaise = await trimAllocations(context, change, stored, limitPaise)
+  const settledPaise = await trimAllocations(context, change, stored.id, limitPaise)
   await cancelWalkInPayments(context, change, stored.id)
   const document = { ...stored, ...revision }
   await writeSettlement(context, change, document, { ...settlement, payments }, settledPaise)

@@ -1,12 +1,19 @@
-import { and, between, count, desc, eq, isNull, or, sql, type SQL } from 'drizzle-orm'
+import { and, eq, isNull, lt, or, sql, type SQL } from 'drizzle-orm'
 
-import { documents, type DocumentHeader, type DocumentType, type LedgerType } from '@/db/schema'
+import { matchesDatePage, orderNewestFirst, type DateCursor } from '@/db/date-paging'
+import {
+  documents,
+  ledgerEntries,
+  type DocumentHeader,
+  type DocumentType,
+  type LedgerType,
+} from '@/db/schema'
 import { containsText, isOneOf, sumIntegers } from '@/db/sql-helpers'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
-import type { DateRange } from '@/lib/date-ranges'
+import { ALL_TIME, type DateRange } from '@/lib/date-ranges'
 import { createPage, PAGE_SIZE, type Page } from '@/lib/paging'
 
-import { listDocumentTypes } from './document-rules'
+import { DOCUMENT_RULES, listDocumentTypes } from './document-rules'
 import {
   BALANCE_PAISE,
   DOCUMENT_STATUS,
@@ -39,8 +46,6 @@ export interface DocumentFilter {
   searchText?: string
 }
 
-export type DocumentCursor = Pick<DocumentHeader, 'date' | 'id'>
-
 export interface DocumentSummary extends Pick<
   DocumentHeader,
   'id' | 'type' | 'number' | 'date' | 'dueDate' | 'partyName' | 'grandTotalPaise' | 'syncedAt'
@@ -50,12 +55,13 @@ export interface DocumentSummary extends Pick<
 }
 
 export interface DocumentListTotals {
-  /** Every row of the list, cancelled ones included. */
+  /** The documents that add to `totalPaise`. */
   documentCount: number
-  /** With tax: bills less returns and notes, or the sum of one type when the filter names it. */
+  /** With tax: bills less returns and notes, or the plain sum when the filter excludes bills. */
   totalPaise: number
-  /** The part of `totalPaise` that is not settled. */
+  /** What is unsettled on the documents that `documentCount` counts. */
   balancePaise: number
+  overduePaise: number
 }
 
 export const SUMMARY_COLUMNS = {
@@ -75,17 +81,13 @@ export const SUMMARY_COLUMNS = {
 export async function listDocumentPage(
   context: ServiceContext,
   filter: DocumentFilter,
-  cursor: DocumentCursor | null,
-): Promise<Page<DocumentSummary, DocumentCursor>> {
-  const range = { from: filter.range.from, to: cursor?.date ?? filter.range.to }
-  const isAfterCursor = cursor
-    ? sql`(${documents.date}, ${documents.id}) < (${cursor.date}, ${cursor.id})`
-    : undefined
-  const rows = await context.database
+  cursor: DateCursor | null,
+): Promise<Page<DocumentSummary, DateCursor>> {
+  const rows = await context.reportDatabase
     .select(SUMMARY_COLUMNS)
     .from(documents)
-    .where(and(matchesFilter(context, { ...filter, range }), isAfterCursor))
-    .orderBy(desc(documents.date), desc(documents.id))
+    .where(matchesFilter(context, filter, cursor))
+    .orderBy(...orderNewestFirst(documents))
     .limit(PAGE_SIZE)
   return createPage(rows, ({ date, id }) => ({ date, id }))
 }
@@ -94,27 +96,50 @@ export async function getDocumentTotals(
   context: ServiceContext,
   filter: DocumentFilter,
 ): Promise<DocumentListTotals> {
-  const sign = filter.type ? sql`1` : LEDGER_SIGN
+  const sign = filter.type || !hasBalances(filter) ? sql`1` : LEDGER_SIGN
+  const isAdded = sql`${sign} > 0`
+  const { remainingPaise, dueDate } = ledgerEntries
   const [totals] = await context.reportDatabase
     .select({
-      documentCount: count(),
-      totalPaise: sumIntegers(
-        sql`${sign} * ${documents.grandTotalPaise}`,
-        isNull(documents.cancelledAt),
-      ),
-      balancePaise: sumIntegers(sql`${sign} * ${BALANCE_PAISE}`),
+      documentCount: sumIntegers(isAdded),
+      totalPaise: sumIntegers(sql`${sign} * ${documents.grandTotalPaise}`),
+      balancePaise: sumIntegers(remainingPaise, isAdded),
+      overduePaise: sumIntegers(remainingPaise, lt(dueDate, getToday(context))),
     })
     .from(documents)
-    .where(matchesFilter(context, filter))
+    .leftJoin(ledgerEntries, eq(ledgerEntries.id, documents.id))
+    .where(and(matchesFilter(context, filter, null), isNull(documents.cancelledAt)))
   return totals!
 }
 
-function matchesFilter(context: ServiceContext, filter: DocumentFilter): SQL | undefined {
+export async function hasDocuments(
+  context: ServiceContext,
+  filter: Pick<DocumentFilter, 'storeIds' | 'ledgerType'>,
+): Promise<boolean> {
+  const rows = await context.reportDatabase
+    .select({ id: documents.id })
+    .from(documents)
+    .where(matchesFilter(context, { ...filter, range: ALL_TIME }, null))
+    .limit(1)
+  return rows.length > 0
+}
+
+/** False when `filter` lists only offers, orders or challans. */
+export function hasBalances({ type, status }: Pick<DocumentFilter, 'type' | 'status'>): boolean {
+  if (type) return DOCUMENT_RULES[type].ledgerRole !== null
+  return status !== 'pending' && status !== 'converted'
+}
+
+function matchesFilter(
+  context: ServiceContext,
+  filter: DocumentFilter,
+  cursor: DateCursor | null,
+): SQL | undefined {
   const { storeIds, ledgerType, range, type, status, partyId } = filter
   const searchText = filter.searchText?.trim()
   return and(
     eq(documents.businessId, context.businessId),
-    between(documents.date, range.from, range.to),
+    matchesDatePage(documents, range, cursor),
     isOneOf(documents.storeId, storeIds),
     isOneOf(documents.type, type ? [type] : listDocumentTypes(ledgerType)),
     partyId ? eq(documents.partyId, partyId) : undefined,

@@ -8,8 +8,9 @@ import {
   documents,
   type TradeDocument,
 } from '@/db/schema'
-import { loadRecords, requireRecord } from '@/features/sync/record-repository'
-import { RuleError } from '@/lib/rule-error'
+import { requireBusinessRecord } from '@/features/businesses/business-record'
+import type { ServiceContext } from '@/features/businesses/service-context'
+import { loadRecords } from '@/features/sync/record-repository'
 
 import type { LinkKind } from './document-rules'
 import { buildRemainingQuantity } from './document-sql'
@@ -22,15 +23,12 @@ export interface DocumentAllocation {
   appliedPaise: number
 }
 
-/** Refuses a document of another business as not found. */
-export async function requireDocument(
-  executor: Executor,
-  businessId: string,
+export function loadDocument(
+  context: ServiceContext,
   documentId: string,
+  executor: Executor = context.database,
 ): Promise<TradeDocument> {
-  const document = await requireRecord(executor, 'document', documentId)
-  if (document.businessId !== businessId) throw new RuleError('errors.notFound')
-  return document
+  return requireBusinessRecord(executor, context.businessId, 'document', documentId)
 }
 
 /** The conversions and returns of `sourceId` that are not cancelled. */

@@ -56,6 +56,12 @@ export const DOCUMENT_RULES: Record<DocumentType, DocumentRules> = {
 
 export const DOCUMENT_TYPES = Object.keys(DOCUMENT_RULES) as DocumentType[]
 
+/** The type that records a sale or a purchase. */
+export const BILL_TYPE_BY_LEDGER: Record<LedgerType, DocumentType> = {
+  sales: 'invoice',
+  purchase: 'purchase_bill',
+}
+
 export const MAX_LINE_COUNT = 500
 export const MAX_CHARGE_COUNT = 20
 

@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm'
 
-import { drafts, type TradeDocument } from '@/db/schema'
+import { drafts, type DocumentType, type TradeDocument } from '@/db/schema'
 import { requireUnlockedDates } from '@/features/businesses/books-lock'
 import { requirePermission } from '@/features/businesses/permissions'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { assignDocumentNumber } from '@/features/numbering/number-assignment'
+import { findLedgerEntry } from '@/features/payments/ledger-repository'
 import { commitChange } from '@/features/sync/change-service'
 import { findRecord, requireRecord } from '@/features/sync/record-repository'
 import { getFiscalYear } from '@/lib/dates'
@@ -14,7 +15,7 @@ import { cancelWalkInPayments } from './counter-payments'
 import { buildDocumentContent, copyBusiness } from './document-content'
 import type { DocumentDraft } from './document-draft'
 import { writeDocumentEdit } from './document-edit'
-import { loadLinkedDocuments, requireDocument } from './document-repository'
+import { loadDocument, loadLinkedDocuments } from './document-repository'
 import { DOCUMENT_RULES, getLedgerPermission } from './document-rules'
 import { writeSettlement, type Settlement } from './document-settlement'
 import { requireValidContent, requireValidLink } from './document-validation'
@@ -31,10 +32,7 @@ export async function createDocument(
   draft: DocumentDraft,
   settlement: Settlement = {},
 ): Promise<TradeDocument> {
-  requirePermission(
-    context.membership,
-    getLedgerPermission(DOCUMENT_RULES[draft.type].ledgerType, 'create'),
-  )
+  requireDocumentPermission(context, draft.type, 'create')
   await commitChange(context, async (change) => {
     const { transaction } = change
     await transaction.delete(drafts).where(eq(drafts.id, draft.id))
@@ -77,8 +75,8 @@ export async function updateDocument(
   settlement: Settlement = {},
 ): Promise<TradeDocument> {
   await commitChange(context, async (change) => {
-    const stored = await requireDocument(change.transaction, context.businessId, draft.id)
-    requireEditPermission(context, stored)
+    const stored = await loadDocument(context, draft.id, change.transaction)
+    requireDocumentPermission(context, stored.type, 'edit')
     if (stored.cancelledAt !== null) throw new RuleError('documents.errors.cancelled')
     if (getFiscalYear(draft.date) !== getFiscalYear(stored.date)) {
       throw new RuleError('documents.errors.fiscalYearChanged', {
@@ -98,8 +96,8 @@ export async function cancelDocument(
   reason: string | null = null,
 ): Promise<void> {
   await commitChange(context, async (change) => {
-    const stored = await requireDocument(change.transaction, context.businessId, documentId)
-    requireEditPermission(context, stored)
+    const stored = await loadDocument(context, documentId, change.transaction)
+    requireDocumentPermission(context, stored.type, 'edit')
     if (stored.cancelledAt !== null) return
     await requireUnlockedDates(change.transaction, context.businessId, [stored.date])
     const [linked] = await loadLinkedDocuments(change.transaction, documentId)
@@ -112,9 +110,27 @@ export async function cancelDocument(
   })
 }
 
-function requireEditPermission(context: ServiceContext, document: TradeDocument): void {
-  requirePermission(
-    context.membership,
-    getLedgerPermission(DOCUMENT_RULES[document.type].ledgerType, 'edit'),
-  )
+/** Settles `creditPaise` of a saved bill from its party's advance. */
+export async function applyAdvance(
+  context: ServiceContext,
+  documentId: string,
+  creditPaise: number,
+): Promise<void> {
+  await commitChange(context, async (change) => {
+    const stored = await loadDocument(context, documentId, change.transaction)
+    requireDocumentPermission(context, stored.type, 'create')
+    const entry = await findLedgerEntry(change.transaction, documentId)
+    if (entry === null) throw new RuleError('documents.errors.cancelled')
+    const settledPaise = entry.amountPaise - entry.remainingPaise
+    await writeSettlement(context, change, stored, { creditPaise }, settledPaise)
+  })
+}
+
+function requireDocumentPermission(
+  context: ServiceContext,
+  type: DocumentType,
+  action: 'create' | 'edit',
+): void {
+  const { ledgerType } = DOCUMENT_RULES[type]
+  requirePermission(context.membership, getLedgerPermission(ledgerType, action))
 }

@@ -15,7 +15,7 @@ import {
   toDraftLine,
   type DocumentDraft,
 } from './document-draft'
-import { requireDocument } from './document-repository'
+import { loadDocument } from './document-repository'
 import { requireUsableSource } from './document-validation'
 import { loadDraftSource, type DraftSource } from './draft-source'
 
@@ -23,7 +23,7 @@ export async function loadEditDraft(
   context: ServiceContext,
   documentId: string,
 ): Promise<DocumentDraft> {
-  const document = await requireDocument(context.database, context.businessId, documentId)
+  const document = await loadDocument(context, documentId)
   if (document.cancelledAt !== null) throw new RuleError('documents.errors.cancelled')
   return toDraft(document)
 }
@@ -33,7 +33,7 @@ export async function loadDuplicateDraft(
   context: ServiceContext,
   documentId: string,
 ): Promise<DocumentDraft> {
-  const document = await requireDocument(context.database, context.businessId, documentId)
+  const document = await loadDocument(context, documentId)
   const original = toDraft(document)
   return {
     ...(await createDraftFrom(context, document, document.type)),
@@ -53,7 +53,7 @@ export async function loadLinkedDraft(
   sourceId: string,
   type: DocumentType,
 ): Promise<DocumentDraft> {
-  const document = await requireDocument(context.database, context.businessId, sourceId)
+  const document = await loadDocument(context, sourceId)
   const draft = { ...(await createDraftFrom(context, document, type)), sourceDocumentId: sourceId }
   const source = await loadDraftSource(context.database, draft)
   requireUsableSource(source, context.businessId, type)
@@ -87,7 +87,9 @@ async function createDraftFrom(
   const business = await requireRecord(database, 'business', businessId)
   const party = document.partyId ? await findRecord(database, 'party', document.partyId) : null
   const emptyDraft = createDraft(context.generateId(), type, business, getToday(context))
-  const draft = setDraftParty(emptyDraft, party, business)
+  const draft = party
+    ? setDraftParty(emptyDraft, party, business)
+    : { ...emptyDraft, ...pick(document, PARTY_COPY_FIELDS) }
   const hasPartyMoved = draft.partyStateCode !== document.partyStateCode
   return {
     ...draft,

@@ -1,0 +1,75 @@
+import { mapValues } from 'es-toolkit'
+import { useLocalSearchParams, useNavigation } from 'expo-router'
+import { z } from 'zod'
+
+import {
+  usePermission,
+  useToday,
+  useWorkspace,
+} from '@/features/businesses/components/use-workspace'
+import { PERIOD_PRESETS, resolvePeriod, type Period } from '@/lib/date-ranges'
+
+import { STATUS_FILTERS, type DocumentFilter } from '../document-list-repository'
+import { DOCUMENT_TYPES, listDocumentTypes } from '../document-rules'
+
+function ignoreInvalid<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
+  return schema.optional().catch(undefined)
+}
+
+const parametersSchema = z.object({
+  ledgerType: ignoreInvalid(z.enum(['sales', 'purchase'])),
+  period: ignoreInvalid(z.enum(PERIOD_PRESETS)),
+  from: ignoreInvalid(z.iso.date()),
+  to: ignoreInvalid(z.iso.date()),
+  type: ignoreInvalid(z.enum(DOCUMENT_TYPES)),
+  status: ignoreInvalid(z.enum(STATUS_FILTERS)),
+  partyId: ignoreInvalid(z.uuid()),
+  search: ignoreInvalid(z.string()),
+})
+
+type BillParameters = Partial<z.infer<typeof parametersSchema>>
+
+export interface BillFilters {
+  /** Its `searchText` is undefined while the search field is closed. */
+  filter: DocumentFilter
+  period: Period
+  /** Whether anything but the tab and the period narrows the list. */
+  isNarrowed: boolean
+  setParameters(parameters: BillParameters): void
+  setPeriod(period: Period): void
+  clearFilters(): void
+}
+
+/** The filters live in the route, so that a dashboard figure opens a list with the same total. */
+export function useBillFilters(): BillFilters {
+  const parameters = parametersSchema.parse(useLocalSearchParams())
+  // Unlike `router.setParams`, this addresses the tab even after another screen has opened.
+  const { setParams: setParameters } = useNavigation<{
+    setParams(parameters: BillParameters): void
+  }>()
+  const { storeIds } = useWorkspace()
+  const today = useToday()
+  const canSeePurchases = usePermission('manage_purchases')
+
+  const { from, to, status, partyId, search: searchText } = parameters
+  const ledgerType = (canSeePurchases && parameters.ledgerType) || 'sales'
+  const type = listDocumentTypes(ledgerType).find((listedType) => listedType === parameters.type)
+  const isNarrowed = Boolean(type || status || partyId || searchText)
+  // A search for a bill, or for what is overdue, must not stop at the start of the month.
+  const defaultPeriod = isNarrowed ? 'allTime' : 'month'
+  const period = parameters.period ?? (from && to ? { from, to } : defaultPeriod)
+  const range = resolvePeriod(period, today)
+
+  return {
+    filter: { storeIds, ledgerType, range, type, status, partyId, searchText },
+    period,
+    isNarrowed,
+    setParameters,
+    setPeriod: (newPeriod) =>
+      setParameters(
+        typeof newPeriod === 'string' ? { period: newPeriod } : { period: undefined, ...newPeriod },
+      ),
+    clearFilters: () =>
+      setParameters({ ...mapValues(parametersSchema.shape, () => undefined), ledgerType }),
+  }
+}
