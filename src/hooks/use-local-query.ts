@@ -7,12 +7,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query'
 
+import { useSession } from '@/features/auth/components/use-session'
 import {
   useServiceContext,
   useToday,
   useWorkspace,
 } from '@/features/businesses/components/use-workspace'
-import type { ServiceContext } from '@/features/businesses/service-context'
+import type { DeviceContext, ServiceContext } from '@/features/businesses/service-context'
 import type { Page } from '@/lib/paging'
 
 export const LOCAL_QUERY_KEY = 'local'
@@ -53,6 +54,18 @@ export function useLocalQuery<Data>(
 ): UseQueryResult<Data> {
   const context = useServiceContext()
   return useQuery<Data>({ ...useScopedOptions(key), queryFn: () => load(context) })
+}
+
+/** Like `useLocalQuery`, for data of the signed-in user that needs no open business. */
+export function useSessionQuery<Data>(
+  key: QueryKey,
+  load: (context: DeviceContext) => Promise<Data>,
+): UseQueryResult<Data> {
+  const { context } = useSession()
+  return useQuery({
+    queryKey: [LOCAL_QUERY_KEY, context.userId, ...key],
+    queryFn: () => load(context),
+  })
 }
 
 export function usePagedQuery<Row, Cursor>(

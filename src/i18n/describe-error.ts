@@ -1,4 +1,5 @@
 import { ApiError } from '@/api/api-error'
+import { isStorageFullError } from '@/db/database'
 import { RuleError } from '@/lib/rule-error'
 
 import { translate, type TranslationKey } from './translate'
@@ -9,6 +10,13 @@ const API_MESSAGE_KEYS: Record<string, TranslationKey> = {
   rate_limited: 'errors.rateLimited',
   forbidden: 'errors.forbidden',
   not_found: 'errors.notFound',
+  invalid_code: 'auth.errors.invalidCode',
+  mail_failed: 'auth.errors.mailFailed',
+  email_unverified: 'auth.errors.emailUnverified',
+  invalid_id_token: 'auth.errors.providerFailed',
+  already_member: 'staff.errors.alreadyMember',
+  invalid_invitation: 'staff.errors.invalidInvitation',
+  last_store: 'businesses.errors.lastStore',
 }
 
 /** False for a defect, which is worth a crash report. */
@@ -20,5 +28,5 @@ export function isExpectedError(error: unknown): boolean {
 export function describeError(error: unknown): string {
   if (error instanceof RuleError) return translate(error.messageKey, error.values)
   if (error instanceof ApiError) return translate(API_MESSAGE_KEYS[error.code] ?? 'errors.server')
-  return translate('errors.unexpected')
+  return translate(isStorageFullError(error) ? 'errors.storageFull' : 'errors.unexpected')
 }

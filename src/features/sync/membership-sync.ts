@@ -1,13 +1,14 @@
-import { and, eq } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 import { isEqual } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
 import { truncateWriteAheadLog } from '@/db/open-database'
-import { drafts, images, memberships, type Membership } from '@/db/schema'
+import { drafts, memberships, type Membership } from '@/db/schema'
 import { replaceRows } from '@/db/sql-helpers'
 import { hasPermission, hasStoreAccess } from '@/features/businesses/permissions'
 import type { DocumentDraft } from '@/features/documents/document-draft'
 import { DOCUMENT_RULES, getLedgerPermission } from '@/features/documents/document-rules'
+import { deleteBusinessImages } from '@/features/images/image-repository'
 
 import { resetBusinessData } from './rebase'
 import { recordServerTime } from './server-clock'
@@ -28,7 +29,7 @@ export async function refreshMemberships(context: SyncContext): Promise<Membersh
     for (const { businessId } of stored) {
       if (!activeBusinessIds.has(businessId)) {
         await resetBusinessData(transaction, context.userId, businessId)
-        await deleteUploadedImages(transaction, businessId)
+        await deleteBusinessImages(transaction, businessId)
       }
     }
     await transaction.delete(memberships)
@@ -41,12 +42,6 @@ export async function refreshMemberships(context: SyncContext): Promise<Membersh
     await truncateWriteAheadLog(context.database)
   }
   return response.memberships
-}
-
-async function deleteUploadedImages(transaction: Executor, businessId: string): Promise<void> {
-  await transaction
-    .delete(images)
-    .where(and(eq(images.businessId, businessId), eq(images.isUploaded, true)))
 }
 
 /** A draft copies purchase prices and bills, so it goes when the user can no longer save it. */

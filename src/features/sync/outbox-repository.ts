@@ -1,4 +1,4 @@
-import { count, eq, max, type SQL } from 'drizzle-orm'
+import { count, desc, eq, max, type SQL } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
@@ -60,6 +60,16 @@ export async function listQueuedChanges(
     ...change,
     patches: (rowsByChangeId[change.id] ?? []).map((row) => row.patch),
   }))
+}
+
+export type ChangeHeader = Omit<Change, 'patches'>
+
+/** Across all businesses, without their patches. */
+export function listNewestQueuedChanges(
+  executor: Executor,
+  limit: number,
+): Promise<ChangeHeader[]> {
+  return executor.select().from(outboxChanges).orderBy(desc(outboxChanges.sequence)).limit(limit)
 }
 
 export function listRecordPatches(

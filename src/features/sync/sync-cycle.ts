@@ -2,6 +2,7 @@ import { partition, union } from 'es-toolkit'
 
 import { definePreference } from '@/db/preference'
 import { activeSelection } from '@/features/businesses/active-selection'
+import { syncImages } from '@/features/images/image-sync'
 import { sendNumberRequests } from '@/features/numbering/number-reservation'
 
 import { refreshMemberships } from './membership-sync'
@@ -39,4 +40,5 @@ export async function runSyncCycle(
   const isFirstCycle = (await lastSyncTime.read(context.database)) === null
   await lastSyncTime.write(context.database, context.getTime())
   if (isFirstCycle) context.notifyChange('data')
+  for (const businessId of memberBusinessIds) await syncImages(context, businessId)
 }

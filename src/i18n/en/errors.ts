@@ -8,5 +8,6 @@ export const errors = {
   forbidden: 'Your role does not allow this. Ask the owner.',
   notFound: 'This record is no longer available.',
   booksLocked: 'The books are locked through {{date}}.',
+  storageFull: 'This was not saved because the phone is full. Free some space and try again.',
   noNumbers: 'Connect to the internet once to get bill numbers for this phone.',
 }

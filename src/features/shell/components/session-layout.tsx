@@ -8,6 +8,7 @@ import { SessionContext, useSessionController } from '@/features/auth/components
 import type { UserSession } from '@/features/auth/user-session'
 import { WorkspaceStateContext } from '@/features/businesses/components/use-workspace'
 import { loadWorkspaceState } from '@/features/businesses/workspace'
+import { useRejectionToast } from '@/features/sync/components/use-rejection-toast'
 import { LOCAL_QUERY_KEY } from '@/hooks/use-local-query'
 
 import { useQueryRefresh, useSyncTriggers } from './use-session-effects'
@@ -20,6 +21,7 @@ export function SessionLayout(): ReactNode {
 function SessionNavigator({ session }: { session: UserSession }): ReactNode {
   useQueryRefresh(session)
   useSyncTriggers(session)
+  useRejectionToast(session.scheduler)
   const { data: workspaceState } = useQuery({
     queryKey: [LOCAL_QUERY_KEY, session.user.id, 'workspaceState'],
     queryFn: () => session.context.database.runTransaction(loadWorkspaceState),

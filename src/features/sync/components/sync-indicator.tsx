@@ -1,20 +1,16 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useStore } from 'zustand'
 
 import { Icon, type IconName } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
-import { rejectedChanges } from '@/db/schema'
-import { useSession } from '@/features/auth/components/use-session'
-import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 import { createStyles } from '@/theme/theme'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens'
 
-import { countQueuedChanges } from '../outbox-repository'
+import { SYNC_STATUS_ICONS, useChangeCounts, useSyncStatus } from './use-sync-status'
 
 interface SyncSummary {
   icon: IconName
@@ -24,36 +20,18 @@ interface SyncSummary {
 
 function useSyncSummary(): SyncSummary {
   const t = useTranslate()
-  const failure = useStore(useSession().scheduler.state, (state) => state.failure)
-  const { data } = useLocalQuery(['syncCounts'], async ({ database }) => ({
-    queuedCount: await countQueuedChanges(database),
-    rejectedCount: await database.$count(rejectedChanges),
-  }))
-  const { queuedCount = 0, rejectedCount = 0 } = data ?? {}
-
+  const status = useSyncStatus()
+  const { queuedCount, rejectedCount } = useChangeCounts()
   if (rejectedCount > 0) {
-    return {
-      icon: 'alert-circle-outline',
-      label: t('sync.indicator.rejected', { count: rejectedCount }),
-      needsAttention: true,
-    }
+    const label = t('sync.indicator.rejected', { count: rejectedCount })
+    return { icon: 'alert-circle-outline', label, needsAttention: true }
   }
-  if (failure === 'offline') {
-    const label =
-      queuedCount > 0
-        ? t('sync.indicator.offlinePending', { count: queuedCount })
-        : t('sync.indicator.offline')
-    return { icon: 'cloud-offline-outline', label, needsAttention: true }
+  const labelKey = status === 'offline' && queuedCount > 0 ? 'offlinePending' : status
+  return {
+    icon: SYNC_STATUS_ICONS[status],
+    label: t(`sync.indicator.${labelKey}`, { count: queuedCount }),
+    needsAttention: status === 'offline' || status === 'failing',
   }
-  if (failure)
-    return { icon: 'sync-outline', label: t('sync.indicator.failing'), needsAttention: true }
-  if (queuedCount > 0)
-    return {
-      icon: 'cloud-upload-outline',
-      label: t('sync.indicator.syncing'),
-      needsAttention: false,
-    }
-  return { icon: 'cloud-done-outline', label: t('sync.indicator.synced'), needsAttention: false }
 }
 
 /** The labelled pill of the dashboard's navy header. */

@@ -1,0 +1,1 @@
+export { NotSavedScreen as default } from '@/features/sync/components/not-saved-screen'
