@@ -1,0 +1,141 @@
+import { sumBy } from 'es-toolkit'
+import { useState, type ReactNode } from 'react'
+
+import { SwitchField } from '@/components/form/switch-field'
+import { Footer } from '@/components/layout/footer'
+import { Button, type ButtonProps } from '@/components/ui/button'
+import type { PaymentMode } from '@/db/schema'
+import { useWorkspace } from '@/features/businesses/components/use-workspace'
+import type { CounterPayment } from '@/features/documents/document-draft'
+import { DOCUMENT_RULES } from '@/features/documents/document-rules'
+import { listOpenEntries } from '@/features/payments/ledger-repository'
+import { useLocalQuery } from '@/hooks/use-local-query'
+import { useTranslate } from '@/i18n/use-translate'
+import { formatMoneyShort } from '@/lib/number-format'
+
+import { getPaymentDirection } from '../editor-rules'
+import { BuyerSheet } from './buyer-sheet'
+import { TenderSheet } from './tender-sheet'
+import { TotalSummary } from './totals'
+import { UpiSheet } from './upi-sheet'
+import { useDocumentSaving, type AfterSave } from './use-document-saving'
+import { useDraftFields, useEditor, useEditorState } from './use-editor'
+
+/** What the party has paid or returned that no bill has used. Only a new bill is offered it. */
+function useAdvance(): number {
+  const { storeId, savedDocument } = useEditor().session
+  const { type, partyId } = useDraftFields('type', 'partyId')
+  const { ledgerType, ledgerRole } = DOCUMENT_RULES[type]
+  const isOffered = partyId !== null && ledgerRole === 'debit' && savedDocument === null
+  const filter = isOffered ? ({ storeId, partyId, ledgerType, role: 'credit' } as const) : null
+  const { data = [], isPlaceholderData } = useLocalQuery(
+    ['openCredits', filter],
+    async ({ database, businessId }) =>
+      filter ? listOpenEntries(database, { ...filter, businessId }) : [],
+  )
+  return isPlaceholderData ? 0 : sumBy(data, (entry) => entry.remainingPaise)
+}
+
+export function EditorFooter(): ReactNode {
+  const t = useTranslate()
+  const { upiId } = useWorkspace().business
+  const { savedDocument, walkInPayments } = useEditor().session
+  const { type, partyId } = useDraftFields('type', 'partyId')
+  const totalPaise = useEditorState(({ content }) => content.grandTotalPaise)
+  const isDisabled = useEditorState(({ draft, isClosing }) => isClosing || draft.lines.length === 0)
+  const [openSheet, setOpenSheet] = useState<'tender' | 'upi' | null>(null)
+  const [usesAdvance, setUsesAdvance] = useState(true)
+  const closeSheet = (): void => setOpenSheet(null)
+  const { requestSave, buyerPrompt } = useDocumentSaving(closeSheet)
+
+  const advancePaise = Math.min(useAdvance(), totalPaise)
+  const creditPaise = usesAdvance ? advancePaise : 0
+  const direction = getPaymentDirection(type)
+  const hasQr = direction === 'in' && upiId !== null
+
+  function saveDocument(afterSave: AfterSave, payments?: CounterPayment[]): Promise<void> {
+    return requestSave({ afterSave, payments, creditPaise })
+  }
+
+  function savePaidInFull(afterSave: AfterSave, mode: PaymentMode): Promise<void> {
+    return saveDocument(afterSave, [{ mode, amountPaise: totalPaise }])
+  }
+
+  /** The main button is last. */
+  function listButtons(): ButtonProps[] {
+    const openTenderSheet = (): void => setOpenSheet('tender')
+    const wasPaidAsWalkIn = walkInPayments.length > 0
+    if (direction !== null && partyId === null && !wasPaidAsWalkIn) {
+      return [
+        { label: t('editor.payment.split'), onPress: openTenderSheet },
+        {
+          label: t('common.paymentMode.upi'),
+          icon: 'qr-code-outline',
+          onPress: () => (hasQr ? setOpenSheet('upi') : savePaidInFull('view', 'upi')),
+        },
+        {
+          label: t('common.paymentMode.cash'),
+          icon: 'cash-outline',
+          onPress: () => savePaidInFull('view', 'cash'),
+        },
+      ]
+    }
+    const saveButtons: ButtonProps[] = [
+      { label: t('editor.saveAndPrint'), onPress: () => saveDocument('print') },
+      { label: t('common.save'), grow: 4, onPress: () => saveDocument('view') },
+    ]
+    // A party's saved bill takes its payments on its own screen, which shows the balance.
+    if (direction === null || (savedDocument && !wasPaidAsWalkIn)) return saveButtons
+    const isRefund = DOCUMENT_RULES[type].ledgerRole === 'credit'
+    return [
+      {
+        label: t(isRefund ? 'editor.payment.refund' : 'editor.payment.open'),
+        onPress: openTenderSheet,
+      },
+      ...saveButtons,
+    ]
+  }
+
+  const summary = (
+    <>
+      {advancePaise > 0 && (
+        <SwitchField
+          label={t('editor.payment.useAdvance', { amount: formatMoneyShort(advancePaise) })}
+          value={usesAdvance}
+          onChange={setUsesAdvance}
+        />
+      )}
+      <TotalSummary />
+    </>
+  )
+  return (
+    <Footer summary={summary}>
+      {listButtons().map((button, index, buttons) => (
+        <Button
+          key={button.label}
+          grow={1}
+          variant={index === buttons.length - 1 ? 'primary' : 'secondary'}
+          isDisabled={isDisabled}
+          {...button}
+        />
+      ))}
+      {openSheet === 'upi' && (
+        <UpiSheet
+          amountPaise={totalPaise}
+          onSave={(afterSave) => savePaidInFull(afterSave, 'upi')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'tender' && direction !== null && (
+        <TenderSheet
+          duePaise={totalPaise - creditPaise}
+          direction={direction}
+          hasQr={hasQr}
+          onSave={saveDocument}
+          onClose={closeSheet}
+        />
+      )}
+      {buyerPrompt && <BuyerSheet {...buyerPrompt} />}
+    </Footer>
+  )
+}

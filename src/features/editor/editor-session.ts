@@ -1,0 +1,113 @@
+/** Everything that the editor reads once, when it opens. */
+import type { Business, TradeDocument } from '@/db/schema'
+import { requireBusinessRecord } from '@/features/businesses/business-record'
+import { getToday, type ServiceContext } from '@/features/businesses/service-context'
+import { listWalkInPayments } from '@/features/documents/counter-payments'
+import {
+  createDraft,
+  setDraftParty,
+  type CounterPayment,
+  type DocumentDraft,
+} from '@/features/documents/document-draft'
+import { listLockedLineIds } from '@/features/documents/document-links'
+import { DOCUMENT_RULES } from '@/features/documents/document-rules'
+import {
+  loadDuplicateDraft,
+  loadEditDraft,
+  loadLinkedDraft,
+} from '@/features/documents/draft-loaders'
+import { loadDraftSource, type DraftSource } from '@/features/documents/draft-source'
+import { requireRecord } from '@/features/sync/record-repository'
+import { getBusinessDate } from '@/lib/dates'
+
+import { advanceDraftDate } from './draft-edits'
+import { findRouteDraft } from './draft-repository'
+import type { NewDocumentRequest } from './route-parameters'
+import { listFrequentItemIds } from './suggestion-repository'
+
+export interface EditorSession {
+  initialDraft: DocumentDraft
+  /** True when `initialDraft` has unsaved work from an earlier session. */
+  isRestored: boolean
+  routeKey: string
+  storeId: string
+  initialBusiness: Business
+  source: DraftSource | null
+  frequentItemIds: string[]
+  /** Null for a new document. */
+  savedDocument: TradeDocument | null
+  lockedLineIds: string[]
+  walkInPayments: CounterPayment[]
+}
+
+export function getRouteKey(context: ServiceContext, request: NewDocumentRequest): string {
+  const { type, partyId, sourceId, duplicateId } = request
+  return [context.storeId, type, partyId, sourceId, duplicateId].join(':')
+}
+
+export async function loadNewSession(
+  context: ServiceContext,
+  request: NewDocumentRequest,
+): Promise<EditorSession> {
+  const routeKey = getRouteKey(context, request)
+  const stored = await findRouteDraft(context, routeKey)
+  if (!stored) return buildSession(context, routeKey, await loadRequestedDraft(context, request))
+
+  const draft = advanceDraftDate(stored.draft, getBusinessDate(stored.updatedAt), getToday(context))
+  const session = await buildSession({ ...context, storeId: stored.storeId }, routeKey, draft)
+  return { ...session, isRestored: true }
+}
+
+export async function loadEditSession(
+  context: ServiceContext,
+  documentId: string,
+): Promise<EditorSession> {
+  const savedDraft = await loadEditDraft(context, documentId)
+  const savedDocument = await requireRecord(context.database, 'document', documentId)
+  // An unsaved edit of an older revision is not restored: it would undo another phone's edit.
+  const { revisionId: routeKey, storeId } = savedDocument
+  const stored = await findRouteDraft(context, routeKey)
+  return {
+    ...(await buildSession({ ...context, storeId }, routeKey, stored?.draft ?? savedDraft)),
+    isRestored: stored !== null,
+    savedDocument,
+    lockedLineIds: await listLockedLineIds(context.database, documentId),
+    walkInPayments: await listWalkInPayments(context.database, documentId),
+  }
+}
+
+async function loadRequestedDraft(
+  context: ServiceContext,
+  { type, partyId, sourceId, duplicateId }: NewDocumentRequest,
+): Promise<DocumentDraft> {
+  if (sourceId) return loadLinkedDraft(context, sourceId, type)
+  if (duplicateId) return loadDuplicateDraft(context, duplicateId)
+
+  const business = await requireRecord(context.database, 'business', context.businessId)
+  const draft = createDraft(context.generateId(), type, business, getToday(context))
+  if (!partyId) return draft
+  const party = await requireBusinessRecord(context.database, context.businessId, 'party', partyId)
+  return setDraftParty(draft, party, business)
+}
+
+async function buildSession(
+  context: ServiceContext,
+  routeKey: string,
+  initialDraft: DocumentDraft,
+): Promise<EditorSession> {
+  const source = await loadDraftSource(context.database, initialDraft)
+  const storeId = source?.document.storeId ?? context.storeId
+  const { ledgerType } = DOCUMENT_RULES[initialDraft.type]
+  return {
+    initialDraft,
+    isRestored: false,
+    routeKey,
+    storeId,
+    initialBusiness: await requireRecord(context.database, 'business', context.businessId),
+    source,
+    frequentItemIds: await listFrequentItemIds({ ...context, storeId }, ledgerType),
+    savedDocument: null,
+    lockedLineIds: [],
+    walkInPayments: [],
+  }
+}
