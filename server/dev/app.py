@@ -2,6 +2,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 
+from dev.identity_providers import FakeIdentityProviders, create_id_token_router
 from dev.mailbox import ConsoleMailer, create_mailbox_router
 from tarazu.main import create_app
 from tarazu.settings import RateLimits, Settings
@@ -19,7 +20,9 @@ def create_dev_settings(
 
 def create_dev_app(database_url: str, preview_origin: str) -> FastAPI:
     mailer = ConsoleMailer()
-    app = create_app(create_dev_settings(database_url), mailer)
+    providers = FakeIdentityProviders()
+    app = create_app(create_dev_settings(database_url), mailer, providers.create_clients())
+    app.include_router(create_id_token_router(providers))
     app.include_router(create_mailbox_router(mailer))
     app.add_middleware(
         CORSMiddleware,

@@ -12,6 +12,14 @@ class RateLimits(BaseModel):
     invitation_attempts_per_user_per_hour: int = 10
 
 
+class AppleSettings(BaseModel):
+    bundle_id: str
+    team_id: str
+    key_id: str
+    # The contents of the key's .p8 file.
+    private_key: SecretStr
+
+
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_nested_delimiter="__", hide_input_in_errors=True)
 
@@ -21,6 +29,8 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     rate_limits: RateLimits = RateLimits()
+    google_web_client_id: str | None = None
+    apple: AppleSettings | None = None
 
 
 class SmtpSettings(BaseSettings):

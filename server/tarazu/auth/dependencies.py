@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tarazu.auth.models import User, UserSession
+from tarazu.auth.providers import IdentityProviders
 from tarazu.auth.sessions import authenticate_token
 from tarazu.dependencies import DatabaseSession
 from tarazu.errors import UnauthorizedError
@@ -35,3 +36,11 @@ def get_user(user_id: CurrentUserId, session: DatabaseSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_user)]
+
+
+async def get_identity_providers(request: Request) -> IdentityProviders:
+    providers: IdentityProviders = request.app.state.identity_providers
+    return providers
+
+
+AppIdentityProviders = Annotated[IdentityProviders, Depends(get_identity_providers)]

@@ -1,8 +1,15 @@
 from fastapi import APIRouter, Depends
 
-from tarazu.auth import email_codes, sessions
-from tarazu.auth.dependencies import CurrentSession
-from tarazu.auth.schemas import EmailCodeRequest, EmailVerifyRequest, SessionResponse
+from tarazu.auth import account, email_codes, identities, sessions
+from tarazu.auth.dependencies import AppIdentityProviders, CurrentSession, CurrentUser
+from tarazu.auth.schemas import (
+    AppleSignInRequest,
+    EmailCodeRequest,
+    EmailVerifyRequest,
+    GoogleSignInRequest,
+    SessionResponse,
+    UpdateAccountRequest,
+)
 from tarazu.clock import HOUR_MS
 from tarazu.dependencies import AppMailer, AppSettings, ClientAddress, DatabaseSession
 from tarazu.rate_limits import enforce_rate_limit
@@ -41,6 +48,22 @@ def verify_email_code(
     return sessions.create_session(session, user)
 
 
+@router.post("/google", dependencies=[Depends(limit_sign_in_attempts)])
+def sign_in_with_google(
+    body: GoogleSignInRequest, session: DatabaseSession, providers: AppIdentityProviders
+) -> SessionResponse:
+    user = identities.authenticate_google_user(session, providers.require_google(), body.id_token)
+    return sessions.create_session(session, user)
+
+
+@router.post("/apple", dependencies=[Depends(limit_sign_in_attempts)])
+def sign_in_with_apple(
+    body: AppleSignInRequest, session: DatabaseSession, providers: AppIdentityProviders
+) -> SessionResponse:
+    user = identities.authenticate_apple_user(session, providers.require_apple(), body)
+    return sessions.create_session(session, user)
+
+
 @router.post("/refresh")
 def refresh_session(user_session: CurrentSession, session: DatabaseSession) -> SessionResponse:
     return sessions.refresh_session(session, user_session)
@@ -49,3 +72,15 @@ def refresh_session(user_session: CurrentSession, session: DatabaseSession) -> S
 @router.post("/signout", status_code=204)
 def sign_out(user_session: CurrentSession, session: DatabaseSession) -> None:
     sessions.delete_session(session, user_session)
+
+
+@router.patch("/account", status_code=204)
+def update_account(body: UpdateAccountRequest, user: CurrentUser, session: DatabaseSession) -> None:
+    account.rename_user(session, user, body.display_name)
+
+
+@router.delete("/account", status_code=204)
+def delete_account(
+    user: CurrentUser, session: DatabaseSession, providers: AppIdentityProviders
+) -> None:
+    account.delete_account(session, providers, user)

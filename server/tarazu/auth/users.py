@@ -6,11 +6,14 @@ from sqlmodel import Session, select
 from tarazu.auth.models import User
 from tarazu.clock import get_time_ms
 
+MAX_NAME_LENGTH = 200
 
-def get_or_create_user(session: Session, email: str) -> User:
+
+def get_or_create_user(session: Session, email: str, display_name: str | None = None) -> User:
+    name = (display_name or email.split("@")[0])[:MAX_NAME_LENGTH]
     session.exec(
         insert(User)
-        .values(id=uuid4(), email=email, display_name=email.split("@")[0], created_at=get_time_ms())
+        .values(id=uuid4(), email=email, display_name=name, created_at=get_time_ms())
         .on_conflict_do_nothing(index_elements=["email"])
     )
     return session.exec(select(User).where(User.email == email)).one()

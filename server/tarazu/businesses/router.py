@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from tarazu.access.dependencies import OwnerAccess
@@ -16,6 +18,16 @@ def create_business(
     service.create_business(session, user_id, body)
 
 
+@router.delete("/{business_id}", status_code=204)
+def delete_business(access: OwnerAccess, session: DatabaseSession) -> None:
+    service.delete_business(session, access)
+
+
 @router.post("/{business_id}/stores", status_code=204)
 def create_store(body: CreateStoreRequest, access: OwnerAccess, session: DatabaseSession) -> None:
     service.create_store(session, access, body)
+
+
+@router.delete("/{business_id}/stores/{store_id}", status_code=204)
+def delete_store(store_id: UUID, access: OwnerAccess, session: DatabaseSession) -> None:
+    service.delete_store(session, access, store_id)

@@ -1,17 +1,19 @@
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
 from tarazu.access.models import Membership
 from tarazu.access.service import Access
 from tarazu.auth.models import User
 from tarazu.businesses.models import Business
 from tarazu.businesses.schemas import CreateBusinessRequest, CreateStoreRequest
-from tarazu.errors import ConflictError
+from tarazu.clock import get_time_ms
+from tarazu.errors import ConflictError, NotFoundError
 from tarazu.numbers.series import create_default_series
 from tarazu.records.businesses import StaffNameFields, Store, StoreFields
-from tarazu.records.service import insert_record, lock_business
+from tarazu.records.service import insert_record, lock_business, update_record
+from tarazu.staff.service import revoke_membership
 
 FIRST_STORE_NAME = "Main"
 
@@ -45,11 +47,42 @@ def create_business(session: Session, user_id: UUID, body: CreateBusinessRequest
     session.commit()
 
 
+def delete_business(session: Session, access: Access) -> None:
+    mark_business_deleted(session, lock_business(session, access.business_id))
+    session.commit()
+
+
+def mark_business_deleted(session: Session, business: Business) -> None:
+    """End every membership but keep the records, as CGST Act section 36 requires for 72 months."""
+    business.deleted_at = get_time_ms()
+    memberships = session.exec(select(Membership).where(Membership.business_id == business.id))
+    for membership in memberships.all():
+        revoke_membership(session, membership)
+
+
 def create_store(session: Session, access: Access, body: CreateStoreRequest) -> None:
     business = lock_business(session, access.business_id)
     if session.get(Store, (business.id, body.id)) is None:
         _insert_store(session, business, body)
         session.commit()
+
+
+def delete_store(session: Session, access: Access, store_id: UUID) -> None:
+    business = lock_business(session, access.business_id)
+    store = session.get(Store, (business.id, store_id))
+    if store is None:
+        raise NotFoundError(f"store_id {store_id} is not in business_id {business.id}")
+    if store.deleted_at is not None:
+        return
+    other_active_store = session.exec(
+        select(Store)
+        .where(Store.business_id == business.id, Store.id != store_id)
+        .where(Store.is_active, col(Store.deleted_at).is_(None))
+    ).first()
+    if other_active_store is None:
+        raise ConflictError(f"store_id {store_id} is the last active store", "last_store")
+    update_record(business, store, {"deleted_at": get_time_ms()})
+    session.commit()
 
 
 def _insert_store(session: Session, business: Business, store: CreateStoreRequest) -> None:
