@@ -4,6 +4,14 @@ const NAVY = '#0d244f'
 const CAMERA_PURPOSE = 'Tarazu uses the camera to scan barcodes and photograph your items and logo.'
 const APPLICATION_ID = 'app.tarazu.billing'
 
+/** Google returns to the iOS app through a URL scheme: the client id with its parts reversed. */
+function listGoogleSignInPlugins(): NonNullable<ExpoConfig['plugins']> {
+  const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID
+  if (!iosClientId) return []
+  const iosUrlScheme = iosClientId.split('.').reverse().join('.')
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]]
+}
+
 const config: ExpoConfig = {
   name: 'Tarazu',
   slug: 'tarazu',
@@ -28,6 +36,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
+    'expo-apple-authentication',
+    ...listGoogleSignInPlugins(),
     [
       'expo-camera',
       { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },

@@ -6,23 +6,28 @@ import { locale } from '@/platform/locale'
 import { network } from '@/platform/network'
 import type { AppServices } from '@/platform/services'
 
+import { TestLogins } from '../demo/test-logins'
 import { BarcodeCamera } from './barcode-camera'
 import { contacts } from './contacts'
 import { DatePicker } from './date-picker'
 import { fileSharing } from './file-sharing'
 import { fontReader } from './font-reader'
 import { HtmlView } from './html-view'
+import { createIdentityProviders } from './identity-providers'
 import { imagePicker } from './image-picker'
 import { pagePrinter } from './page-printer'
 import { readPreviewSetting } from './preview-storage'
 import { secureStore } from './secure-store'
 import { sqlite } from './sqlite'
+import { thermalPrinter } from './thermal-printer'
 
 const DEV_API_URL = 'http://127.0.0.1:8000'
 
 export function createPreviewServices(): AppServices {
+  const apiTransport = { baseUrl: readPreviewSetting('apiUrl') ?? DEV_API_URL }
   return {
-    apiTransport: { baseUrl: readPreviewSetting('apiUrl') ?? DEV_API_URL },
+    apiTransport,
+    ...createIdentityProviders(apiTransport),
     contacts,
     crashReporter: { reportError: (error) => console.error(error) },
     cryptography,
@@ -39,8 +44,10 @@ export function createPreviewServices(): AppServices {
     pagePrinter,
     secureStore,
     sqlite,
+    thermalPrinter,
     BarcodeCamera,
     DatePicker,
     HtmlView,
+    SignInFooter: readPreviewSetting('testLogins') === 'hidden' ? undefined : TestLogins,
   }
 }

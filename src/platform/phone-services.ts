@@ -1,3 +1,4 @@
+import { createAppleSignIn } from './apple-sign-in'
 import { BarcodeCamera } from './barcode-camera'
 import { contacts } from './contacts'
 import { crashReporter } from './crash-reporter'
@@ -5,6 +6,7 @@ import { cryptography } from './cryptography'
 import { DatePicker } from './date-picker'
 import { fileSharing } from './file-sharing'
 import { fontReader } from './font-reader'
+import { createGoogleSignIn } from './google-sign-in'
 import { haptics } from './haptics'
 import { HtmlView } from './html-view'
 import { imagePicker } from './image-picker'
@@ -15,15 +17,21 @@ import { pagePrinter } from './page-printer'
 import { secureStore } from './secure-store'
 import type { AppServices } from './services'
 import { sqlite } from './sqlite'
+import { createThermalPrinter } from './thermal-printer'
 
 export function createPhoneServices(apiUrl: string): AppServices {
   return {
     apiTransport: { baseUrl: apiUrl },
+    appleSignIn: createAppleSignIn(process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true'),
     contacts,
     crashReporter,
     cryptography,
     fileSharing,
     fontReader,
+    googleSignIn: createGoogleSignIn({
+      webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+      iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+    }),
     haptics,
     imagePicker,
     links,
@@ -32,6 +40,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     pagePrinter,
     secureStore,
     sqlite,
+    thermalPrinter: createThermalPrinter(),
     BarcodeCamera,
     DatePicker,
     HtmlView,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react'
 
 import type { ApiTransport } from '@/api/api-client'
 
+import type { AppleSignIn } from './apple-sign-in'
 import type { BarcodeCameraProps } from './barcode-camera'
 import type { Contacts } from './contacts'
 import type { CrashReporter } from './crash-reporter'
@@ -9,6 +10,7 @@ import type { Cryptography } from './cryptography'
 import type { DatePickerProps } from './date-picker'
 import type { FileSharing } from './file-sharing'
 import type { FontReader } from './font-reader'
+import type { GoogleSignIn } from './google-sign-in'
 import type { Haptics } from './haptics'
 import type { HtmlViewProps } from './html-view'
 import type { ImagePicker } from './image-picker'
@@ -18,15 +20,18 @@ import type { Network } from './network'
 import type { PagePrinter } from './page-printer'
 import type { SecureStore } from './secure-store'
 import type { Sqlite } from './sqlite'
+import type { ThermalPrinter } from './thermal-printer'
 
 /** Everything that the app needs from the device. The entry point passes it to `AppRoot`. */
 export interface AppServices {
   apiTransport: ApiTransport
+  appleSignIn: AppleSignIn | null
   contacts: Contacts
   crashReporter: CrashReporter
   cryptography: Cryptography
   fileSharing: FileSharing
   fontReader: FontReader
+  googleSignIn: GoogleSignIn | null
   haptics: Haptics
   imagePicker: ImagePicker
   links: Links
@@ -35,7 +40,10 @@ export interface AppServices {
   pagePrinter: PagePrinter
   secureStore: SecureStore
   sqlite: Sqlite
+  thermalPrinter: ThermalPrinter
   BarcodeCamera: ComponentType<BarcodeCameraProps>
   DatePicker: ComponentType<DatePickerProps>
   HtmlView: ComponentType<HtmlViewProps>
+  /** Rendered under the sign-in buttons. */
+  SignInFooter?: ComponentType
 }

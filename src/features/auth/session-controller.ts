@@ -2,9 +2,15 @@ import { Mutex } from 'async-mutex'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { Schemas } from '@/api/types'
+import { getDeviceIdKey } from '@/features/sync/device-identity'
 
 import { CREDENTIALS_KEY, loadCredentials, saveCredentials, type Credentials } from './credentials'
-import { openUserSession, type SessionDependencies, type UserSession } from './user-session'
+import {
+  getDatabaseFileName,
+  openUserSession,
+  type SessionDependencies,
+  type UserSession,
+} from './user-session'
 
 export type SessionEndReason = 'signed_out' | 'expired' | 'wrong_pins' | 'account_deleted'
 
@@ -19,6 +25,8 @@ export interface SessionController {
   startSession(response: Schemas['SessionResponse']): Promise<void>
   /** The user's database and outbox stay, and resume when the same user signs in. */
   endSession(reason: SessionEndReason): Promise<void>
+  /** Ends the session and deletes the user's database. */
+  eraseUser(userId: string): Promise<void>
 }
 
 /** Resolves after any stored session has been reopened. */
@@ -60,7 +68,15 @@ export async function createSessionController(
     })
   }
 
+  async function eraseUser(userId: string): Promise<void> {
+    await endSession('account_deleted')
+    // A sync that got a 401 after the deletion has already ended the session as `expired`.
+    state.setState({ endReason: 'account_deleted' })
+    await dependencies.sqlite.deleteDatabase(getDatabaseFileName(userId))
+    await secureStore.deleteItem(getDeviceIdKey(userId))
+  }
+
   const storedCredentials = await loadCredentials(secureStore)
   if (storedCredentials) await openSession(storedCredentials)
-  return { state, startSession, endSession }
+  return { state, startSession, endSession, eraseUser }
 }

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex'
+
 import { createApiClient } from '@/api/api-client'
 import { openDatabases } from '@/db/open-database'
 import type { DeviceContext } from '@/features/businesses/service-context'
@@ -22,11 +24,12 @@ export interface SessionDependencies extends Pick<
 
 /** A signed-in user's open database and sync engine. */
 export interface UserSession {
-  user: User
+  readonly user: User
   context: OnlineContext
   scheduler: SyncScheduler
   /** `listener` runs after any stored change. Returns the function that unsubscribes. */
   subscribeToChanges(listener: () => void): () => void
+  saveUser(user: User): Promise<void>
   close(): Promise<void>
 }
 
@@ -45,12 +48,21 @@ export async function openUserSession(
   let credentials = initialCredentials
   const api = createApiClient(apiTransport, { getToken: () => credentials.token, onUnauthorized })
 
-  /** The old token works until the new one is first used, so the new one is stored before that. */
+  const credentialsMutex = new Mutex()
+
+  /** The old token works until a new one is first used, so a new one is stored before that. */
+  function updateCredentials(changes: Partial<Credentials>): Promise<void> {
+    return credentialsMutex.runExclusive(async () => {
+      const updated = { ...credentials, ...changes }
+      await saveCredentials(secureStore, updated)
+      credentials = updated
+    })
+  }
+
   async function refreshToken(): Promise<void> {
     if (Math.abs(getTime() - credentials.issuedAt) < TOKEN_REFRESH_INTERVAL_MS) return
-    const refreshed = { ...(await api.request('post', '/auth/refresh', {})), issuedAt: getTime() }
-    await saveCredentials(secureStore, refreshed)
-    credentials = refreshed
+    const response = await api.request('post', '/auth/refresh', {})
+    await updateCredentials({ ...response, issuedAt: getTime() })
   }
 
   const scheduler = createSyncScheduler({
@@ -81,12 +93,18 @@ export async function openUserSession(
   const context: OnlineContext = { ...device, api, deviceId, syncNow: scheduler.syncNow }
 
   return {
-    user,
+    get user() {
+      return credentials.user
+    },
     context,
     scheduler,
     subscribeToChanges(listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)
+    },
+    async saveUser(updatedUser) {
+      await updateCredentials({ user: updatedUser })
+      device.notifyChange('data')
     },
     async close() {
       await scheduler.stop()

@@ -1,1 +1,33 @@
-export const auth = {}
+export const auth = {
+  tagline: 'Bills, stock and GST\nfor every shop you run.',
+  benefits: {
+    offline: 'Works without internet',
+    printing: 'Prints on A4 and thermal printers',
+    stores: 'All your stores and staff, free',
+  },
+  otherLanguage: 'हिन्दी',
+  emailPlaceholder: 'you@example.com',
+  sendCode: 'Send code',
+  or: 'or',
+  google: 'Continue with Google',
+  signingIn: 'Signing in',
+  codeTitle: 'Check your email',
+  codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  code: 'Sign-in code',
+  resend: 'Resend code',
+  resendCountdown: 'Resend code in {{seconds}} s',
+  resent: 'New code sent',
+  endReason: {
+    signed_out: 'You have signed out.',
+    expired: 'Please sign in again. Your work is safe on this phone.',
+    wrong_pins: 'Too many wrong PINs. Sign in again; your work is safe.',
+    account_deleted: 'Your account has been deleted.',
+  },
+  errors: {
+    invalidCode: 'That code is wrong or has expired. Try again, or resend it.',
+    mailFailed: 'The email could not be sent. Please try again shortly.',
+    emailUnverified: 'That account has no verified email. Sign in with an email code.',
+    providerFailed: 'That sign-in did not work. Try again, or use an email code.',
+    noPlayServices: 'This phone needs Google Play services for that. Use an email code.',
+  },
+}

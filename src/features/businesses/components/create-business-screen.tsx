@@ -56,7 +56,7 @@ export function CreateBusinessScreen({
             <field.TextField
               kind="code"
               label={t('gst.gstin')}
-              placeholder={t('businesses.gstinHint')}
+              placeholder={t('businesses.optional')}
             />
           )}
         </form.AppField>
