@@ -422,7 +422,7 @@ CREATE TABLE `stock_entries` (
 	`cancelled_at` integer
 );
 --> statement-breakpoint
-CREATE INDEX `stock_entries_by_date` ON `stock_entries` (`business_id`,`date`,`id`);--> statement-breakpoint
+CREATE INDEX `stock_entries_by_date` ON `stock_entries` (`business_id`,`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `stock_entry_lines` (
 	`stock_entry_id` text NOT NULL,
 	`position` integer NOT NULL,

@@ -15,7 +15,9 @@ export const stockEntries = sqliteTable(
     note: text(),
     cancelledAt: integer(),
   },
-  (table) => [index('stock_entries_by_date').on(table.businessId, table.date, table.id)],
+  (table) => [
+    index('stock_entries_by_date').on(table.businessId, table.date, table.createdAt, table.id),
+  ],
 )
 
 export const stockEntryLines = sqliteTable(

@@ -1,4 +1,4 @@
-import type { Item } from '@/db/schema'
+import type { Business, Item } from '@/db/schema'
 import { translate } from '@/i18n/translate'
 import { formatMoneyShort, formatPercent } from '@/lib/number-format'
 
@@ -18,9 +18,9 @@ export function formatItemTax(item: Item): string {
 }
 
 /** `₹620 · GST 5%` when the price includes tax, and `₹2,400 + GST 5%` when tax is added. */
-export function formatSalePrice(item: Item, chargesTax: boolean): string {
+export function formatSalePrice(item: Item, business: Pick<Business, 'registrationType'>): string {
   const price = formatUnitPrice(item.salePricePaise, item.unit)
-  if (!chargesTax) return price
+  if (business.registrationType !== 'regular') return price
   const isTaxAdded = item.taxRateBps > 0 && !item.priceIncludesTax
   return `${price} ${isTaxAdded ? '+' : '·'} ${formatItemTax(item)}`
 }

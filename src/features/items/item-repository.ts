@@ -13,6 +13,7 @@ import {
 
 import { items, type Item } from '@/db/schema'
 import { containsText, isOneOf, sumIntegers } from '@/db/sql-helpers'
+import { requireBusinessRecord } from '@/features/businesses/business-record'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { listBarcodeVariants } from '@/features/scanner/barcodes'
 import { createPage, PAGE_SIZE, type Page } from '@/lib/paging'
@@ -117,6 +118,10 @@ export async function getLowStockSummary(
     .orderBy(SORT_NAME)
     .limit(SUMMARY_NAME_COUNT)
   return { itemCount: rows[0]?.itemCount ?? 0, firstNames: rows.map((row) => row.name) }
+}
+
+export function requireItem(context: ServiceContext, itemId: string): Promise<Item> {
+  return requireBusinessRecord(context.database, context.businessId, 'item', itemId)
 }
 
 /** When several items share the barcode, every phone returns the oldest. */

@@ -22,6 +22,11 @@ export function getUnitLabel(unit: string, quantityMilli = MILLI_PER_UNIT): stri
   return translate(`units.${unit}` as TranslationKey, { count })
 }
 
+/** `BAG` → `bags` */
+export function getPluralUnitLabel(unit: string): string {
+  return getUnitLabel(unit, 2 * MILLI_PER_UNIT)
+}
+
 /** 42000 and `BAG` → `42 bags` */
 export function formatUnitQuantity(quantityMilli: number, unit: string): string {
   return `${formatQuantity(quantityMilli)} ${getUnitLabel(unit, quantityMilli)}`.trim()
@@ -43,7 +48,7 @@ export function listUnitOptions(): Option<string>[] {
     .filter((code) => code !== SERVICE_UNIT)
     .map((code) => ({
       value: code,
-      label: upperFirst(getUnitLabel(code, 2 * MILLI_PER_UNIT)),
+      label: upperFirst(getPluralUnitLabel(code)),
       detail: `${code} · ${capitalize(OFFICIAL_NAMES.get(code)!)}`,
     }))
 }

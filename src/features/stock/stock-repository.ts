@@ -1,7 +1,7 @@
-import { and, eq } from 'drizzle-orm'
+import { and, eq, isNull } from 'drizzle-orm'
 
 import type { Executor } from '@/db/database'
-import { stockLevels, type Membership, type StockLevel } from '@/db/schema'
+import { stockLevels, stores, type Membership, type StockLevel, type Store } from '@/db/schema'
 import { isOneOf } from '@/db/sql-helpers'
 import { hasStoreAccess } from '@/features/businesses/permissions'
 import type { ServiceContext } from '@/features/businesses/service-context'
@@ -48,4 +48,13 @@ export async function getUnitCost(
     return divideProduct([level.valuePaise, MILLI_PER_UNIT], level.quantityMilli)
   }
   return (await findRecord(executor, 'item', itemId))?.purchasePricePaise ?? null
+}
+
+/** Includes the stores outside the membership, to which a manager can transfer. */
+export function listBusinessStores(context: ServiceContext): Promise<Store[]> {
+  return context.database
+    .select()
+    .from(stores)
+    .where(and(eq(stores.businessId, context.businessId), isNull(stores.deletedAt)))
+    .orderBy(stores.createdAt)
 }

@@ -1,13 +1,16 @@
-import type { StockEntryLine } from '@/db/schema'
+import type { Executor } from '@/db/database'
+import type { StockEntry, StockEntryLine } from '@/db/schema'
 import { requireUnlockedDates } from '@/features/businesses/books-lock'
-import { requirePermission } from '@/features/businesses/permissions'
+import { hasStoreAccess, requirePermission } from '@/features/businesses/permissions'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
+import { MAX_LINE_COUNT } from '@/features/documents/document-rules'
 import { commitChange, type ChangeWriter } from '@/features/sync/change-service'
-import { loadRecords } from '@/features/sync/record-repository'
+import { findRecord, loadRecords, requireRecord } from '@/features/sync/record-repository'
 import type { BusinessDate } from '@/lib/dates'
 import { deriveId } from '@/lib/ids'
+import { RuleError } from '@/lib/rule-error'
 
-import { getUnitCost } from './stock-repository'
+import { getStockQuantity, getUnitCost } from './stock-repository'
 
 export interface OpeningStock {
   itemId: string
@@ -16,14 +19,24 @@ export interface OpeningStock {
   unitCostPaise: number | null
 }
 
+export const ADJUSTMENT_REASONS = ['count_correction', 'damage', 'opening'] as const
+export const ADJUSTMENT_MODES = ['count', 'add', 'remove'] as const
+
+export interface Adjustment {
+  itemId: string
+  reason: (typeof ADJUSTMENT_REASONS)[number]
+  /** With `count`, `quantityMilli` is the stock that was counted. */
+  mode: (typeof ADJUSTMENT_MODES)[number]
+  quantityMilli: number
+  date: BusinessDate
+  note: string | null
+}
+
 export type NewStockEntry = {
   date: BusinessDate
   note: string | null
   lines: Pick<StockEntryLine, 'itemId' | 'quantityMilli'>[]
-} & (
-  | { type: 'opening' | 'damage' | 'count_correction' }
-  | { type: 'transfer'; destinationStoreId: string }
-)
+} & ({ type: Adjustment['reason'] } | { type: 'transfer'; destinationStoreId: string })
 
 /** An item has one such entry per store, so setting its opening stock again never doubles it. */
 export function getOpeningEntryId({
@@ -33,7 +46,21 @@ export function getOpeningEntryId({
   return deriveId(itemId, `opening-stock:${storeId}`)
 }
 
-/** Adds to `change` the `openings` whose quantity differs from the stored one. */
+function getLiveLine(entry: StockEntry | null | undefined): StockEntryLine | undefined {
+  return entry?.cancelledAt === null ? entry.lines[0] : undefined
+}
+
+export async function loadOpeningStock(
+  executor: Executor,
+  itemId: string,
+  storeId: string,
+): Promise<OpeningStock> {
+  const entry = await findRecord(executor, 'stock_entry', getOpeningEntryId({ itemId, storeId }))
+  const { quantityMilli = 0, unitCostPaise = null } = getLiveLine(entry) ?? {}
+  return { itemId, storeId, quantityMilli, unitCostPaise }
+}
+
+/** Adds to `change` the `openings` that differ from the stored ones. */
 export async function writeOpeningStock(
   context: ServiceContext,
   change: ChangeWriter,
@@ -49,7 +76,9 @@ export async function writeOpeningStock(
   for (const { itemId, storeId, quantityMilli, unitCostPaise } of openings) {
     const id = getOpeningEntryId({ itemId, storeId })
     const stored = storedById.get(id)
-    if (quantityMilli === (stored?.lines[0]?.quantityMilli ?? 0)) continue
+    const storedLine = getLiveLine(stored)
+    const hasSameCost = quantityMilli === 0 || unitCostPaise === storedLine?.unitCostPaise
+    if (quantityMilli === (storedLine?.quantityMilli ?? 0) && hasSameCost) continue
     const date = stored?.date ?? getToday(context)
     changedDates.push(date)
     change.createRecord('stock_entry', id, {
@@ -72,10 +101,11 @@ export async function createStockEntry(
   context: ServiceContext,
   input: NewStockEntry,
 ): Promise<string> {
-  requirePermission(context.membership, 'manage_stock')
+  requireStockAccess(context, context.storeId)
   const entryId = context.generateId()
   await commitChange(context, async (change) => {
     await requireUnlockedDates(change.transaction, context.businessId, [input.date])
+    await validateStockEntry(context, change.transaction, input)
     const lines: StockEntryLine[] = []
     for (const { itemId, quantityMilli } of input.lines) {
       // A transfer states its cost, because a member of the destination cannot derive it.
@@ -96,4 +126,61 @@ export async function createStockEntry(
     })
   })
   return entryId
+}
+
+export function calculateAdjustmentChange(
+  { mode, quantityMilli }: Pick<Adjustment, 'mode' | 'quantityMilli'>,
+  stockMilli: number,
+): number {
+  if (mode === 'count') return quantityMilli - stockMilli
+  return mode === 'add' ? quantityMilli : -quantityMilli
+}
+
+export async function adjustStock(
+  context: ServiceContext,
+  adjustment: Adjustment,
+): Promise<string> {
+  const { itemId, reason, date, note } = adjustment
+  const stockMilli = await getStockQuantity(context, itemId)
+  const quantityMilli = calculateAdjustmentChange(adjustment, stockMilli)
+  if (quantityMilli === 0) throw new RuleError('stock.noChange')
+  return createStockEntry(context, { type: reason, date, note, lines: [{ itemId, quantityMilli }] })
+}
+
+/** A transfer can be cancelled only by a member of its source store. */
+export async function cancelStockEntry(context: ServiceContext, entryId: string): Promise<void> {
+  await commitChange(context, async (change) => {
+    const entry = await requireRecord(change.transaction, 'stock_entry', entryId)
+    requireStockAccess(context, entry.storeId)
+    if (entry.cancelledAt !== null) return
+    await requireUnlockedDates(change.transaction, context.businessId, [entry.date])
+    change.updateRecord('stock_entry', entryId, { cancelledAt: context.getTime() })
+  })
+}
+
+function requireStockAccess({ membership }: ServiceContext, storeId: string): void {
+  requirePermission(membership, 'manage_stock')
+  if (!hasStoreAccess(membership, storeId)) throw new RuleError('errors.forbidden')
+}
+
+async function validateStockEntry(
+  context: ServiceContext,
+  transaction: Executor,
+  entry: NewStockEntry,
+): Promise<void> {
+  const { lines } = entry
+  if (lines.length === 0) throw new RuleError('stock.noLines')
+  if (lines.length > MAX_LINE_COUNT) {
+    throw new RuleError('stock.tooManyLines', { count: MAX_LINE_COUNT })
+  }
+  const items = await loadRecords(
+    transaction,
+    'item',
+    lines.map((line) => line.itemId),
+  )
+  if (items.some((item) => item.isService)) throw new RuleError('stock.serviceHasNoStock')
+
+  if (entry.type !== 'transfer') return
+  if (entry.destinationStoreId === context.storeId) throw new RuleError('stock.sameStore')
+  if (lines.some((line) => line.quantityMilli <= 0)) throw new RuleError('validation.positive')
 }

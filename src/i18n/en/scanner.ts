@@ -1,5 +1,6 @@
 export const scanner = {
   title: 'Scan barcode',
+  scan: 'Scan',
   torchOn: 'Turn torch on',
   torchOff: 'Turn torch off',
   typeCode: 'Type the barcode',

@@ -2,6 +2,7 @@ import type * as en from '../en'
 
 export const scanner: typeof en.scanner = {
   title: 'बारकोड स्कैन करें',
+  scan: 'स्कैन',
   torchOn: 'टॉर्च जलाएं',
   torchOff: 'टॉर्च बंद करें',
   typeCode: 'बारकोड टाइप करें',

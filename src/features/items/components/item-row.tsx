@@ -22,12 +22,12 @@ interface ItemRowProps {
 
 export function ItemRow({ item, priceKind = 'sale', onPress }: ItemRowProps): ReactNode {
   const t = useTranslate()
-  const chargesTax = useWorkspace().business.registrationType === 'regular'
+  const { business } = useWorkspace()
   const purchasePrice =
     item.purchasePricePaise !== null && formatUnitPrice(item.purchasePricePaise, item.unit)
   const row = {
     title: item.name,
-    subtitle: priceKind === 'sale' ? formatSalePrice(item, chargesTax) : purchasePrice,
+    subtitle: priceKind === 'sale' ? formatSalePrice(item, business) : purchasePrice,
     leading: <ItemThumbnail item={item} />,
     onPress,
   }

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react'
 
 import { DetailRow } from '@/components/data/detail-row'
-import { SubmitButton } from '@/components/form/submit-button'
-import { confirmDiscard } from '@/components/form/use-discard-guard'
+import { FormSheet } from '@/components/form/form-sheet'
 import { useSchemaForm } from '@/components/form/use-schema-form'
-import { Sheet } from '@/components/overlay/sheet'
 import type { Item } from '@/db/schema'
 import { useServiceContext } from '@/features/businesses/components/use-workspace'
 import { requireRecord } from '@/features/sync/record-repository'
@@ -42,17 +40,17 @@ export function NewItemSheet({
     },
   })
 
-  async function closeSheet(): Promise<void> {
-    if (form.state.isDefaultValue || (await confirmDiscard())) onClose()
-  }
-
   return (
-    <Sheet title={t('items.newItem')} onClose={closeSheet}>
+    <FormSheet
+      form={form}
+      title={t('items.newItem')}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
       <ItemMainFields form={form} />
       {initialBarcode !== undefined && (
         <DetailRow label={t('items.barcode')} value={initialBarcode} />
       )}
-      <SubmitButton form={form} label={t('common.save')} />
-    </Sheet>
+    </FormSheet>
   )
 }
