@@ -1,7 +1,7 @@
 import { listBarcodeVariants } from './barcodes'
 
 /** Must exceed the 500 ms for which expo-camera suppresses identical events. */
-const OUT_OF_VIEW_TIMEOUT_MS = 1000
+export const OUT_OF_VIEW_TIMEOUT_MS = 1000
 
 /**
  * A camera reports a code on every frame. The returned function is true only for the first report
