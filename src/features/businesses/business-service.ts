@@ -10,6 +10,7 @@ import { RuleError } from '@/lib/rule-error'
 import { selectWorkspace } from './active-selection'
 import { requirePermission } from './permissions'
 import type { ServiceContext } from './service-context'
+import type { WorkspaceContext } from './workspace'
 
 export type BusinessFields = RecordFields<'business'>
 export type NewBusiness = Pick<BusinessFields, 'name' | 'stateCode'> & Partial<BusinessFields>
@@ -64,4 +65,13 @@ export async function updateBusiness(
   await commitChange(context, (change) =>
     change.updateRecord('business', context.businessId, fields),
   )
+}
+
+/** Syncs first, so that the records which the server retains are complete. */
+export async function deleteBusiness(context: WorkspaceContext): Promise<void> {
+  await context.syncNow()
+  await context.api.request('delete', '/businesses/{business_id}', {
+    path: { business_id: context.businessId },
+  })
+  await context.syncNow()
 }

@@ -32,6 +32,8 @@ export const staff = {
     title: 'Join a business',
     detail: 'With an invitation from its owner',
     notice: 'You are invited to join {{business}}.',
+    count_one: '{{count}} invitation',
+    count_other: '{{count}} invitations',
     view: 'View',
     sender: 'Invited by {{email}}',
     accept: 'Join',

@@ -33,6 +33,8 @@ export const staff: typeof en.staff = {
     title: 'बिज़नेस से जुड़ें',
     detail: 'मालिक के इनवाइट से',
     notice: '{{business}} से जुड़ने का इनवाइट आया है।',
+    count_one: '{{count}} इनवाइट',
+    count_other: '{{count}} इनवाइट',
     view: 'देखें',
     sender: '{{email}} ने भेजा',
     accept: 'जुड़ें',

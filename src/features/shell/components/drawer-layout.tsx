@@ -10,6 +10,7 @@ import { MenuSheet } from '@/components/overlay/menu-sheet'
 import { Logo } from '@/components/ui/logo'
 import { Text } from '@/components/ui/text'
 import { usePermission, useWorkspace } from '@/features/businesses/components/use-workspace'
+import { useInvitationsQuery } from '@/features/staff/components/use-staff-queries'
 import { useTranslate } from '@/i18n/use-translate'
 import { createStyles, useColors } from '@/theme/theme'
 import { spacing } from '@/theme/tokens'
@@ -50,6 +51,7 @@ function DrawerContent({ navigation }: DrawerContentComponentProps): ReactNode {
   const insets = useSafeAreaInsets()
   const { business, membership } = useWorkspace()
   const canAddStore = usePermission('manage_business')
+  const { data: invitations = [] } = useInvitationsQuery()
   const isOpen = useDrawerStatus() === 'open'
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false)
 
@@ -72,6 +74,14 @@ function DrawerContent({ navigation }: DrawerContentComponentProps): ReactNode {
         </Text>
       </Row>
       <WorkspaceSwitcher onSwitch={navigation.closeDrawer} />
+      {invitations.length > 0 && (
+        <DrawerRow
+          icon="mail-unread-outline"
+          color="brandAmber"
+          label={t('staff.invitations.count', { count: invitations.length })}
+          onPress={() => openRoute('/invitations')}
+        />
+      )}
       <DrawerRow
         icon="add"
         color="navigationLink"
@@ -98,6 +108,12 @@ function DrawerContent({ navigation }: DrawerContentComponentProps): ReactNode {
               label: t('shell.addBusiness'),
               detail: t('shell.addBusinessDetail'),
               onPress: () => openRoute('/businesses/new'),
+            },
+            {
+              icon: 'mail-open-outline',
+              label: t('staff.invitations.title'),
+              detail: t('staff.invitations.detail'),
+              onPress: () => openRoute('/invitations'),
             },
           ]}
         />
