@@ -21,11 +21,17 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      NSBluetoothAlwaysUsageDescription: 'Tarazu uses Bluetooth to print receipts on your printer.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
     // A restored database would share its number blocks with the phone that it came from.
     allowBackup: false,
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     blockedPermissions: ['android.permission.WRITE_CONTACTS'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -1,14 +1,9 @@
 import { definePreference } from '@/db/preference'
 import type { DeviceContext } from '@/features/businesses/service-context'
+import type { BluetoothPrinter } from '@/platform/thermal-printer'
 
 export const PAPER_WIDTHS_MM = [58, 80] as const
 export type PaperWidthMm = (typeof PAPER_WIDTHS_MM)[number]
-
-export interface BluetoothPrinter {
-  /** A MAC address on Android and a peripheral UUID on iOS. */
-  address: string
-  name: string
-}
 
 export interface PrinterSettings {
   printer: BluetoothPrinter | null

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import type { TradeDocument } from '@/db/schema'
 import { useSession } from '@/features/auth/components/use-session'
 
+import { listCopyLabels } from '../models/document-headings'
 import { loadDocumentModel } from '../models/document-model'
 import { PrintButton } from './print-button'
 import { ShareButton } from './share-button'
@@ -22,7 +23,21 @@ export function ShareDocumentButton({ document, grow }: DocumentButtonProps): Re
   return <ShareButton grow={grow} loadModel={() => loadDocumentModel(database, document)} />
 }
 
-export function PrintDocumentButton({ document, grow }: PrintDocumentButtonProps): ReactNode {
+export function PrintDocumentButton({
+  document,
+  grow,
+  afterSave,
+}: PrintDocumentButtonProps): ReactNode {
   const { database } = useSession().context
-  return <PrintButton grow={grow} loadModel={() => loadDocumentModel(database, document)} />
+  const isNewSale = afterSave !== undefined && document.type === 'invoice'
+  return (
+    <PrintButton
+      grow={grow}
+      loadModel={() => loadDocumentModel(database, document)}
+      hasCopies={listCopyLabels(document).length > 1}
+      shouldPrintOnMount={({ printsAfterSale }) =>
+        afterSave === 'print' || (isNewSale && printsAfterSale)
+      }
+    />
+  )
 }

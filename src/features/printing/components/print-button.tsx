@@ -1,30 +1,57 @@
-import type { ReactNode } from 'react'
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
 
+import { MenuSheet } from '@/components/overlay/menu-sheet'
 import { Button } from '@/components/ui/button'
+import { useServiceContext } from '@/features/businesses/components/use-workspace'
 import { useAction } from '@/hooks/use-action'
 import { useTranslate } from '@/i18n/use-translate'
 
 import type { ModelLoader } from '../models/print-model'
-import { buildTemplatePage } from '../templates/template-page'
-import { usePdfSharing } from './use-pdf-sharing'
+import { printerSettings, type PrinterSettings } from '../printer-settings'
+import { usePrintActions } from './use-print-actions'
 
 interface PrintButtonProps {
   loadModel: ModelLoader
   grow?: number
+  hasCopies?: boolean
+  /** Called once. If it returns true, the receipt prints without a tap. */
+  shouldPrintOnMount?(settings: PrinterSettings): boolean
 }
 
-export function PrintButton({ loadModel, grow }: PrintButtonProps): ReactNode {
+export function PrintButton({
+  loadModel,
+  grow,
+  hasCopies = false,
+  shouldPrintOnMount,
+}: PrintButtonProps): ReactNode {
   const t = useTranslate()
-  const { printPdf } = usePdfSharing()
-  const print = useAction(async () => printPdf(buildTemplatePage(await loadModel())))
+  const { database } = useServiceContext()
+  const { receipt, a4, allCopies, isRunning } = usePrintActions(loadModel)
+  const [isMenuOpen, setIsMenuOpen] = useState(false)
+
+  const automaticPrint = useAction(async () => {
+    if (shouldPrintOnMount?.(await printerSettings.read(database))) await receipt.onPress()
+  })
+  const runAutomaticPrint = useEffectEvent(automaticPrint.run)
+  useEffect(() => void runAutomaticPrint(), [])
+
   return (
-    <Button
-      grow={grow}
-      variant="secondary"
-      icon="print-outline"
-      label={t('common.print')}
-      isBusy={print.isRunning}
-      onPress={print.run}
-    />
+    <>
+      <Button
+        grow={grow}
+        variant="secondary"
+        icon="print-outline"
+        label={t('common.print')}
+        isBusy={isRunning}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <MenuSheet
+          title={t('common.print')}
+          actions={[receipt, a4, hasCopies && allCopies]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
   )
 }

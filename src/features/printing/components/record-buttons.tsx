@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 
+import { MenuSheet } from '@/components/overlay/menu-sheet'
+import { Button } from '@/components/ui/button'
 import { useServiceContext, useWorkspace } from '@/features/businesses/components/use-workspace'
+import { useTranslate } from '@/i18n/use-translate'
 import type { DateRange } from '@/lib/date-ranges'
 
 import { loadPaymentModel } from '../models/payment-model'
@@ -9,6 +12,7 @@ import { loadStatementModel } from '../models/statement-model'
 import { loadTransferModel } from '../models/transfer-model'
 import { PrintButton } from './print-button'
 import { ShareButton } from './share-button'
+import { usePrintActions } from './use-print-actions'
 
 function FooterButtons({ loadModel }: { loadModel: ModelLoader }): ReactNode {
   return (
@@ -32,20 +36,33 @@ export function TransferSlipButtons({ entryId }: { entryId: string }): ReactNode
 interface ShareStatementButtonProps {
   partyId: string
   range: DateRange
-  grow?: number
 }
 
-export function ShareStatementButton({
-  partyId,
-  range,
-  grow,
-}: ShareStatementButtonProps): ReactNode {
+export function ShareStatementButton({ partyId, range }: ShareStatementButtonProps): ReactNode {
+  const t = useTranslate()
   const context = useServiceContext()
   const { storeIds } = useWorkspace()
+  const { share, a4, receipt, isRunning } = usePrintActions(() =>
+    loadStatementModel(context, partyId, range, storeIds),
+  )
+  const [isMenuOpen, setIsMenuOpen] = useState(false)
   return (
-    <ShareButton
-      grow={grow}
-      loadModel={() => loadStatementModel(context, partyId, range, storeIds)}
-    />
+    <>
+      <Button
+        variant="plain"
+        icon="share-social-outline"
+        label={t('printing.statement.share')}
+        isBusy={isRunning}
+        style={{ paddingHorizontal: 0 }}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <MenuSheet
+          title={t('printing.statement.title')}
+          actions={[share, a4, receipt]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
   )
 }

@@ -62,14 +62,11 @@ export async function loadBaseModel(
   executor: Executor,
   business: BusinessFields & { id: string },
 ): Promise<BaseModel> {
-  async function loadImage(hash: string | null): Promise<string | null> {
-    return hash === null ? null : loadImageDataUri(executor, business.id, hash)
-  }
   return {
     templateId: business.defaultTemplateId,
     issuer: describeParty(business),
-    logoUri: await loadImage(business.logoImageHash),
-    signatureUri: await loadImage(business.signatureImageHash),
+    logoUri: await loadImageDataUri(executor, business.id, business.logoImageHash),
+    signatureUri: await loadImageDataUri(executor, business.id, business.signatureImageHash),
     number: null,
     copyLabels: [],
     declaration: null,

@@ -9,6 +9,7 @@ import {
   useWorkspaceState,
 } from '@/features/businesses/components/use-workspace'
 import { prepareStoreForBilling } from '@/features/numbering/number-reservation'
+import { ReceiptPrintingProvider } from '@/features/printing/components/receipt-printing'
 import { useServices } from '@/hooks/use-services'
 
 export function WorkspaceLayout(): ReactNode {
@@ -31,9 +32,11 @@ function WorkspaceNavigator(): ReactNode {
 
   return (
     <OverlayHost>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(drawer)" />
-      </Stack>
+      <ReceiptPrintingProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(drawer)" />
+        </Stack>
+      </ReceiptPrintingProvider>
     </OverlayHost>
   )
 }

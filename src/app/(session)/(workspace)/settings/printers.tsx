@@ -1,0 +1,1 @@
+export { PrintersScreen as default } from '@/features/printing/components/printers-screen'
