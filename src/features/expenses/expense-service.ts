@@ -5,7 +5,7 @@ import { requireBusinessRecord } from '@/features/businesses/business-record'
 import { requirePermission } from '@/features/businesses/permissions'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { getGstinStateCode } from '@/features/gst/gstin'
-import { calculateTaxAmounts } from '@/features/gst/tax-amounts'
+import { calculateTaxAmounts, type TaxAmounts } from '@/features/gst/tax-amounts'
 import { commitChange } from '@/features/sync/change-service'
 import { requireRecord } from '@/features/sync/record-repository'
 import type { RecordFields } from '@/features/sync/records'
@@ -21,16 +21,25 @@ export interface ExpenseInput extends Pick<
   gst: Pick<ExpenseFields, 'taxRateBps' | 'supplierGstin' | 'billNumber' | 'hasInputCredit'> | null
 }
 
+/** A supplier without a GSTIN counts as being in the business's state. */
+export function calculateExpenseTax(
+  business: Business,
+  amountPaise: number,
+  { taxRateBps, supplierGstin }: Pick<ExpenseFields, 'taxRateBps' | 'supplierGstin'>,
+): TaxAmounts {
+  const isIntraState = !supplierGstin || getGstinStateCode(supplierGstin) === business.stateCode
+  return calculateTaxAmounts(amountPaise, { taxRateBps, priceIncludesTax: true, isIntraState })
+}
+
 export function buildExpenseFields(
   business: Business,
   { gst, ...input }: ExpenseInput,
 ): ExpenseFields {
   const taxRateBps = gst?.taxRateBps ?? 0
   const supplierGstin = gst?.supplierGstin ?? null
-  const isIntraState = !supplierGstin || getGstinStateCode(supplierGstin) === business.stateCode
   return {
     ...input,
-    ...calculateTaxAmounts(input.amountPaise, { taxRateBps, priceIncludesTax: true, isIntraState }),
+    ...calculateExpenseTax(business, input.amountPaise, { taxRateBps, supplierGstin }),
     isGst: gst !== null,
     taxRateBps,
     supplierGstin,
@@ -79,7 +88,7 @@ export async function deleteExpense(context: ServiceContext, expenseId: string):
 }
 
 /** Refuses a deleted expense as not found. */
-export async function requireExpense(
+async function requireExpense(
   executor: Executor,
   businessId: string,
   expenseId: string,

@@ -1,4 +1,4 @@
-import { and, count, eq, isNull, sql } from 'drizzle-orm'
+import { and, count, eq, isNull, or, sql } from 'drizzle-orm'
 
 import { expenses, parties } from '@/db/schema'
 import type { ServiceContext } from '@/features/businesses/service-context'
@@ -25,13 +25,22 @@ export interface CountedListEntry extends ListEntry {
   usageCount: number
 }
 
-/** The entries that are not deleted, by name. */
-export function loadListEntries(context: ServiceContext, listType: ListType): Promise<ListEntry[]> {
+/** The entries that are not deleted, and `selectedId` even if it is, by name. */
+export function loadListEntries(
+  context: ServiceContext,
+  listType: ListType,
+  selectedId: string | null = null,
+): Promise<ListEntry[]> {
   const table = RECORD_TABLES[listType]
   return context.database
     .select({ id: table.id, name: table.name })
     .from(table)
-    .where(and(eq(table.businessId, context.businessId), isNull(table.deletedAt)))
+    .where(
+      and(
+        eq(table.businessId, context.businessId),
+        or(isNull(table.deletedAt), selectedId ? eq(table.id, selectedId) : undefined),
+      ),
+    )
     .orderBy(sql`${table.name} COLLATE NOCASE`)
 }
 

@@ -15,7 +15,7 @@ import { formatDecimalInput } from '@/lib/number-format'
 import { MONEY_DECIMALS } from '@/lib/number-parsing'
 import { formatPhone } from '@/lib/phone'
 
-import { BALANCE_SIDES, type BalanceSide } from './party-repository'
+import { BALANCE_SIDES, getBalanceSide, getBalanceSign } from './balance-side'
 import { DEFAULT_PARTY_FIELDS, type NewParty } from './party-service'
 
 export const PARTY_TYPES = ['customer', 'supplier', 'both'] as const satisfies PartyType[]
@@ -44,16 +44,6 @@ export const partyFormSchema = z
   }))
 
 export type PartyFormValues = z.input<typeof partyFormSchema>
-
-export function getBalanceSign(side: BalanceSide): 1 | -1 {
-  return side === 'toCollect' ? 1 : -1
-}
-
-/** A zero balance is on the side that is usual for `partyType`. */
-export function getBalanceSide(balancePaise: number, partyType: PartyType): BalanceSide {
-  if (balancePaise === 0) return partyType === 'supplier' ? 'toPay' : 'toCollect'
-  return balancePaise > 0 ? 'toCollect' : 'toPay'
-}
 
 export function buildPartyFormValues(input: NewParty, openingBalancePaise = 0): PartyFormValues {
   const party = { ...DEFAULT_PARTY_FIELDS, ...input }

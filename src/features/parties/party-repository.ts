@@ -7,11 +7,9 @@ import { isOpenPartyEntry } from '@/features/payments/ledger-repository'
 import { createPage, PAGE_SIZE, type Page } from '@/lib/paging'
 import { RuleError } from '@/lib/rule-error'
 
+import type { BalanceSide } from './balance-side'
 import { normalizePhoneSearch } from './party-phones'
 import { canSeeSuppliers, isVisibleLedger, isVisibleParty } from './party-visibility'
-
-export const BALANCE_SIDES = ['toCollect', 'toPay'] as const
-export type BalanceSide = (typeof BALANCE_SIDES)[number]
 
 const SORT_NAME = sql`${parties.name} COLLATE NOCASE`
 

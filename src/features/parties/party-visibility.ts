@@ -2,11 +2,15 @@
 import { eq, sql, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 
-import { parties, type Membership } from '@/db/schema'
+import { parties, type Membership, type Party, type PartyType } from '@/db/schema'
 import { hasPermission } from '@/features/businesses/permissions'
 
 export function canSeeSuppliers(membership: Membership): boolean {
   return hasPermission(membership, 'manage_purchases')
+}
+
+export function getVisibleType(membership: Membership, party: Party): PartyType {
+  return canSeeSuppliers(membership) ? party.type : 'customer'
 }
 
 /** `IS NOT` keeps a left-joined row whose party has not arrived yet. */

@@ -30,6 +30,11 @@ export function getPaymentRole(ledgerType: LedgerType, direction: PaymentDirecti
   return direction === getSettlingDirection(ledgerType, 'debit') ? 'credit' : 'debit'
 }
 
+/** Money in lowers what the party owes, on either ledger. */
+export function getPaymentDirection(paymentEntry: LedgerEntry): PaymentDirection {
+  return paymentEntry.balanceChangePaise < 0 ? 'in' : 'out'
+}
+
 export function isRefund(payment: Pick<Payment, 'ledgerType' | 'direction'>): boolean {
   return getPaymentRole(payment.ledgerType, payment.direction) === 'debit'
 }

@@ -5,6 +5,8 @@ import type { Executor } from '@/db/database'
 import { documents, ledgerEntries, payments, type LedgerEntry, type PaymentMode } from '@/db/schema'
 import { translate } from '@/i18n/translate'
 
+import { getPaymentDirection } from './ledger-entries'
+
 const NO_LIMIT = -1
 
 export interface LedgerRow extends LedgerEntry {
@@ -44,6 +46,5 @@ export function selectLedgerRows(
 export function getLedgerRowTitle(row: LedgerRow): string {
   if (row.number !== null) return row.number
   if (row.paymentMode === null) return translate('parties.openingBalance')
-  const direction = row.balanceChangePaise < 0 ? 'in' : 'out'
-  return translate(`payments.byMode.${direction}.${row.paymentMode}`)
+  return translate(`payments.byMode.${getPaymentDirection(row)}.${row.paymentMode}`)
 }

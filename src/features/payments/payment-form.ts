@@ -1,9 +1,7 @@
 import { sumBy } from 'es-toolkit'
 import { z } from 'zod'
 
-import type { LedgerType, Membership, Party, PaymentDirection } from '@/db/schema'
-import { getToday, type ServiceContext } from '@/features/businesses/service-context'
-import { requirePartySummary } from '@/features/parties/party-repository'
+import type { LedgerEntry, LedgerType, Membership, Party, PaymentDirection } from '@/db/schema'
 import { canSeeSuppliers } from '@/features/parties/party-visibility'
 import type { TranslationKey, TranslationValues } from '@/i18n/translate'
 import {
@@ -15,21 +13,12 @@ import {
 } from '@/lib/field-schemas'
 import { formatDecimalInput, formatMoneyShort } from '@/lib/number-format'
 import { MONEY_DECIMALS } from '@/lib/number-parsing'
-import { RuleError } from '@/lib/rule-error'
 
-import type { AllocationTarget } from './allocations'
-import { getSettlingDirection, PAYMENT_DIRECTIONS, PAYMENT_MODES } from './ledger-entries'
-import { findLedgerEntry } from './ledger-repository'
-
-/** The route's parameters. A `documentId` decides the party, store and direction. */
-export interface PaymentStart {
-  partyId?: string
-  documentId?: string
-  direction?: PaymentDirection
-}
+import { planAllocations, type AllocationTarget } from './allocations'
+import { PAYMENT_DIRECTIONS, PAYMENT_MODES } from './ledger-entries'
 
 const typedAllocationSchema = z.object({ amount: z.string(), remainingPaise: z.number() })
-export type TypedAllocation = z.infer<typeof typedAllocationSchema>
+type TypedAllocation = z.infer<typeof typedAllocationSchema>
 /** Keyed by ledger entry id. */
 export type TypedAllocations = Record<string, TypedAllocation>
 
@@ -55,11 +44,10 @@ export const paymentFormSchema = z
     if (allocations === null) return payment
     const issue = Object.values(allocations).map(findAllocationIssue).find(Boolean)
     if (issue) return rejectField(context, issue.messageKey, issue.values, ['allocations'])
-    const targets = listAllocationTargets(allocations)
-    if (sumBy(targets, (target) => target.amountPaise) > amount) {
+    if (sumTypedAllocations(allocations) > amount) {
       return rejectField(context, 'payments.errors.allocationsExceedPayment', {}, ['amount'])
     }
-    return { ...payment, allocations: targets }
+    return { ...payment, allocations: listAllocationTargets(allocations) }
   })
 
 export type PaymentFormValues = z.input<typeof paymentFormSchema>
@@ -78,7 +66,26 @@ export function findAllocationIssue({
   }
 }
 
-export function listAllocationTargets(allocations: TypedAllocations): AllocationTarget[] {
+export function buildDefaultAllocations(
+  amountPaise: number,
+  openEntries: readonly LedgerEntry[],
+): TypedAllocations {
+  return Object.fromEntries(
+    planAllocations(amountPaise, openEntries).map((target, index) => [
+      target.entryId,
+      {
+        amount: formatDecimalInput(target.amountPaise, MONEY_DECIMALS),
+        remainingPaise: openEntries[index]!.remainingPaise,
+      },
+    ]),
+  )
+}
+
+export function sumTypedAllocations(allocations: TypedAllocations): number {
+  return sumBy(Object.values(allocations), ({ amount }) => parseTypedAmount(amount))
+}
+
+function listAllocationTargets(allocations: TypedAllocations): AllocationTarget[] {
   return Object.entries(allocations).map(([entryId, { amount }]) => ({
     entryId,
     amountPaise: parseTypedAmount(amount),
@@ -98,48 +105,4 @@ export function chooseLedgerType(
 ): LedgerType {
   if (party?.type === 'customer' || !canSeeSuppliers(membership)) return 'sales'
   return party?.type === 'supplier' || direction === 'out' ? 'purchase' : 'sales'
-}
-
-export async function loadPaymentFormValues(
-  context: ServiceContext,
-  start: PaymentStart,
-): Promise<PaymentFormValues> {
-  const subject = start.documentId
-    ? await loadDocumentSubject(context, start.documentId)
-    : await loadPartySubject(context, start)
-  return { ...subject, mode: 'cash', date: getToday(context), reference: '', allocations: null }
-}
-
-type PaymentSubject = Pick<
-  PaymentFormValues,
-  'storeId' | 'direction' | 'ledgerType' | 'party' | 'amount'
->
-
-async function loadDocumentSubject(
-  context: ServiceContext,
-  documentId: string,
-): Promise<PaymentSubject> {
-  const entry = await findLedgerEntry(context.database, documentId)
-  if (!entry?.partyId) throw new RuleError('errors.notFound')
-  return {
-    storeId: entry.storeId,
-    direction: getSettlingDirection(entry.ledgerType, entry.role),
-    ledgerType: entry.ledgerType,
-    party: await loadParty(context, entry.partyId),
-    amount: formatDecimalInput(entry.remainingPaise || null, MONEY_DECIMALS),
-  }
-}
-
-async function loadPartySubject(
-  context: ServiceContext,
-  start: PaymentStart,
-): Promise<PaymentSubject> {
-  const party = start.partyId ? await loadParty(context, start.partyId) : null
-  const direction = start.direction ?? (party?.type === 'supplier' ? 'out' : 'in')
-  const ledgerType = chooseLedgerType(context.membership, party, direction)
-  return { storeId: context.storeId, direction, ledgerType, party, amount: '' }
-}
-
-async function loadParty(context: ServiceContext, partyId: string): Promise<Party> {
-  return (await requirePartySummary(context, partyId, [context.storeId])).party
 }

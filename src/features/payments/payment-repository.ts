@@ -117,24 +117,22 @@ export async function loadPaymentDetail(
   }
 }
 
-async function listSettledRows(
+/** The entries that the payment or document `entryId` settles, or is settled by. */
+export async function listSettledRows(
   { database }: ServiceContext,
-  paymentId: string,
+  entryId: string,
 ): Promise<SettledRow[]> {
   const { creditId, debitId } = allocations
-  const entryId = sql<string>`iif(${creditId} = ${paymentId}, ${debitId}, ${creditId})`
+  const otherId = sql<string>`iif(${creditId} = ${entryId}, ${debitId}, ${creditId})`
   const shares = await database
-    .select({ entryId, appliedPaise: sumIntegers(appliedAllocations.appliedPaise) })
+    .select({ otherId, appliedPaise: sumIntegers(appliedAllocations.appliedPaise) })
     .from(allocations)
     .innerJoin(appliedAllocations, eq(appliedAllocations.allocationId, allocations.id))
     .where(
-      and(
-        or(eq(creditId, paymentId), eq(debitId, paymentId)),
-        gt(appliedAllocations.appliedPaise, 0),
-      ),
+      and(or(eq(creditId, entryId), eq(debitId, entryId)), gt(appliedAllocations.appliedPaise, 0)),
     )
     .groupBy(creditId, debitId)
-  const appliedById = new Map(shares.map((share) => [share.entryId, share.appliedPaise]))
+  const appliedById = new Map(shares.map((share) => [share.otherId, share.appliedPaise]))
   const rows = await selectLedgerRows(database, {
     where: isOneOf(ledgerEntries.id, appliedById.keys()),
     orderBy: OLDEST_FIRST,

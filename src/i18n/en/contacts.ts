@@ -3,10 +3,11 @@ export const contacts = {
   search: 'Name or phone',
   selectAll: 'Select all',
   clearSelection: 'Select none',
-  existingParty: 'Already a party: {{name}}',
-  repeatedPhone: 'Same number as {{name}}',
+  duplicateOf: {
+    party: 'Saved as {{name}}',
+    contact: 'Same as {{name}}',
+  },
   duplicate: 'Duplicate',
-  chooseContacts: 'Choose contacts',
   add: {
     customer_one: 'Add {{count}} customer',
     customer_other: 'Add {{count}} customers',

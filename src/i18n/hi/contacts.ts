@@ -5,10 +5,11 @@ export const contacts: typeof en.contacts = {
   search: 'नाम या फ़ोन',
   selectAll: 'सभी चुनें',
   clearSelection: 'कोई न चुनें',
-  existingParty: 'पहले से पार्टी: {{name}}',
-  repeatedPhone: '{{name}} वाला ही नंबर',
+  duplicateOf: {
+    party: '{{name}} नाम से सेव है',
+    contact: '{{name}} वाला ही नंबर',
+  },
   duplicate: 'डुप्लीकेट',
-  chooseContacts: 'कॉन्टैक्ट चुनें',
   add: {
     customer_one: '{{count}} ग्राहक जोड़ें',
     customer_other: '{{count}} ग्राहक जोड़ें',

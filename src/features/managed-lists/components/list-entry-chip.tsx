@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 
 import { FilterChip } from '@/components/data/filter-chip'
 import { useTranslate } from '@/i18n/use-translate'
@@ -15,14 +15,7 @@ interface ListEntryChipProps {
 /** Filters by an entry. It is absent while the list is empty. */
 export function ListEntryChip({ listType, value, onChange }: ListEntryChipProps): ReactNode {
   const t = useTranslate()
-  const entries = useListEntries(listType).data
-
-  // The chip cannot show a deleted entry, so its filter would otherwise stay on unseen.
-  const isValueDeleted = value !== null && entries?.every(({ id }) => id !== value) === true
-  useEffect(() => {
-    if (isValueDeleted) onChange(null)
-  }, [isValueDeleted, onChange])
-
+  const entries = useListEntries(listType, value).data
   if (!entries?.length) return null
   return (
     <FilterChip

@@ -11,7 +11,7 @@ import { useTranslate } from '@/i18n/use-translate'
 
 import { LIST_PERMISSIONS, type ListType } from '../managed-list-service'
 import { ListEntrySheet } from './list-entry-sheet'
-import { useListEntries, useListEntryName } from './use-list-entries'
+import { useListEntries } from './use-list-entries'
 
 interface ListEntryFieldProps {
   listType: ListType
@@ -23,8 +23,7 @@ export function ListEntryField({ listType, isOptional = false }: ListEntryFieldP
   const t = useTranslate()
   const { value, onChange, ...frame } = useFieldBinding<string | null>()
   const canCreate = usePermission(LIST_PERMISSIONS[listType])
-  const { data: entries, error, refetch } = useListEntries(listType)
-  const valueLabel = useListEntryName(listType, value)
+  const { data: entries, error, refetch, selectedName } = useListEntries(listType, value)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const [newEntryName, setNewEntryName] = useState<string | null>(null)
   const label = t(`managedLists.${listType}.label`)
@@ -70,7 +69,7 @@ export function ListEntryField({ listType, isOptional = false }: ListEntryFieldP
       <PickerField
         {...frame}
         label={label}
-        valueLabel={valueLabel}
+        valueLabel={selectedName}
         onPress={() => setIsPickerOpen(true)}
         onClear={isOptional ? () => onChange(null) : undefined}
       />

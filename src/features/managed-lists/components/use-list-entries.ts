@@ -1,17 +1,19 @@
-import { findRecord } from '@/features/sync/record-repository'
 import { useLocalQuery, type QueryState } from '@/hooks/use-local-query'
 
 import { loadListEntries, type ListEntry } from '../managed-list-repository'
 import type { ListType } from '../managed-list-service'
 
-export function useListEntries(listType: ListType): QueryState<ListEntry[]> {
-  return useLocalQuery(['listEntries', listType], (context) => loadListEntries(context, listType))
+interface ListEntriesQuery extends QueryState<ListEntry[]> {
+  selectedName: string | null
 }
 
-/** Also resolves a deleted entry. */
-export function useListEntryName(listType: ListType, entryId: string | null): string | null {
-  const { data: entry } = useLocalQuery(['listEntry', listType, entryId], async (context) =>
-    entryId === null ? null : findRecord(context.database, listType, entryId),
+export function useListEntries(
+  listType: ListType,
+  selectedId: string | null = null,
+): ListEntriesQuery {
+  const { data, error, refetch } = useLocalQuery(['listEntries', listType, selectedId], (context) =>
+    loadListEntries(context, listType, selectedId),
   )
-  return entry?.name ?? null
+  const selectedName = data?.find(({ id }) => id === selectedId)?.name ?? null
+  return { data, error, refetch, selectedName }
 }

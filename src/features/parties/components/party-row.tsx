@@ -4,12 +4,13 @@ import type { ReactNode } from 'react'
 import { ListRow } from '@/components/data/list-row'
 import { Badge } from '@/components/ui/badge'
 import { IconTile } from '@/components/ui/icon-tile'
+import { useWorkspace } from '@/features/businesses/components/use-workspace'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatMoneyShort } from '@/lib/number-format'
 import { formatPhone } from '@/lib/phone'
 
+import { getBalanceLabel, getPartyTypeLabel } from '../party-labels'
 import type { PartySummary } from '../party-repository'
-import { useBalanceLabel } from './use-balance-label'
 
 interface PartyRowProps {
   summary: PartySummary
@@ -19,11 +20,9 @@ interface PartyRowProps {
 export function PartyRow({ summary, onPress }: PartyRowProps): ReactNode {
   const { party, balancePaise, overduePaise } = summary
   const t = useTranslate()
-  const balanceLabel = useBalanceLabel(summary)
-  const details = [
-    party.deletedAt === null ? t(`parties.type.${party.type}`) : t('parties.deletedLabel'),
-    party.phone && formatPhone(party.phone),
-  ]
+  const { membership } = useWorkspace()
+  const balanceLabel = getBalanceLabel(membership, summary)
+  const details = [getPartyTypeLabel(membership, party), party.phone && formatPhone(party.phone)]
   const balance = balancePaise !== 0 && {
     value: formatMoneyShort(Math.abs(balancePaise)),
     valueDetail:
