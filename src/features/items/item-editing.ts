@@ -3,7 +3,7 @@ import { isEqual, omit, pickBy } from 'es-toolkit'
 
 import type { Item } from '@/db/schema'
 import type { ServiceContext } from '@/features/businesses/service-context'
-import { loadOpeningStock } from '@/features/stock/stock-service'
+import { loadOpeningStock } from '@/features/stock/opening-stock'
 
 import type { ItemFormOutput } from './item-form'
 import { requireItem } from './item-repository'

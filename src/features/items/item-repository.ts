@@ -42,7 +42,7 @@ function selectQuantity(storeIds: readonly string[]): SQL<number> {
 }
 
 /** The SQL form of `isLowStock`. */
-function buildLowStockCondition(storeIds: readonly string[]): SQL {
+export function buildLowStockCondition(storeIds: readonly string[]): SQL {
   return sql`(NOT ${items.isService} AND ${items.lowStockLevelMilli} IS NOT NULL
     AND ${selectQuantity(storeIds)} <= ${items.lowStockLevelMilli})`
 }

@@ -1,23 +1,16 @@
 import type { Executor } from '@/db/database'
-import type { StockEntry, StockEntryLine } from '@/db/schema'
+import type { StockEntryLine } from '@/db/schema'
 import { requireUnlockedDates } from '@/features/businesses/books-lock'
 import { hasStoreAccess, requirePermission } from '@/features/businesses/permissions'
-import { getToday, type ServiceContext } from '@/features/businesses/service-context'
+import type { ServiceContext } from '@/features/businesses/service-context'
 import { MAX_LINE_COUNT } from '@/features/documents/document-rules'
-import { commitChange, type ChangeWriter } from '@/features/sync/change-service'
-import { findRecord, loadRecords, requireRecord } from '@/features/sync/record-repository'
+import { commitChange } from '@/features/sync/change-service'
+import { loadRecords, requireRecord } from '@/features/sync/record-repository'
 import type { BusinessDate } from '@/lib/dates'
-import { deriveId } from '@/lib/ids'
 import { RuleError } from '@/lib/rule-error'
 
+import { isItemOpeningEntry } from './opening-stock'
 import { getStockQuantity, getUnitCost } from './stock-repository'
-
-export interface OpeningStock {
-  itemId: string
-  storeId: string
-  quantityMilli: number
-  unitCostPaise: number | null
-}
 
 export const ADJUSTMENT_REASONS = ['count_correction', 'damage', 'opening'] as const
 export const ADJUSTMENT_MODES = ['count', 'add', 'remove'] as const
@@ -37,64 +30,6 @@ export type NewStockEntry = {
   note: string | null
   lines: Pick<StockEntryLine, 'itemId' | 'quantityMilli'>[]
 } & ({ type: Adjustment['reason'] } | { type: 'transfer'; destinationStoreId: string })
-
-/** An item has one such entry per store, so setting its opening stock again never doubles it. */
-export function getOpeningEntryId({
-  itemId,
-  storeId,
-}: Pick<OpeningStock, 'itemId' | 'storeId'>): string {
-  return deriveId(itemId, `opening-stock:${storeId}`)
-}
-
-function getLiveLine(entry: StockEntry | null | undefined): StockEntryLine | undefined {
-  return entry?.cancelledAt === null ? entry.lines[0] : undefined
-}
-
-export async function loadOpeningStock(
-  executor: Executor,
-  itemId: string,
-  storeId: string,
-): Promise<OpeningStock> {
-  const entry = await findRecord(executor, 'stock_entry', getOpeningEntryId({ itemId, storeId }))
-  const { quantityMilli = 0, unitCostPaise = null } = getLiveLine(entry) ?? {}
-  return { itemId, storeId, quantityMilli, unitCostPaise }
-}
-
-/** Adds to `change` the `openings` that differ from the stored ones. */
-export async function writeOpeningStock(
-  context: ServiceContext,
-  change: ChangeWriter,
-  openings: readonly OpeningStock[],
-): Promise<void> {
-  const storedEntries = await loadRecords(
-    change.transaction,
-    'stock_entry',
-    openings.map(getOpeningEntryId),
-  )
-  const storedById = new Map(storedEntries.map((entry) => [entry.id, entry]))
-  const changedDates: BusinessDate[] = []
-  for (const { itemId, storeId, quantityMilli, unitCostPaise } of openings) {
-    const id = getOpeningEntryId({ itemId, storeId })
-    const stored = storedById.get(id)
-    const storedLine = getLiveLine(stored)
-    const hasSameCost = quantityMilli === 0 || unitCostPaise === storedLine?.unitCostPaise
-    if (quantityMilli === (storedLine?.quantityMilli ?? 0) && hasSameCost) continue
-    const date = stored?.date ?? getToday(context)
-    changedDates.push(date)
-    change.createRecord('stock_entry', id, {
-      type: 'opening',
-      storeId,
-      destinationStoreId: null,
-      date,
-      note: null,
-      cancelledAt: null,
-      lines: [{ id, itemId, quantityMilli, unitCostPaise }],
-    })
-  }
-  if (changedDates.length === 0) return
-  requirePermission(context.membership, 'manage_stock')
-  await requireUnlockedDates(change.transaction, context.businessId, changedDates)
-}
 
 /** Records an adjustment in, or a transfer from, the context's store. */
 export async function createStockEntry(
@@ -152,6 +87,7 @@ export async function cancelStockEntry(context: ServiceContext, entryId: string)
   await commitChange(context, async (change) => {
     const entry = await requireRecord(change.transaction, 'stock_entry', entryId)
     requireStockAccess(context, entry.storeId)
+    if (isItemOpeningEntry(entry, entry.lines[0]!.itemId)) throw new RuleError('stock.editOpening')
     if (entry.cancelledAt !== null) return
     await requireUnlockedDates(change.transaction, context.businessId, [entry.date])
     change.updateRecord('stock_entry', entryId, { cancelledAt: context.getTime() })

@@ -53,7 +53,7 @@ export const stock = {
   transferred: 'Stock transferred',
   oneStoreTitle: 'A transfer needs a second store',
   oneStoreMessage: 'The owner can add another shop or a godown.',
-  addStore: 'Add a store',
+  editOpening: 'Edit the item to change its opening stock.',
   emptyTitle: 'No adjustments yet',
   emptyMessage: 'Record damaged goods, correct a count, or move stock between stores.',
   itemsAndMore: '{{name}} and {{count}} more',

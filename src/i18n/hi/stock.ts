@@ -55,7 +55,7 @@ export const stock: typeof en.stock = {
   transferred: 'स्टॉक भेज दिया',
   oneStoreTitle: 'ट्रांसफ़र के लिए दूसरी दुकान चाहिए',
   oneStoreMessage: 'मालिक दूसरी दुकान या गोदाम जोड़ सकते हैं।',
-  addStore: 'दुकान जोड़ें',
+  editOpening: 'शुरुआती स्टॉक बदलने के लिए आइटम में बदलाव करें।',
   emptyTitle: 'अभी कोई एडजस्टमेंट नहीं',
   emptyMessage: 'खराब माल लिखें, गिनती सुधारें, या स्टॉक एक दुकान से दूसरी में भेजें।',
   itemsAndMore: '{{name}} और {{count}} आइटम',

@@ -22,6 +22,7 @@ import { useLocalQuery } from '@/hooks/use-local-query'
 import { formatDateTime, formatDate } from '@/i18n/date-format'
 import { useTranslate } from '@/i18n/use-translate'
 
+import { isItemOpeningEntry } from '../opening-stock'
 import { loadStockEntryDetail, type StockEntryDetail } from '../stock-entry-repository'
 import { cancelStockEntry } from '../stock-service'
 import { formatTransferNumber } from '../transfer-number'
@@ -45,6 +46,9 @@ function StockEntryView({ entry }: { entry: StockEntryDetail }): ReactNode {
   const { showSuccess } = useFeedback()
   const { id, type, cancelledAt, destinationStoreName } = entry
   const isTransfer = type === 'transfer'
+  const openingItem = entry.lines.find(({ item }) => isItemOpeningEntry(entry, item.id))?.item
+  const canCancel =
+    !openingItem && cancelledAt === null && hasStoreAccess(context.membership, entry.storeId)
 
   const cancellation = useAction(async () => {
     const isConfirmed = await confirmAction({
@@ -90,7 +94,14 @@ function StockEntryView({ entry }: { entry: StockEntryDetail }): ReactNode {
             />
           ))}
         </RowCard>
-        {cancelledAt === null && hasStoreAccess(context.membership, entry.storeId) && (
+        {openingItem && (
+          <Button
+            variant="secondary"
+            label={t('items.editItem')}
+            onPress={() => router.push(`/items/${openingItem.id}/edit`)}
+          />
+        )}
+        {canCancel && (
           <Button variant="destructive" label={t('stock.cancelEntry')} onPress={cancellation.run} />
         )}
       </ScrollContent>
