@@ -76,7 +76,7 @@ export function useDatedList<Criteria extends object, Row, Totals>({
     filters,
     updateFilters: (changes) => setFilters((current) => ({ ...current, ...changes })),
     clearFilters: hasRecords.data === false ? undefined : clearFilters,
-    query,
+    query: { ...query, refetch: () => [query, totals, hasRecords].map((part) => part.refetch()) },
     totals: totals.data,
   }
 }
