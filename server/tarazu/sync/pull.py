@@ -1,8 +1,9 @@
 """All records of one change share one version, so a page never splits a change."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import Executable, bindparam, literal, select, union_all
 from sqlmodel import Session
 
 from tarazu.access.service import Access, require_access
@@ -37,11 +38,10 @@ def pull_page(
 
     records: list[SyncRecord] = []
     if since is None or reset or version < latest_version:
-        end_version = _find_page_end_version(session, business_id, version, limit) or latest_version
-        records = _load_visible_records(session, access, version + 1, end_version)
-        version = end_version
+        records, version = _load_page(session, access, version, latest_version, limit)
         fingerprint = load_fingerprint(session, business_id, version)
-    return PullResponse(
+    # Validation would try every model of the SyncRecord union on each record, which is slow.
+    return PullResponse.model_construct(
         reset=reset,
         restored=restored,
         records=records,
@@ -52,29 +52,35 @@ def pull_page(
     )
 
 
-def _find_page_end_version(
-    session: Session, business_id: UUID, after_version: int, limit: int
-) -> int | None:
-    """Return None when fewer than `limit` records remain."""
-    versions_per_table = (
-        select(table.c.version)
-        .where(table.c.business_id == business_id, table.c.version > after_version)
-        .order_by(table.c.version)
-        .limit(limit)
-        for table in map(get_record_table, RECORD_DEFINITIONS)
-    )
-    statement = union_all(*versions_per_table).order_by("version")
-    end_version: int | None = session.connection().scalar(statement.offset(limit - 1).limit(1))
-    return end_version
+def _load_page(
+    session: Session, access: Access, after_version: int, latest_version: int, limit: int
+) -> tuple[list[SyncRecord], int]:
+    """Return the visible records of the page, and its last version."""
+    parameters = {"business_id": access.business_id, "after_version": after_version, "limit": limit}
+    candidates = session.connection().execute(_build_candidate_query(), parameters).all()
+    end_version = candidates[limit - 1].version if len(candidates) >= limit else latest_version
+    record_types = {row.record_type for row in candidates if row.version <= end_version}
 
-
-def _load_visible_records(
-    session: Session, access: Access, first_version: int, last_version: int
-) -> list[SyncRecord]:
     records = []
-    for record_type in RECORD_DEFINITIONS:
-        is_in_page = get_record_table(record_type).c.version.between(first_version, last_version)
+    for record_type in sorted(record_types):
+        is_in_page = get_record_table(record_type).c.version.between(after_version + 1, end_version)
         for row in load_rows(session, access.business_id, record_type, is_in_page):
             if record := build_visible_record(access, record_type, row):
                 records.append(record)
-    return records
+    return records, end_version
+
+
+@cache
+def _build_candidate_query() -> Executable:
+    """Select the type and version of each table's next `limit` records, in version order."""
+    queries = []
+    for record_type in RECORD_DEFINITIONS:
+        table = get_record_table(record_type)
+        queries.append(
+            select(literal(record_type).label("record_type"), table.c.version)
+            .where(table.c.business_id == bindparam("business_id"))
+            .where(table.c.version > bindparam("after_version"))
+            .order_by(table.c.version)
+            .limit(bindparam("limit"))
+        )
+    return union_all(*queries).order_by("version")
