@@ -30,7 +30,7 @@ export const ledgerEntries = sqliteTable(
       .on(table.partyId, table.date, table.id)
       .where(sql`party_id IS NOT NULL`),
     index('open_ledger_entries')
-      .on(table.businessId, table.partyId, table.role, table.date)
+      .on(table.businessId, table.partyId, table.role, table.date, table.id)
       .where(sql`remaining_paise > 0`),
   ],
 )
