@@ -15,9 +15,12 @@ test.each([
   '९०००००००१२',
   '\u202a+919000000012\u202c',
 ])('%s is flagged as the phone of an existing party', (phoneNumber) => {
-  const partiesByPhone = new Map([['9000000012', { name: 'Patil Caterers' }]])
+  const partyNamesByPhone = new Map([['9000000012', 'Patil Caterers']])
 
-  const [candidate] = buildContactCandidates([buildContact('Patil', phoneNumber)], partiesByPhone)
+  const [candidate] = buildContactCandidates(
+    [buildContact('Patil', phoneNumber)],
+    partyNamesByPhone,
+  )
 
   expect(candidate?.duplicateOf).toEqual({ kind: 'party', name: 'Patil Caterers' })
 })

@@ -17,10 +17,10 @@ export interface ContactCandidate {
 /** Sorted by name. Numbers that are not Indian phone numbers are left out. */
 export function buildContactCandidates(
   contacts: readonly PhoneContact[],
-  partiesByPhone: ReadonlyMap<string, { name: string }>,
+  partyNamesByPhone: ReadonlyMap<string, string>,
 ): ContactCandidate[] {
   const ownersByPhone = new Map<string, ContactCandidate['duplicateOf']>(
-    [...partiesByPhone].map(([phone, { name }]) => [phone, { kind: 'party', name }]),
+    [...partyNamesByPhone].map(([phone, name]) => [phone, { kind: 'party', name }]),
   )
   const numbers = sortBy(contacts.flatMap(listContactNumbers), [({ name }) => name.toLowerCase()])
   return numbers.map((number) => {

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/data/empty-state'
 import { QueryView } from '@/components/data/query-view'
 import { Screen } from '@/components/layout/screen'
 import { Notice } from '@/components/ui/notice'
-import { loadPartiesByPhone } from '@/features/parties/party-phones'
+import { loadPartyNamesByPhone } from '@/features/parties/party-phones'
 import { useAction } from '@/hooks/use-action'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useServices } from '@/hooks/use-services'
@@ -60,13 +60,13 @@ function GrantedAccess({ phoneBook, onAccessChange }: GrantedAccessProps): React
   const t = useTranslate()
   const { contacts } = useServices()
   const {
-    data: partiesByPhone,
+    data: partyNamesByPhone,
     error,
     refetch,
-  } = useLocalQuery(['partiesByPhone'], loadPartiesByPhone)
+  } = useLocalQuery(['partyNamesByPhone'], loadPartyNamesByPhone)
   const candidates = useMemo(
-    () => partiesByPhone && buildContactCandidates(phoneBook.contacts, partiesByPhone),
-    [phoneBook, partiesByPhone],
+    () => partyNamesByPhone && buildContactCandidates(phoneBook.contacts, partyNamesByPhone),
+    [phoneBook, partyNamesByPhone],
   )
   const sharing = useAction(async () => {
     await contacts.requestMoreContacts()

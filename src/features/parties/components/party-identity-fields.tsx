@@ -9,7 +9,7 @@ import { useTranslate } from '@/i18n/use-translate'
 import { normalizePhone } from '@/lib/phone'
 
 import type { PartyFormValues } from '../party-form'
-import { loadPartiesByPhone } from '../party-phones'
+import { findPartyNameByPhone } from '../party-phones'
 
 interface PartyIdentityFieldsProps {
   form: SchemaForm<PartyFormValues>
@@ -22,12 +22,10 @@ export function PartyIdentityFields({ form, partyId }: PartyIdentityFieldsProps)
   const t = useTranslate()
   const phone = useStore(form.store, (state) => normalizePhone(state.values.phone))
   const gstinStateCode = useStore(form.store, (state) => findGstinStateCode(state.values.gstin))
-  const partiesByPhone = useLocalQuery(['partiesByPhone'], loadPartiesByPhone).data
-  const phoneOwner = phone === null ? undefined : partiesByPhone?.get(phone)
-  const phoneHint =
-    phoneOwner && phoneOwner.id !== partyId
-      ? t('parties.editor.duplicatePhone', { name: phoneOwner.name })
-      : undefined
+  const { data: otherName } = useLocalQuery(['phoneOwner', phone, partyId], async (context) =>
+    phone === null ? null : findPartyNameByPhone(context, phone, partyId),
+  )
+  const phoneHint = otherName ? t('parties.editor.duplicatePhone', { name: otherName }) : undefined
 
   function applyGstinState({ value }: { value: string }): void {
     form.setFieldValue('stateCode', (stateCode) => findGstinStateCode(value) ?? stateCode)
