@@ -2,15 +2,18 @@ import { sql, type SQL } from 'drizzle-orm'
 
 import type { DocumentType } from '@/db/schema'
 import { isOneOf } from '@/db/sql-helpers'
+import {
+  BALANCE_PAISE,
+  LEDGER_SIGN,
+  PENDING_QUANTITY_MILLI,
+} from '@/features/documents/document-sql'
 
-import { isInScope, type ReportScope } from './report-sql'
+import { calculateRate, divideRounded, isInScope, type ReportScope } from './report-sql'
 
 export const SALES_CREDIT_TYPES: readonly DocumentType[] = ['sales_return', 'credit_note']
 export const PURCHASE_CREDIT_TYPES: readonly DocumentType[] = ['purchase_return', 'debit_note']
 export const SALES_TYPES: readonly DocumentType[] = ['invoice', ...SALES_CREDIT_TYPES]
 export const PURCHASE_TYPES: readonly DocumentType[] = ['purchase_bill', ...PURCHASE_CREDIT_TYPES]
-
-const IS_CREDIT = sql`documents.type IN ${[...SALES_CREDIT_TYPES, ...PURCHASE_CREDIT_TYPES]}`
 
 /** One row per document that is not cancelled. Amounts are unsigned; `sign` is −1 on a credit. */
 export function selectDocuments(scope: ReportScope, types: readonly DocumentType[]): SQL {
@@ -18,10 +21,11 @@ export function selectDocuments(scope: ReportScope, types: readonly DocumentType
     SELECT 'document' AS recordType, id AS recordId, type, number, date, store_id AS storeId,
       party_id AS partyId, party_name AS party, created_by AS createdBy,
       source_document_id AS sourceDocumentId, original_number AS originalNumber,
-      business_registration_type AS registrationType,
-      iif(${IS_CREDIT}, -1, 1) AS sign,
+      supplier_bill_number AS supplierBillNumber, business_registration_type AS registrationType,
+      ${LEDGER_SIGN} AS sign,
       taxable_paise AS taxablePaise, cgst_paise + sgst_paise + igst_paise AS taxPaise,
-      round_off_paise AS roundOffPaise, grand_total_paise AS totalPaise
+      round_off_paise AS roundOffPaise, grand_total_paise AS totalPaise,
+      ${BALANCE_PAISE} AS duePaise
     FROM documents
     WHERE ${isInScope('documents', scope)} AND ${isOneOf(sql`type`, types)}
       AND cancelled_at IS NULL`
@@ -52,4 +56,32 @@ export function selectCharges(scope: ReportScope, types: readonly DocumentType[]
       charge.cgst_paise + charge.sgst_paise + charge.igst_paise AS taxPaise
     FROM (${selectDocuments(scope, types)}) document
     CROSS JOIN document_charges charge ON charge.document_id = document.recordId`
+}
+
+/** One row per line of an order or challan that is not converted in full. */
+export function selectPendingLines(scope: ReportScope, type: DocumentType): SQL {
+  return sql`
+    SELECT *, ${divideRounded(sql`taxablePaise * pendingMilli`, sql`orderedMilli`)} AS pendingValuePaise
+    FROM (
+      SELECT 'document' AS recordType, documents.id AS recordId, number, date, party_name AS party,
+        position, item_id AS itemId, description AS item, unit, is_service AS isService,
+        document_lines.taxable_paise AS taxablePaise, quantity_milli AS orderedMilli,
+        ${PENDING_QUANTITY_MILLI} AS pendingMilli
+      FROM documents CROSS JOIN document_lines ON document_id = documents.id
+      WHERE ${isInScope('documents', scope)} AND type = ${type} AND cancelled_at IS NULL)
+    WHERE pendingMilli > 0`
+}
+
+/** Of a purchase line or charge. Only a regular business recovers the GST that it pays. */
+export const PURCHASE_COST = sql`(taxablePaise + iif(registrationType = 'regular', 0, taxPaise))`
+
+/** Rates of a row of `selectLines`, after both discounts. */
+export const SALE_RATE = calculateRate(sql`taxablePaise`, sql`quantityMilli`)
+export const PURCHASE_RATE = calculateRate(PURCHASE_COST, sql`quantityMilli`)
+
+/** Aggregates to `rate` on the latest bill: the arrays compare as text, in date order. */
+export function selectLastRate(rate: SQL): SQL {
+  return sql`
+    max(json_array(date, documentId, printf('%03d', position), ${rate}))
+      FILTER (WHERE sign > 0) ->> 3`
 }

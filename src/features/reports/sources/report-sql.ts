@@ -5,8 +5,8 @@
 import { sql, type SQL } from 'drizzle-orm'
 
 import { isOneOf } from '@/db/sql-helpers'
-import type { DateRange } from '@/lib/date-ranges'
-import { INDIA_UTC_OFFSET_MS, type BusinessDate } from '@/lib/dates'
+import { ALL_TIME, type DateRange } from '@/lib/date-ranges'
+import { addDaysToDate, INDIA_UTC_OFFSET_MS, type BusinessDate } from '@/lib/dates'
 import { BPS_PER_WHOLE, MILLI_PER_UNIT } from '@/lib/money'
 
 export interface ReportScope {
@@ -24,11 +24,6 @@ export function isInStores(table: string, { businessId, storeIds }: ReportScope)
 export function isInScope(table: string, scope: ReportScope): SQL {
   const { from, to } = scope.range
   return sql`${isInStores(table, scope)} AND ${sql.identifier(table)}.date BETWEEN ${from} AND ${to}`
-}
-
-/** True for every row when `id` is null. */
-export function matchesOptionalId(column: SQL, id: string | null): SQL {
-  return id === null ? sql`TRUE` : sql`${column} = ${id}`
 }
 
 /** Rounds half away from zero. NULL when `divisor` is 0. */
@@ -55,4 +50,26 @@ export function countDays(from: SQL, to: SQL | BusinessDate): SQL {
 
 export function toBusinessDate(timeMs: SQL): SQL {
   return sql`date((${timeMs} + ${INDIA_UTC_OFFSET_MS}) / 1000, 'unixepoch')`
+}
+
+/** The current name of the record `id`, or NULL. */
+export function selectName(
+  table: 'stores' | 'items' | 'parties' | 'expense_categories',
+  id: SQL,
+): SQL {
+  return sql`(SELECT named.name FROM ${sql.identifier(table)} named WHERE named.id = ${id})`
+}
+
+export function selectStaffName({ businessId }: ReportScope, userId: SQL): SQL {
+  return sql`(SELECT name FROM staff_names WHERE business_id = ${businessId} AND user_id = ${userId})`
+}
+
+/** Extends the range back to the first record. */
+export function includeHistory(scope: ReportScope): ReportScope {
+  return { ...scope, range: { from: ALL_TIME.from, to: scope.range.to } }
+}
+
+/** Everything before the range's first day. */
+export function getPriorScope(scope: ReportScope): ReportScope {
+  return { ...scope, range: { from: ALL_TIME.from, to: addDaysToDate(scope.range.from, -1) } }
 }

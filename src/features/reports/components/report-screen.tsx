@@ -1,0 +1,132 @@
+import { Redirect, useLocalSearchParams } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+
+import { DataList } from '@/components/data/data-list'
+import type { EmptyStateProps } from '@/components/data/empty-state'
+import { Screen } from '@/components/layout/screen'
+import { ItemPickerSheet } from '@/features/items/components/item-picker-sheet'
+import { PartyPickerSheet } from '@/features/parties/components/party-picker-sheet'
+import { translate } from '@/i18n/translate'
+import { useTranslate } from '@/i18n/use-translate'
+
+import { findReport } from '../report-catalogue'
+import { formatCell } from '../report-format'
+import { getRowLink, parseReportLink, type LinkedFilters } from '../report-links'
+import type { ReportId } from '../report-types'
+import { arrangeRowColumns } from '../row-columns'
+import { PICKER_KINDS, ReportFilterChips, type PickerKind } from './report-filter-chips'
+import { ReportListRow } from './report-list-row'
+import { ReportSummaryView } from './report-summary-view'
+import { ShareBar } from './share-bar'
+import { ShareReportButton } from './share-report-button'
+import { useReportData } from './use-report-data'
+import { useReportFilters, type ReportState } from './use-report-filters'
+
+const PICKER_PROMPTS = {
+  party: { icon: 'people-outline', labelKey: 'reports.chooseParty' },
+  item: { icon: 'cube-outline', labelKey: 'reports.chooseItem' },
+} as const
+
+export function ReportScreen(): ReactNode {
+  const parameters = useLocalSearchParams()
+  const report = findReport(String(parameters.id))
+  if (!report) return <Redirect href="/reports" />
+  return (
+    <ReportView
+      key={JSON.stringify(parameters)}
+      id={report.id}
+      linkedFilters={parseReportLink(parameters)}
+    />
+  )
+}
+
+function ReportView({
+  id,
+  linkedFilters,
+}: {
+  id: ReportId
+  linkedFilters: LinkedFilters
+}): ReactNode {
+  const t = useTranslate()
+  const state = useReportFilters(id, linkedFilters)
+  const { request, filters, updateChoices } = state
+  const { report } = request
+  const { rows, summary } = useReportData(request)
+  const [openPicker, setOpenPicker] = useState<PickerKind | null>(null)
+  const closePicker = (): void => setOpenPicker(null)
+
+  const columns = arrangeRowColumns(request)
+  const { section } = columns
+  const barKey = report.chart?.kind === 'rowShares' ? report.chart.column : null
+  const hasRows = summary !== undefined && summary.rowCount > 0
+  const isFiltered = PICKER_KINDS.some(
+    (kind) => report[`${kind}Filter`] === 'optional' && filters[kind],
+  )
+  return (
+    <Screen
+      title={t(`reportTitles.${id}.title`)}
+      actions={hasRows && <ShareReportButton request={request} />}
+    >
+      <DataList
+        query={rows}
+        getKey={(row) => String(row.rowIndex)}
+        getSectionTitle={section && ((row) => formatCell(section, row))}
+        renderRow={(row) => (
+          <ReportListRow
+            row={row}
+            columns={columns}
+            link={getRowLink(request, filters, row)}
+            bar={
+              barKey &&
+              hasRows && <ShareBar value={Number(row[barKey])} maxValue={summary.maxChartValue} />
+            }
+          />
+        )}
+        header={
+          <>
+            <ReportFilterChips state={state} onOpenPicker={setOpenPicker} />
+            {hasRows && <ReportSummaryView state={state} summary={summary} />}
+          </>
+        }
+        empty={buildEmptyState(state, setOpenPicker)}
+        onClearFilters={isFiltered ? () => updateChoices({ party: null, item: null }) : undefined}
+      />
+      {openPicker === 'party' && (
+        <PartyPickerSheet onSelect={(party) => updateChoices({ party })} onClose={closePicker} />
+      )}
+      {openPicker === 'item' && (
+        <ItemPickerSheet onSelect={(item) => updateChoices({ item })} onClose={closePicker} />
+      )}
+    </Screen>
+  )
+}
+
+function buildEmptyState(
+  { request: { report }, filters, updateChoices }: ReportState,
+  openPicker: (kind: PickerKind) => void,
+): EmptyStateProps {
+  const missingKind = PICKER_KINDS.find(
+    (kind) => report[`${kind}Filter`] === 'required' && !filters[kind],
+  )
+  if (missingKind) {
+    const { icon, labelKey } = PICKER_PROMPTS[missingKind]
+    return {
+      icon,
+      title: translate(`reportTitles.${report.id}.question`),
+      action: { label: translate(labelKey), onPress: () => openPicker(missingKind) },
+    }
+  }
+  const state = { icon: 'bar-chart-outline', title: translate('reports.empty.title') } as const
+  const hasRange =
+    report.period !== 'asOf' && report.period !== 'none' && filters.period !== 'allTime'
+  if (!hasRange) return { ...state, message: translate('reports.empty.allTime') }
+  return {
+    ...state,
+    message: translate('reports.empty.period'),
+    action: {
+      label: translate('reports.empty.showAllTime'),
+      variant: 'secondary',
+      onPress: () => updateChoices({ period: 'allTime' }),
+    },
+  }
+}
