@@ -18,6 +18,8 @@ interface ApiServerOptions {
   previewOrigin?: string
   /** Uses `DATABASE_URL` and prints sent mail, instead of a temporary database. */
   isPersistent?: boolean
+  /** A database to use instead of a temporary one. It is created if missing, and not dropped. */
+  databaseUrl?: string
 }
 
 export interface ApiServer extends ApiTransport {
@@ -38,6 +40,7 @@ export async function startApiServer({
   port,
   previewOrigin,
   isPersistent = false,
+  databaseUrl,
 }: ApiServerOptions = {}): Promise<ApiServer> {
   if (!existsSync(PYTHON_PATH)) {
     throw new Error(`The server's packages are not installed. Run:\n  ${INSTALL_COMMAND}`)
@@ -46,9 +49,10 @@ export async function startApiServer({
   const baseUrl = `http://127.0.0.1:${freePort}`
   const options = ['--port', String(freePort)]
   if (previewOrigin) options.push('--preview-origin', previewOrigin)
-  if (!isPersistent) options.push('--temporary-database')
+  if (!isPersistent && !databaseUrl) options.push('--temporary-database')
   const child = spawn(PYTHON_PATH, ['-m', 'dev', ...options], {
     cwd: SERVER_DIRECTORY,
+    env: { ...process.env, DATABASE_URL: databaseUrl ?? process.env.DATABASE_URL },
     stdio: ['ignore', isPersistent ? 'inherit' : 'ignore', 'inherit'],
   })
   const exited = once(child, 'exit')

@@ -35,8 +35,7 @@ import type { Random } from '../testing/random'
 type EditContext = ServiceContext & { random: Random; otherStoreId: string }
 type Edit = (context: EditContext) => Promise<unknown>
 
-/** An edit that the role or the data does not allow throws a `RuleError`, as it does in the app. */
-export const EDITS: readonly Edit[] = [
+const EDITS: readonly Edit[] = [
   ...range(8).map(() => addDocument),
   ...range(3).flatMap(() => [addLinkedDocument, editDocument, addPayment]),
   ...range(2).flatMap(() => [cancelRandomDocument, editItem, editParty, addStockEntry]),
@@ -58,6 +57,11 @@ export const EDITS: readonly Edit[] = [
   async (context) => deleteExpense(context, await pickId(context, 'expense')),
   (context) => updateBusiness(context, { terms: `Terms ${drawAmount(context)}` }),
 ]
+
+/** An edit that the role or the data does not allow throws a `RuleError`, as it does in the app. */
+export async function makeRandomEdit(context: EditContext): Promise<void> {
+  await context.random.pickOne(EDITS)(context)
+}
 
 function drawAmount({ random }: EditContext): number {
   return random.drawInteger(100, 300_000)

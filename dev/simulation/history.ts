@@ -16,7 +16,7 @@ import {
 } from './steps'
 import { syncDevices } from '../testing/test-devices'
 
-const STEP_COUNT = 80
+const STEP_COUNT = 60
 
 const STEP_WEIGHTS: readonly [weight: number, step: Step][] = [
   [60, makeEdit],

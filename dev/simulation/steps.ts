@@ -6,7 +6,7 @@ import { listQueuedChanges, type QueuedChange } from '@/features/sync/outbox-rep
 import { listRejectedChanges } from '@/features/sync/rejected-change-repository'
 import { RuleError } from '@/lib/rule-error'
 
-import { EDITS } from './edits'
+import { makeRandomEdit } from './edits'
 import type { SimulatedDevice } from './simulated-device'
 import {
   drawAssignment,
@@ -37,9 +37,7 @@ export const makeEdit: Step = async (state, device) => {
   const context = await openRandomStore(state, device)
   if (!context) return
   const otherStoreId = storeIds.find((storeId) => storeId !== context.storeId)!
-  await random
-    .pickOne(EDITS)({ ...context, random, otherStoreId })
-    .catch(ignoreRuleError)
+  await makeRandomEdit({ ...context, random, otherStoreId }).catch(ignoreRuleError)
 
   for (const { id, patches } of await listOutbox(state, device)) {
     if (state.savedChanges.has(id)) continue

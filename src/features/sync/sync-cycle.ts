@@ -26,11 +26,9 @@ export async function runSyncCycle(
 
   const errors: unknown[] = []
   for (const businessId of partition(businessIds, (id) => id === selection?.businessId).flat()) {
-    const isMember = memberBusinessIds.includes(businessId)
     try {
-      if (isMember) await sendNumberRequests(context, businessId)
-      await pushOutbox(context, businessId, observer)
-      if (isMember) await pullBusiness(context, businessId, observer)
+      if (memberBusinessIds.includes(businessId)) await syncBusiness(context, businessId, observer)
+      else await pushOutbox(context, businessId, observer)
     } catch (error) {
       errors.push(error)
     }
@@ -41,4 +39,16 @@ export async function runSyncCycle(
   await lastSyncTime.write(context.database, context.getTime())
   if (isFirstCycle) context.notifyChange('data')
   for (const businessId of memberBusinessIds) await syncImages(context, businessId)
+}
+
+async function syncBusiness(
+  context: SyncContext,
+  businessId: string,
+  observer: SyncObserver,
+): Promise<void> {
+  await sendNumberRequests(context, businessId)
+  await pushOutbox(context, businessId, observer)
+  await pullBusiness(context, businessId, observer)
+  // A pull queues the records that a restored server has lost.
+  await pushOutbox(context, businessId, observer)
 }
