@@ -3,19 +3,14 @@ import { eq, or } from 'drizzle-orm'
 import { compact, sumBy } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
-import { documents, ledgerEntries, type DocumentLine, type TradeDocument } from '@/db/schema'
+import { documents, type DocumentLine, type TradeDocument } from '@/db/schema'
 import { isOneOf } from '@/db/sql-helpers'
 import type { ServiceContext } from '@/features/businesses/service-context'
-import { listOpenEntries, OLDEST_FIRST } from '@/features/payments/ledger-repository'
-import { selectLedgerRows } from '@/features/payments/ledger-rows'
-import type { SettledRow } from '@/features/payments/payment-repository'
+import { listOpenEntries } from '@/features/payments/ledger-repository'
+import { listSettledRows, type SettledRow } from '@/features/payments/payment-repository'
 
 import { SUMMARY_COLUMNS, type DocumentSummary } from './document-list-repository'
-import {
-  listDocumentAllocations,
-  loadDocument,
-  loadRemainingQuantities,
-} from './document-repository'
+import { loadDocument, loadRemainingQuantities } from './document-repository'
 import { DOCUMENT_RULES } from './document-rules'
 
 export interface PendingLine extends DocumentLine {
@@ -56,28 +51,12 @@ export async function loadDocumentDetail(
   return {
     ...summary,
     document,
-    settlements: await listSettlements(database, documentId),
+    settlements: await listSettledRows(context, documentId),
     links: summaries.filter(({ id }) => id !== documentId),
     pendingLines: isLive ? await listPendingLines(database, document) : [],
     isReturnable: isLive && (await hasReturnableLine(database, document)),
     advancePaise: Math.min(summary.balancePaise, await getPartyAdvance(database, document)),
   }
-}
-
-async function listSettlements(executor: Executor, documentId: string): Promise<SettledRow[]> {
-  const allocations = await listDocumentAllocations(executor, documentId)
-  const applied = allocations.filter((allocation) => allocation.appliedPaise > 0)
-  const rows = await selectLedgerRows(executor, {
-    where: isOneOf(
-      ledgerEntries.id,
-      applied.map((allocation) => allocation.entryId),
-    ),
-    orderBy: OLDEST_FIRST,
-  })
-  return rows.map((row) => ({
-    ...row,
-    appliedPaise: sumBy(applied, (share) => (share.entryId === row.id ? share.appliedPaise : 0)),
-  }))
 }
 
 async function listPendingLines(

@@ -19,6 +19,7 @@ import {
   DOCUMENT_STATUS,
   isOverdueOn,
   LEDGER_SIGN,
+  RETURNED_PAISE,
   type DocumentStatus,
 } from './document-sql'
 
@@ -52,6 +53,7 @@ export interface DocumentSummary extends Pick<
 > {
   status: DocumentStatus
   balancePaise: number
+  returnedPaise: number
 }
 
 export interface DocumentListTotals {
@@ -75,6 +77,7 @@ export const SUMMARY_COLUMNS = {
   syncedAt: documents.syncedAt,
   status: DOCUMENT_STATUS,
   balancePaise: BALANCE_PAISE,
+  returnedPaise: RETURNED_PAISE,
 }
 
 /** Newest first. */

@@ -17,8 +17,6 @@ import { buildRemainingQuantity } from './document-sql'
 
 export interface DocumentAllocation {
   id: string
-  /** The payment, document or opening balance at the other end. */
-  entryId: string
   amountPaise: number
   appliedPaise: number
 }
@@ -69,7 +67,6 @@ export function listDocumentAllocations(
   return executor
     .select({
       id,
-      entryId: sql<string>`iif(${creditId} = ${documentId}, ${debitId}, ${creditId})`,
       amountPaise,
       appliedPaise: sql<number>`coalesce(${appliedAllocations.appliedPaise}, 0)`,
     })

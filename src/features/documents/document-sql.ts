@@ -79,6 +79,12 @@ export const DOCUMENT_STATUS = sql<DocumentStatus>`(CASE
     THEN 'partlyConverted'
   ELSE 'open' END)`
 
+/** The total of a bill's live returns and notes. */
+export const RETURNED_PAISE = sql<number>`coalesce((
+  SELECT sum(linked.grand_total_paise) FROM documents linked
+  WHERE linked.source_document_id = documents.id AND linked.cancelled_at IS NULL
+    AND linked.type IN ${RETURN_TYPES}), 0)`
+
 /** True for a bill with a balance whose due date is before `today`. */
 export function isOverdueOn(today: BusinessDate): SQL {
   return sql`EXISTS (

@@ -42,6 +42,7 @@ export const documents = {
     open: 'Open',
     partlyConverted: 'Part converted',
     settled: 'Settled',
+    returned: 'Returned',
     left: '{{amount}} left',
     unused: '{{amount}} unused',
     dueToday: 'Due today',

@@ -44,6 +44,7 @@ export const documents: typeof en.documents = {
     open: 'पेंडिंग',
     partlyConverted: 'कुछ पेंडिंग',
     settled: 'हिसाब पूरा',
+    returned: 'वापस हुआ',
     left: '{{amount}} बाकी',
     unused: '{{amount}} जमा',
     dueToday: 'आज तक',

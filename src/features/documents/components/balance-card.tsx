@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 
 import { Column, Row } from '@/components/layout/flex'
 import { AmountText } from '@/components/ui/amount-text'
-import { Badge } from '@/components/ui/badge'
+import { Badge, type BadgeProps } from '@/components/ui/badge'
 import { Card } from '@/components/ui/card'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Text } from '@/components/ui/text'
@@ -29,6 +30,9 @@ export function BalanceCard({ detail }: { detail: DocumentDetail }): ReactNode {
     : `${t(`common.documentType.${type}`)} · ${label}`
   // The list's badge for a part-paid bill would repeat the amount beside it.
   const isPartPaid = isDue && status === 'partial' && dueDate >= today
+  const badge: BadgeProps = isPartPaid
+    ? { label: t('documents.status.partial'), tone: 'warning' }
+    : getStatusBadge(detail, today)
 
   return (
     <Card gap="sm">
@@ -39,11 +43,9 @@ export function BalanceCard({ detail }: { detail: DocumentDetail }): ReactNode {
             {amount}
           </AmountText>
         </Column>
-        {isPartPaid ? (
-          <Badge label={t('documents.status.partial')} tone="warning" />
-        ) : (
-          <Badge {...getStatusBadge(detail, today)} />
-        )}
+        <View accessible role="group" aria-label={`${t('documents.list.status')}: ${badge.label}`}>
+          <Badge {...badge} />
+        </View>
       </Row>
       {status === 'partial' && <SettlementProgress detail={detail} />}
     </Card>

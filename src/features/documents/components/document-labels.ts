@@ -43,6 +43,9 @@ export function getStatusBadge(summary: DocumentSummary, today: BusinessDate): B
 }
 
 function getBillBadge(summary: DocumentSummary, today: BusinessDate): BadgeProps {
+  const isReturned = summary.returnedPaise > 0 && summary.returnedPaise >= summary.grandTotalPaise
+  if (summary.status === 'paid' && isReturned)
+    return { label: translate('documents.badge.returned'), tone: 'neutral' }
   if (summary.status === 'paid')
     return { label: translate('documents.status.paid'), tone: 'inflow' }
   const daysUntilDue = countDaysBetween(today, summary.dueDate ?? summary.date)

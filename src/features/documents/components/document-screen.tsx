@@ -18,6 +18,8 @@ import {
   ShareDocumentButton,
 } from '@/features/printing/components/document-buttons'
 import { DocumentPreview } from '@/features/printing/components/document-preview'
+import { LedgerEntryRow } from '@/features/payments/components/ledger-entry-row'
+import { formatMoneyShort } from '@/lib/number-format'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { formatDate, formatDateTime } from '@/i18n/date-format'
 import { useTranslate } from '@/i18n/use-translate'
@@ -31,7 +33,6 @@ import { DocumentMenuSheet } from './document-menu-sheet'
 import { openNewDocument } from './document-navigation'
 import { DocumentTypeSheet } from './document-type-sheet'
 import { LinkedDocuments, PendingLines } from './link-cards'
-import { SettlementRow } from './settlement-row'
 import { useDocumentActions } from './use-document-actions'
 
 interface DocumentScreenProps {
@@ -107,7 +108,12 @@ function DocumentView({
         {settlements.length + otherActions.length > 0 && (
           <RowCard>
             {settlements.map((row) => (
-              <SettlementRow key={row.id} row={row} />
+              <LedgerEntryRow
+                key={row.id}
+                row={row}
+                value={formatMoneyShort(row.appliedPaise)}
+                valueColor={row.balanceChangePaise < 0 ? 'inflow' : 'outflow'}
+              />
             ))}
             {otherActions.map(({ label, icon, onPress }) => (
               <ListRow
