@@ -26,8 +26,9 @@ export interface TestDocumentOptions extends Partial<Omit<DocumentDraft, 'lines'
   quantityMilli?: number
   lines?: TestLine[]
   charges?: Omit<DraftCharge, 'id'>[]
-  /** Defaults to nothing for a party, and to the total in cash for a walk-in. */
+  /** Defaults to nothing for a party, and to the total in `walkInMode` for a walk-in. */
   payments?: CounterPayment[]
+  walkInMode?: CounterPayment['mode']
 }
 
 /** By default ₹1,000 plus 18%, bought at ₹600, with no stock. */
@@ -76,7 +77,7 @@ export async function buildTestDraft(
     lines,
     charges = [],
     ...fields
-  }: Omit<TestDocumentOptions, 'payments'> = {},
+  }: Omit<TestDocumentOptions, 'payments' | 'walkInMode'> = {},
 ): Promise<DocumentDraft> {
   const business = await requireRecord(context.database, 'business', context.businessId)
   const emptyDraft = createDraft(
@@ -100,14 +101,14 @@ export async function buildTestDraft(
 export async function createTestDocument(
   context: ServiceContext,
   type: DocumentType,
-  { payments, ...options }: TestDocumentOptions = {},
+  { payments, walkInMode = 'cash', ...options }: TestDocumentOptions = {},
 ): Promise<TradeDocument> {
   const draft = await buildTestDraft(context, type, options)
   const business = await requireRecord(context.database, 'business', context.businessId)
   const { grandTotalPaise } = buildDocumentContent(draft, copyBusiness(business))
   const defaultPayments: CounterPayment[] = draft.partyId
     ? []
-    : [{ mode: 'cash', amountPaise: grandTotalPaise }]
+    : [{ mode: walkInMode, amountPaise: grandTotalPaise }]
   return createDocument(context, draft, { payments: payments ?? defaultPayments })
 }
 

@@ -8,7 +8,7 @@ import { PREVIEW_SETTING_PREFIX, SECURE_STORE_PREFIX } from '@dev/stand-ins/prev
 
 import { expect, getApiTransport } from './fixtures'
 
-const FIRST_SYNC_TIMEOUT_MS = 120_000
+const FIRST_SYNC_TIMEOUT_MS = 90_000
 
 /** Stores a session for `email` and opens the app, skipping the sign-in screen. */
 export async function openAppAs(page: Page, email: string): Promise<void> {

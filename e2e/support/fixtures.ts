@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto'
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test'
 
 import type { ApiTransport } from '@/api/api-client'
+import type { Role } from '@/db/schema'
 import { createBusiness } from '@/features/businesses/business-service'
 import type { WorkspaceContext } from '@/features/businesses/workspace'
+import { createDemoShop } from '@dev/demo/demo-shop'
 import { openNodeDevice, openWorkspace } from '@dev/node/device'
 import { PREVIEW_SETTING_PREFIX } from '@dev/stand-ins/preview-storage'
 import { TEST_BUSINESS } from '@dev/testing/test-context'
@@ -28,6 +30,11 @@ interface Fixtures {
   prepareContext(context: BrowserContext): Promise<void>
 }
 
+interface WorkerFixtures {
+  /** Three stores and 90 days of trade. It is slow to create, so a worker's tests share it. */
+  demoShop: Shop & { logins: Record<Role, string> }
+}
+
 export function getApiTransport(): ApiTransport {
   return { baseUrl: process.env.API_URL! }
 }
@@ -36,7 +43,23 @@ export function createUniqueEmail(): string {
   return `user-${randomUUID().slice(0, 8)}@example.com`
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  demoShop: [
+    async ({}, provide) => {
+      const logins = {
+        owner: createUniqueEmail(),
+        manager: createUniqueEmail(),
+        cashier: createUniqueEmail(),
+      }
+      await provide({
+        email: logins.owner,
+        logins,
+        context: await createDemoShop(getApiTransport(), logins),
+      })
+    },
+    { scope: 'worker', timeout: 300_000 },
+  ],
+
   baseURL: ({}, provide) => provide(process.env.PREVIEW_URL),
 
   // Only `context.setOffline` causes this one.

@@ -6,7 +6,13 @@ import { startOfMonth } from 'date-fns/startOfMonth'
 import { startOfQuarter } from 'date-fns/startOfQuarter'
 import { subMonths } from 'date-fns/subMonths'
 
-import { fromLocalDate, getFiscalStartYear, toLocalDate, type BusinessDate } from './dates'
+import {
+  addDaysToDate,
+  fromLocalDate,
+  getFiscalStartYear,
+  toLocalDate,
+  type BusinessDate,
+} from './dates'
 
 /** Both ends are inclusive. */
 export interface DateRange {
@@ -18,6 +24,7 @@ export const PERIOD_PRESETS = [
   'today',
   'week',
   'month',
+  'last30Days',
   'lastMonth',
   'quarter',
   'fiscalYear',
@@ -43,6 +50,8 @@ export function resolvePeriod(period: Period, today: BusinessDate): DateRange {
       return createRange(startOfISOWeek(date), endOfISOWeek(date))
     case 'month':
       return createRange(startOfMonth(date), endOfMonth(date))
+    case 'last30Days':
+      return { from: addDaysToDate(today, -29), to: today }
     case 'lastMonth':
       return resolvePeriod('month', fromLocalDate(subMonths(date, 1)))
     case 'quarter':

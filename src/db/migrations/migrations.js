@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  
+  // 700a3b644c5eee368240e7d22cde4b07  -

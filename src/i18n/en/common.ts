@@ -50,6 +50,7 @@ export const common = {
     today: 'Today',
     week: 'This week',
     month: 'This month',
+    last30Days: 'Last 30 days',
     lastMonth: 'Last month',
     quarter: 'This quarter',
     fiscalYear: 'This year',

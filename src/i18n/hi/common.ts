@@ -52,6 +52,7 @@ export const common: typeof en.common = {
     today: 'आज',
     week: 'इस हफ़्ते',
     month: 'इस महीने',
+    last30Days: 'पिछले 30 दिन',
     lastMonth: 'पिछले महीने',
     quarter: 'इस तिमाही',
     fiscalYear: 'इस साल',

@@ -1,3 +1,41 @@
 import type * as en from '../en'
 
-export const dashboard: typeof en.dashboard = {}
+export const dashboard: typeof en.dashboard = {
+  store: 'दुकान: {{store}}',
+  todaySales: 'आज की बिक्री',
+  billCount_one: '{{count}} बिल',
+  billCount_other: '{{count}} बिल',
+  grossProfit: {
+    actual: 'मुनाफ़ा',
+    estimated: 'अंदाज़न मुनाफ़ा',
+    missing: 'मुनाफ़ा · लागत अधूरी',
+  },
+  actions: {
+    newSale: 'नई\nबिक्री',
+    newPurchase: 'नई\nखरीद',
+    receivePayment: 'पेमेंट\nलें',
+    scan: 'स्कैन',
+  },
+  overdue: '{{amount}} की तारीख निकली',
+  nothingOverdue: 'कोई देरी नहीं',
+  dueSoon: 'इस हफ़्ते {{amount}} देना है',
+  nothingDueSoon: 'इस हफ़्ते कुछ नहीं देना',
+  chartDescription: 'हर दिन की बिक्री। सबसे अच्छे दिन {{amount}} की बिक्री हुई।',
+  totals: 'कुल',
+  sales: 'बिक्री',
+  purchases: 'खरीद',
+  lowStock_one: '{{count}} आइटम का स्टॉक कम है',
+  lowStock_other: '{{count}} आइटम का स्टॉक कम है',
+  namesAndMore: '{{names}} और {{otherCount}} दूसरे',
+  ownCollection: 'आज का मेरा कलेक्शन',
+  setup: {
+    title: 'अपनी दुकान तैयार करें',
+    progress: '{{stepCount}} में से {{doneCount}}',
+    dismiss: 'यह लिस्ट हटाएँ',
+    items: 'आइटम जोड़ें',
+    import: 'एक्सेल से',
+    bill: 'पहला बिल बनाएँ',
+    upi: 'अपनी UPI ID जोड़ें',
+    printer: 'प्रिंटर जोड़ें',
+  },
+}

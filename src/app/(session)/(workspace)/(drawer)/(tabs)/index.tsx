@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/shell/components/more-screen'
+export { DashboardScreen as default } from '@/features/dashboard/components/dashboard-screen'

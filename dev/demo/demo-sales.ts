@@ -1,0 +1,91 @@
+import { isWeekend } from 'date-fns/isWeekend'
+import { range, uniq } from 'es-toolkit'
+
+import type { DocumentType, Party } from '@/db/schema'
+import { getToday } from '@/features/businesses/service-context'
+import type { WorkspaceContext } from '@/features/businesses/workspace'
+import { cancelDocument } from '@/features/documents/document-service'
+import { getPartyBalance } from '@/features/payments/ledger-repository'
+import { toLocalDate } from '@/lib/dates'
+import { MILLI_PER_UNIT } from '@/lib/money'
+
+import { recordTestPayment, type TestLine } from '../testing/factories'
+import { saveDocument, saveLinkedDocument, type DemoState } from './demo-state'
+
+const DELIVERY_CHARGE = { label: 'Delivery', amountPaise: 10_000, taxRateBps: 500 }
+const PART_PAYMENT_STEP_PAISE = 50_000
+
+/** Each sequence of conversions happens on every ninth day. */
+const ORDER_SEQUENCES: [DocumentType, ...DocumentType[]][] = [
+  ['quotation'],
+  ['quotation', 'sales_order', 'invoice'],
+  ['sales_order', 'delivery_challan', 'invoice'],
+  ['estimate', 'invoice'],
+  ['proforma', 'sales_order'],
+  ['delivery_challan', 'invoice'],
+]
+
+export async function runSalesDay(state: DemoState, daysAgo: number): Promise<void> {
+  const { main, branch, random } = state
+  const customers = state.parties.filter((party) => party.type === 'customer')
+  const counterSaleCount =
+    random.drawInteger(4, 6) + (isWeekend(toLocalDate(getToday(main))) ? 3 : 0)
+  for (let count = 0; count < counterSaleCount; count++) await sellAtCounter(state, main)
+  for (let count = 0; count < 2; count++) await sellAtCounter(state, branch)
+
+  await sellOnCredit(state, daysAgo % 12 === 6 ? customers[0]! : random.pickOne(customers))
+  await takeOrder(state, random.pickOne(customers), ORDER_SEQUENCES[daysAgo % 9] ?? [])
+  if (daysAgo === 2) await takeOrder(state, customers[1]!, ['delivery_challan'])
+  for (let count = 0; count < 2; count++) await collectDues(state, random.pickOne(customers))
+}
+
+function drawLines({ items, random }: DemoState, maxQuantity: number): TestLine[] {
+  const drawItem = (): TestLine['item'] =>
+    items[Math.floor(random.drawFraction() ** 1.8 * items.length)]!
+  return uniq(range(random.drawInteger(2, 6)).map(drawItem)).map((item) => ({
+    item,
+    quantityMilli:
+      (item.salePricePaise > 40_000 ? 1 : random.drawInteger(1, maxQuantity)) * MILLI_PER_UNIT,
+  }))
+}
+
+async function sellAtCounter(state: DemoState, context: WorkspaceContext): Promise<void> {
+  const walkInMode = state.random.pickOne(['cash', 'cash', 'upi', 'upi', 'upi', 'card'] as const)
+  const invoice = await saveDocument(context, 'invoice', { lines: drawLines(state, 3), walkInMode })
+  if (state.random.drawBoolean(0.015)) await cancelDocument(context, invoice.id, 'Billed twice')
+}
+
+async function sellOnCredit(state: DemoState, party: Party): Promise<void> {
+  const { main, random } = state
+  const invoice = await saveDocument(main, 'invoice', {
+    party,
+    lines: drawLines(state, party.gstin ? 12 : 6),
+    charges: random.drawBoolean(0.25) ? [DELIVERY_CHARGE] : [],
+    billDiscount: random.drawBoolean(0.2)
+      ? { kind: 'percent', bps: 200 }
+      : { kind: 'amount', amountPaise: 0 },
+  })
+  if (random.drawBoolean(0.1)) {
+    const type = random.pickOne(['sales_return', 'credit_note'] as const)
+    await saveLinkedDocument(main, invoice, type, { isFirstLineOnly: true })
+  }
+}
+
+async function takeOrder(
+  state: DemoState,
+  party: Party,
+  [firstType, ...laterTypes]: DocumentType[],
+): Promise<void> {
+  if (!firstType) return
+  let document = await saveDocument(state.main, firstType, { party, lines: drawLines(state, 8) })
+  for (const type of laterTypes) document = await saveLinkedDocument(state.main, document, type)
+}
+
+async function collectDues({ main, random }: DemoState, party: Party): Promise<void> {
+  const balancePaise = await getPartyBalance(main, party.id)
+  const halfPaise = Math.floor(balancePaise / 2 / PART_PAYMENT_STEP_PAISE) * PART_PAYMENT_STEP_PAISE
+  const amountPaise = random.drawBoolean(0.55) ? balancePaise : halfPaise
+  const mode = random.pickOne(['cash', 'upi', 'upi', 'bank', 'cheque'] as const)
+  const reference = mode === 'cash' ? null : String(random.drawInteger(100_000, 999_999))
+  if (amountPaise > 0) await recordTestPayment(main, party, amountPaise, { mode, reference })
+}
