@@ -18,6 +18,8 @@ interface PartyPickerSheetProps {
   /** Adds a row that selects null, such as "Walk-in customer". */
   noPartyLabel?: string
   canCreate?: boolean
+  /** Defaults to the type that `ledgerType` lists. */
+  newPartyType?: 'customer' | 'supplier'
   /** Called after `onClose`. */
   onSelect(party: Party | null): void
   onClose(): void
@@ -27,12 +29,12 @@ export function PartyPickerSheet({
   ledgerType,
   noPartyLabel,
   canCreate = false,
+  newPartyType = ledgerType === 'purchase' ? 'supplier' : 'customer',
   onSelect,
   onClose,
 }: PartyPickerSheetProps): ReactNode {
   const t = useTranslate()
   const [newPartyText, setNewPartyText] = useState<string | null>(null)
-  const newPartyType = ledgerType === 'purchase' ? 'supplier' : 'customer'
 
   function selectParty(party: Party | null): void {
     onClose()

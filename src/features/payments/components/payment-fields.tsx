@@ -73,7 +73,7 @@ export function PaymentFields({ form, fullAmountPaise }: PaymentFieldsProps): Re
           </form.AppField>
         )}
         <form.AppField name="party" listeners={{ onChange: resetLedgerType }}>
-          {() => <PaymentPartyField storeId={values.storeId} />}
+          {() => <PaymentPartyField storeId={values.storeId} ledgerType={values.ledgerType} />}
         </form.AppField>
         {values.party?.type === 'both' && canSeeSuppliers(membership) && (
           <SwitchField

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react'
 
 import { useFieldBinding } from '@/components/form/bound-fields'
 import { PickerField } from '@/components/form/picker-field'
-import type { Party } from '@/db/schema'
+import type { Party, Payment } from '@/db/schema'
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
 import { PartyPickerSheet } from '@/features/parties/components/party-picker-sheet'
 import { formatBalance } from '@/features/parties/party-labels'
@@ -11,7 +11,10 @@ import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 
 /** Shows the party's balance in `storeId`. Render it inside the payment form's `party` field. */
-export function PaymentPartyField({ storeId }: { storeId: string }): ReactNode {
+export function PaymentPartyField({
+  storeId,
+  ledgerType,
+}: Pick<Payment, 'storeId' | 'ledgerType'>): ReactNode {
   const t = useTranslate()
   const { membership } = useWorkspace()
   const { value: party, onChange, ...frame } = useFieldBinding<Party | null>()
@@ -29,7 +32,12 @@ export function PaymentPartyField({ storeId }: { storeId: string }): ReactNode {
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <PartyPickerSheet canCreate onSelect={onChange} onClose={() => setIsPickerOpen(false)} />
+        <PartyPickerSheet
+          canCreate
+          newPartyType={ledgerType === 'purchase' ? 'supplier' : 'customer'}
+          onSelect={onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   )
