@@ -11,4 +11,3 @@ import m0000 from './0000_initial.sql';
   }
   // 700a3b644c5eee368240e7d22cde4b07  -
 
-// SQL checksum: 3ca94b407868
