@@ -3,21 +3,23 @@
 import datetime
 from typing import Annotated
 
-from pydantic import StringConstraints
+from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 from sqlalchemy import BigInteger
-from sqlmodel import Field, SQLModel
-from sqlmodel.main import SQLModelConfig  # type: ignore[attr-defined]
+from sqlmodel import Field
 
 MAX_AMOUNT_PAISE = 10**12
 MAX_QUANTITY_MILLI = 10**12
 MAX_TIMESTAMP_MS = 2**53 - 1
 
 
-class ApiModel(SQLModel):
-    """Attributes are snake_case in Python and PostgreSQL, and camelCase in JSON."""
+class ApiModel(BaseModel):
+    """Attributes are snake_case in Python and PostgreSQL, and camelCase in JSON.
 
-    model_config = SQLModelConfig(alias_generator=to_camel, validate_by_name=True)
+    Only tables add SQLModel, whose Python constructor slows the validation of nested models.
+    """
+
+    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
 
 
 # PostgreSQL text columns cannot store NUL.

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, PrimaryKeyConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.schema import SchemaItem
-from sqlmodel import Field
+from sqlmodel import Field, SQLModel
 
 from tarazu.schemas import ApiModel, Timestamp
 
@@ -27,13 +27,13 @@ class RecordMetadata(ApiModel):
     synced_at: Timestamp
 
 
-class RecordRow(RecordMetadata):
+class RecordRow(RecordMetadata, SQLModel):
     version: int = Field(sa_type=BigInteger)
     # The timestamp of the winning change per field. An absent field dates from created_at.
     field_timestamps: dict[str, int] = Field(sa_type=JSONB)
 
 
-class ChildRow(ApiModel):
+class ChildRow(ApiModel, SQLModel):
     business_id: UUID
     parent_id: UUID
     position: int

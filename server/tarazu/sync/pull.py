@@ -10,7 +10,7 @@ from tarazu.access.service import Access, require_access
 from tarazu.businesses.models import Business
 from tarazu.clock import get_time_ms
 from tarazu.records.definitions import RECORD_DEFINITIONS
-from tarazu.records.repository import get_record_table, load_rows
+from tarazu.records.repository import get_record_table, load_rows_by_version
 from tarazu.sync.cursors import Cursor, format_cursor, load_fingerprint, parse_cursor
 from tarazu.sync.read_access import build_visible_record
 from tarazu.sync.schemas import PullResponse, SyncRecord
@@ -63,8 +63,10 @@ def _load_page(
 
     records = []
     for record_type in sorted(record_types):
-        is_in_page = get_record_table(record_type).c.version.between(after_version + 1, end_version)
-        for row in load_rows(session, access.business_id, record_type, is_in_page):
+        rows = load_rows_by_version(
+            session, access.business_id, record_type, after_version + 1, end_version
+        )
+        for row in rows:
             if record := build_visible_record(access, record_type, row):
                 records.append(record)
     return records, end_version

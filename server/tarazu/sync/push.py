@@ -4,9 +4,10 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, select
 
 from tarazu.access.service import Access, load_access
+from tarazu.bulk import find_existing_values, write_rows
 from tarazu.clock import get_time_ms
 from tarazu.database import get_table
 from tarazu.records.businesses import Store
@@ -33,8 +34,9 @@ def push_changes(session: Session, user_id: UUID, body: PushRequest) -> PushResp
     access = load_access(session, user_id, body.business_id)
     business = lock_business(session, body.business_id)
     batch = _load_batch(session, access, business.version, body)
+    stored_keys = set(batch.rows)
     results = [_apply_change(batch, change) for change in body.changes]
-    _save_batch(session, batch)
+    _save_batch(session, batch, stored_keys)
     business.version = batch.version
     session.commit()
     for change, result in zip(body.changes, results, strict=True):
@@ -50,11 +52,9 @@ def _load_batch(session: Session, access: Access, version: int, body: PushReques
         for record_type, ids in _group_ids(filter(None, map(get_record_key, patches))).items()
         for row in load_rows_by_id(session, business_id, record_type, ids)
     }
-    accepted_change_ids = session.exec(
-        select(ChangeLogEntry.change_id).where(
-            ChangeLogEntry.business_id == business_id,
-            col(ChangeLogEntry.change_id).in_([change.id for change in body.changes]),
-        )
+    change_ids = [change.id for change in body.changes]
+    accepted_change_ids = find_existing_values(
+        session, business_id, get_table(ChangeLogEntry), "change_id", change_ids
     )
     return PushBatch(
         access=access,
@@ -62,7 +62,7 @@ def _load_batch(session: Session, access: Access, version: int, body: PushReques
         server_time=get_time_ms(),
         version=version,
         rows=rows,
-        accepted_change_ids=set(accepted_change_ids),
+        accepted_change_ids=accepted_change_ids,
         store_ids=set(session.exec(select(Store.id).where(Store.business_id == business_id))),
         used_numbers=_load_used_numbers(session, business_id, patches),
     )
@@ -72,10 +72,7 @@ def _load_used_numbers(session: Session, business_id: UUID, patches: list[Record
     values = (patch.values.get("number") for patch in patches)
     # These values are not validated yet, and PostgreSQL refuses NUL and lone surrogates.
     numbers = [value for value in values if isinstance(value, str) and value.isprintable()]
-    statement = select(Document.number).where(
-        Document.business_id == business_id, col(Document.number).in_(numbers)
-    )
-    return set(session.exec(statement))
+    return find_existing_values(session, business_id, get_table(Document), "number", numbers)
 
 
 def _apply_change(batch: PushBatch, change: Change) -> ChangeResult:
@@ -91,12 +88,13 @@ def _apply_change(batch: PushBatch, change: Change) -> ChangeResult:
     return result
 
 
-def _save_batch(session: Session, batch: PushBatch) -> None:
-    for record_type, ids in _group_ids(batch.changed_keys).items():
-        rows = [batch.rows[record_type, record_id] for record_id in ids]
-        save_rows(session, batch.access.business_id, record_type, rows)
-    if batch.log_rows:
-        session.connection().execute(get_table(ChangeLogEntry).insert(), batch.log_rows)
+def _save_batch(session: Session, batch: PushBatch, stored_keys: set[RecordKey]) -> None:
+    new_keys = batch.changed_keys - stored_keys
+    for keys, overwrite in ((new_keys, False), (batch.changed_keys & stored_keys, True)):
+        for record_type, ids in _group_ids(keys).items():
+            rows = [batch.rows[record_type, record_id] for record_id in sorted(ids)]
+            save_rows(session, batch.access.business_id, record_type, rows, overwrite=overwrite)
+    write_rows(session, get_table(ChangeLogEntry), batch.log_rows)
 
 
 def _build_current_record(batch: PushBatch, patch: RecordPatch) -> SyncRecord | None:

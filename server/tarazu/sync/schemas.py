@@ -1,6 +1,7 @@
 from typing import Any, Literal
 from uuid import UUID
 
+from pydantic import SerializeAsAny
 from sqlmodel import Field
 
 from tarazu.access.permissions import Permission, Role
@@ -62,7 +63,7 @@ class ChangeResult(ApiModel):
     status: Literal["accepted", "duplicate", "rejected"]
     rejection: Rejection | None
     # Parallel to the change's records; null for one that is absent or hidden from the member.
-    records: list[SyncRecord | None]
+    records: list[SerializeAsAny[SyncRecord | None]]
 
 
 class PushResponse(ApiModel):
@@ -75,7 +76,8 @@ class PullResponse(ApiModel):
     reset: bool
     # The cause of the reset is a restored backup, so the phone can hold records that it lacks.
     restored: bool
-    records: list[SyncRecord]
+    # SerializeAsAny uses each record's own class, instead of trying every model of the union.
+    records: list[SerializeAsAny[SyncRecord]]
     cursor: str
     # More pages follow while version < latest_version.
     version: int
