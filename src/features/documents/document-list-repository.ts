@@ -80,7 +80,7 @@ export const SUMMARY_COLUMNS = {
   returnedPaise: RETURNED_PAISE,
 }
 
-/** Newest first. */
+/** Newest first. A search can read every document, so it stays off the connection that saves. */
 export async function listDocumentPage(
   context: ServiceContext,
   filter: DocumentFilter,
@@ -133,6 +133,10 @@ export function hasBalances({ type, status }: Pick<DocumentFilter, 'type' | 'sta
   return status !== 'pending' && status !== 'converted'
 }
 
+export function isUnsettledStatus(status: StatusFilter | undefined): boolean {
+  return status === 'unpaid' || status === 'overdue' || status === 'partial'
+}
+
 function matchesFilter(
   context: ServiceContext,
   filter: DocumentFilter,
@@ -141,7 +145,7 @@ function matchesFilter(
   const { storeIds, ledgerType, range, type, status, partyId } = filter
   const searchText = filter.searchText?.trim()
   return and(
-    eq(documents.businessId, context.businessId),
+    matchesBusiness(context.businessId, status),
     matchesDatePage(documents, range, cursor),
     isOneOf(documents.storeId, storeIds),
     isOneOf(documents.type, type ? [type] : listDocumentTypes(ledgerType)),
@@ -149,6 +153,14 @@ function matchesFilter(
     searchText ? matchesSearch(searchText) : undefined,
     status && matchesStatus(context, status),
   )
+}
+
+/** Unsettled documents are found through `open_ledger_entries`, which omits paid history. */
+function matchesBusiness(businessId: string, status: StatusFilter | undefined): SQL {
+  if (!isUnsettledStatus(status)) return eq(documents.businessId, businessId)
+  return sql`${documents.id} IN (
+    SELECT entry.id FROM ledger_entries entry
+    WHERE entry.business_id = ${businessId} AND entry.remaining_paise > 0)`
 }
 
 function matchesSearch(searchText: string): SQL | undefined {

@@ -35,6 +35,7 @@ export function BillsScreen(): ReactNode {
     listDocumentPage(context, filter, cursor),
   )
   const isSearching = searchText !== undefined
+  const hasTotals = Boolean(query.data?.length) && filter.status !== 'cancelled'
   const newType = filter.type ?? BILL_TYPE_BY_LEDGER[filter.ledgerType]
 
   return (
@@ -45,7 +46,7 @@ export function BillsScreen(): ReactNode {
         <>
           <SyncWarningButton />
           <IconButton
-            icon={isSearching ? 'close' : 'search-outline'}
+            icon={isSearching ? 'chevron-up' : 'search-outline'}
             label={t(isSearching ? 'documents.list.closeSearch' : 'common.search')}
             onPress={() => filters.setParameters({ search: isSearching ? undefined : '' })}
           />
@@ -71,9 +72,7 @@ export function BillsScreen(): ReactNode {
         header={
           <>
             <BillFilterBar filters={filters} />
-            {query.data?.length !== 0 && filter.status !== 'cancelled' && (
-              <BillTotals filter={filter} />
-            )}
+            {hasTotals && <BillTotals filter={filter} />}
           </>
         }
         empty={emptyState}

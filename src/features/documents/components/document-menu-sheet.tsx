@@ -12,6 +12,8 @@ import { openNewDocument } from './document-navigation'
 
 interface DocumentMenuSheetProps {
   detail: DocumentDetail
+  /** The actions below the preview, which a long bill pushes far down the screen. */
+  leadingActions: readonly MenuAction[]
   canCancel: boolean
   onCancel(): void
   onClose(): void
@@ -19,6 +21,7 @@ interface DocumentMenuSheetProps {
 
 export function DocumentMenuSheet({
   detail,
+  leadingActions,
   canCancel,
   onCancel,
   onClose,
@@ -26,7 +29,7 @@ export function DocumentMenuSheet({
   const t = useTranslate()
   const canSeeHistory = usePermission('view_reports')
   const { id, type, number, partyId, partyName, sourceDocumentId } = detail.document
-  const canDeliver = type === 'invoice' && detail.pendingLines.length > 0
+  const canDeliver = type === 'invoice' && detail.isReturnable && detail.pendingLines.length > 0
 
   function requestCancellation(): void {
     const dependent = detail.links.find(
@@ -42,6 +45,7 @@ export function DocumentMenuSheet({
       title={number}
       onClose={onClose}
       actions={[
+        ...leadingActions,
         partyId !== null && {
           label: t('documents.view.openParty'),
           detail: partyName ?? undefined,

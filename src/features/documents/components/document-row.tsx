@@ -22,15 +22,15 @@ interface DocumentRowProps {
 
 export function DocumentRow({ summary, today }: DocumentRowProps): ReactNode {
   const t = useTranslate()
-  const { number, type } = summary
-  const isBill = DOCUMENT_RULES[type].ledgerRole === 'debit'
+  const { number, type, grandTotalPaise } = summary
+  const { ledgerRole } = DOCUMENT_RULES[type]
   return (
     <ListRow
       title={getPartyLabel(summary)}
       subtitle={
         <Row gap="xs">
           <Text variant="caption" numberOfLines={2}>
-            {isBill ? number : `${number} · ${t(`common.documentType.${type}`)}`}
+            {ledgerRole === 'debit' ? number : `${number} · ${t(`common.documentType.${type}`)}`}
           </Text>
           {summary.syncedAt === null && (
             <View role="img" aria-label={t('documents.list.notSynced')}>
@@ -39,7 +39,7 @@ export function DocumentRow({ summary, today }: DocumentRowProps): ReactNode {
           )}
         </Row>
       }
-      value={formatMoneyShort(summary.grandTotalPaise)}
+      value={formatMoneyShort(ledgerRole === 'credit' ? -grandTotalPaise : grandTotalPaise)}
       isValueStruck={summary.status === 'cancelled'}
       valueDetail={<Badge {...getStatusBadge(summary, today)} />}
       onPress={() => openDocument(summary.id)}

@@ -104,6 +104,7 @@ function DocumentView({
           />
         )}
         <BalanceCard detail={detail} />
+        {detail.status === 'partlyConverted' && <PendingLines lines={detail.pendingLines} />}
         <DocumentPreview document={document} />
         {settlements.length + otherActions.length > 0 && (
           <RowCard>
@@ -126,7 +127,6 @@ function DocumentView({
             ))}
           </RowCard>
         )}
-        {detail.status === 'partlyConverted' && <PendingLines lines={detail.pendingLines} />}
         {links.length > 0 && <LinkedDocuments links={links} />}
       </ScrollContent>
       <Footer>
@@ -138,6 +138,7 @@ function DocumentView({
       {openSheet === 'menu' && (
         <DocumentMenuSheet
           detail={detail}
+          leadingActions={otherActions}
           canCancel={canEdit}
           onCancel={() => setOpenSheet('cancel')}
           onClose={closeSheet}

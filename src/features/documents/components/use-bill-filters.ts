@@ -9,7 +9,7 @@ import {
 } from '@/features/businesses/components/use-workspace'
 import { PERIOD_PRESETS, resolvePeriod, type Period } from '@/lib/date-ranges'
 
-import { STATUS_FILTERS, type DocumentFilter } from '../document-list-repository'
+import { isUnsettledStatus, STATUS_FILTERS, type DocumentFilter } from '../document-list-repository'
 import { DOCUMENT_TYPES, listDocumentTypes } from '../document-rules'
 
 function ignoreInvalid<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
@@ -55,8 +55,9 @@ export function useBillFilters(): BillFilters {
   const ledgerType = (canSeePurchases && parameters.ledgerType) || 'sales'
   const type = listDocumentTypes(ledgerType).find((listedType) => listedType === parameters.type)
   const isNarrowed = Boolean(type || status || partyId || searchText)
-  // A search for a bill, or for what is overdue, must not stop at the start of the month.
-  const defaultPeriod = isNarrowed ? 'allTime' : 'month'
+  // A search, a party's bills and what is outstanding must not stop at the start of the month.
+  const needsHistory = searchText || partyId || status === 'pending' || isUnsettledStatus(status)
+  const defaultPeriod = needsHistory ? 'allTime' : 'month'
   const period = parameters.period ?? (from && to ? { from, to } : defaultPeriod)
   const range = resolvePeriod(period, today)
 
