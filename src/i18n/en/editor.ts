@@ -126,6 +126,8 @@ export const editor = {
     settled: 'Paid in full',
     excess: 'More than the bill',
     chooseCreditParty: 'Choose a party for credit',
+    remainder: 'Rest',
+    remainderBy: 'Pay the rest by {{mode}}',
     showQr: 'Show QR',
     useAdvance: 'Use {{amount}} advance',
   },

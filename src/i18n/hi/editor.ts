@@ -128,6 +128,8 @@ export const editor: typeof en.editor = {
     settled: 'पूरा पेमेंट',
     excess: 'बिल से ज़्यादा',
     chooseCreditParty: 'उधार के लिए पार्टी चुनें',
+    remainder: 'बाकी',
+    remainderBy: 'बाकी रकम {{mode}} से',
     showQr: 'QR दिखाएँ',
     useAdvance: '{{amount}} एडवांस से काटें',
   },

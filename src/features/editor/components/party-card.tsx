@@ -6,9 +6,11 @@ import { ListRow } from '@/components/data/list-row'
 import { SwitchField } from '@/components/form/switch-field'
 import { RowCard } from '@/components/ui/card'
 import { IconTile } from '@/components/ui/icon-tile'
+import { Text } from '@/components/ui/text'
 import { DOCUMENT_RULES, isNoteType } from '@/features/documents/document-rules'
 import { applyOriginalTerms } from '@/features/documents/return-totals'
-import { getPartyBalance } from '@/features/payments/ledger-repository'
+import { useBalanceLabel } from '@/features/parties/components/use-balance-label'
+import { requirePartySummary, type PartySummary } from '@/features/parties/party-repository'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { formatDate } from '@/i18n/date-format'
 import { useTranslate } from '@/i18n/use-translate'
@@ -17,7 +19,8 @@ import { spacing } from '@/theme/tokens'
 
 import { canChangeParty } from '../editor-rules'
 import { DraftPartyPicker, useNoPartyLabel } from './draft-party-picker'
-import { ReferenceRow, RowAction } from './reference-row'
+import { ReferenceRow } from './reference-row'
+import { RowAction } from './row-action'
 import { useDraftFields, useEditor } from './use-editor'
 
 /** Who the document is for, and the other bills that it refers to. */
@@ -46,25 +49,21 @@ function PartyRow(): ReactNode {
   const t = useTranslate()
   const { session } = useEditor()
   const noPartyLabel = useNoPartyLabel()
-  const { partyId, partyName, dueDate } = useDraftFields('partyId', 'partyName', 'dueDate')
+  const { partyId, partyName } = useDraftFields('partyId', 'partyName')
   const [isOpen, setIsOpen] = useState(false)
-  const { data: balancePaise = 0 } = useLocalQuery(
-    ['storePartyBalance', partyId, session.storeId],
-    async (context) => (partyId ? getPartyBalance(context, partyId, [session.storeId]) : 0),
+  const { data: summary } = useLocalQuery(
+    ['draftPartySummary', partyId, session.storeId],
+    async (context) =>
+      partyId === null ? null : requirePartySummary(context, partyId, [session.storeId]),
   )
 
   const isEditable = canChangeParty(session)
-  const balanceLabel = t(balancePaise > 0 ? 'common.toCollect' : 'common.toPay')
-  const details = compact([
-    balancePaise !== 0 && `${balanceLabel} ${formatMoneyShort(Math.abs(balancePaise))}`,
-    dueDate && t('editor.party.due', { date: formatDate(dueDate, 'd MMM') }),
-  ])
   return (
     <>
       <ListRow
         leading={partyName ? <IconTile name={partyName} /> : <IconTile icon="person-outline" />}
         title={partyName ?? noPartyLabel}
-        subtitle={details.join(' · ')}
+        subtitle={summary?.party.id === partyId && <PartyTerms summary={summary} />}
         trailing={
           isEditable && (
             <RowAction label={t(partyId ? 'editor.party.change' : 'editor.party.choose')} />
@@ -75,6 +74,18 @@ function PartyRow(): ReactNode {
       {isOpen && <DraftPartyPicker onClose={() => setIsOpen(false)} />}
     </>
   )
+}
+
+function PartyTerms({ summary }: { summary: PartySummary }): ReactNode {
+  const t = useTranslate()
+  const { dueDate } = useDraftFields('dueDate')
+  const balanceLabel = useBalanceLabel(summary)
+  const { balancePaise } = summary
+  const terms = compact([
+    balancePaise !== 0 && `${balanceLabel} ${formatMoneyShort(Math.abs(balancePaise))}`,
+    dueDate && t('editor.party.due', { date: formatDate(dueDate, 'd MMM') }),
+  ])
+  return terms.length > 0 && <Text variant="caption">{terms.join(' · ')}</Text>
 }
 
 function GoodsReturnedSwitch(): ReactNode {

@@ -5,12 +5,12 @@ import { ListRow } from '@/components/data/list-row'
 import { FormSheet } from '@/components/form/form-sheet'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { IconTile } from '@/components/ui/icon-tile'
-import { Text } from '@/components/ui/text'
 import { formatDate } from '@/i18n/date-format'
 import { useTranslate } from '@/i18n/use-translate'
 import type { BusinessDate } from '@/lib/dates'
 
 import { referenceFormSchema } from '../editor-forms'
+import { RowAction } from './row-action'
 import { useEditor, useEditorState } from './use-editor'
 
 const REFERENCE_FIELDS = {
@@ -21,14 +21,6 @@ const REFERENCE_FIELDS = {
 interface BillReference {
   number: string | null
   date: BusinessDate | null
-}
-
-export function RowAction({ label }: { label: string }): ReactNode {
-  return (
-    <Text variant="heading" color="primary" style={{ flexShrink: 0, fontSize: 14 }}>
-      {label}
-    </Text>
-  )
 }
 
 /** The number and date of a bill on paper: the supplier's, or the one that a return corrects. */

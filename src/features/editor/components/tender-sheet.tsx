@@ -11,17 +11,20 @@ import { Chip, ChipRow } from '@/components/ui/chip'
 import type { IconName } from '@/components/ui/icon'
 import { IconTile } from '@/components/ui/icon-tile'
 import { Text } from '@/components/ui/text'
+import { Touchable } from '@/components/ui/touchable'
 import type { PaymentDirection, PaymentMode } from '@/db/schema'
 import type { CounterPayment } from '@/features/documents/document-draft'
 import { PAYMENT_MODES } from '@/features/payments/ledger-entries'
 import { UpiQr } from '@/features/printing/components/upi-qr'
 import { useTranslate } from '@/i18n/use-translate'
-import { formatMoneyShort } from '@/lib/number-format'
-import { fontFamilies, MIN_TOUCH_SIZE } from '@/theme/tokens'
+import { formatDecimalInput, formatMoneyShort } from '@/lib/number-format'
+import { MONEY_DECIMALS } from '@/lib/number-parsing'
+import { fontFamilies, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
 
 import { formatTenderValues, tenderFormSchema, type TenderFormValues } from '../editor-forms'
 import { settleTenders } from '../tenders'
 import { DraftPartyPicker } from './draft-party-picker'
+import { RowAction } from './row-action'
 import { SaveButtons } from './save-buttons'
 import { TenderOutcome } from './tender-outcome'
 import type { AfterSave } from './use-document-saving'
@@ -87,7 +90,7 @@ export function TenderSheet({
         onClose={onClose}
       >
         {modes.map((mode) => (
-          <TenderField key={mode} form={form} mode={mode} />
+          <TenderField key={mode} form={form} mode={mode} unpaidPaise={result.unpaidPaise} />
         ))}
         <ChipRow wraps>
           {difference(PAYMENT_MODES, modes).map((mode) => (
@@ -127,11 +130,21 @@ export function TenderSheet({
 interface TenderFieldProps {
   form: SchemaForm<TenderFormValues>
   mode: PaymentMode
+  unpaidPaise: number
 }
 
-function TenderField({ form, mode }: TenderFieldProps): ReactNode {
+function TenderField({ form, mode, unpaidPaise }: TenderFieldProps): ReactNode {
   const t = useTranslate()
   const label = t(mode === 'cash' ? 'editor.payment.cashGiven' : `common.paymentMode.${mode}`)
+  const remainderButton = (
+    <Touchable
+      aria-label={t('editor.payment.remainderBy', { mode: t(`common.paymentMode.${mode}`) })}
+      onPress={() => form.setFieldValue(mode, formatDecimalInput(unpaidPaise, MONEY_DECIMALS))}
+      style={styles.remainder}
+    >
+      <RowAction label={t('editor.payment.remainder')} />
+    </Touchable>
+  )
   return (
     <Row align="flex-start">
       <Row flex={1} gap="md" style={styles.mode}>
@@ -146,6 +159,7 @@ function TenderField({ form, mode }: TenderFieldProps): ReactNode {
             kind="money"
             label={label}
             style={styles.amount}
+            trailing={field.state.value === '' && unpaidPaise > 0 && remainderButton}
           />
         )}
       </form.AppField>
@@ -155,5 +169,6 @@ function TenderField({ form, mode }: TenderFieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   mode: { minHeight: MIN_TOUCH_SIZE },
+  remainder: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.md },
   amount: { textAlign: 'right', fontFamily: fontFamilies.semibold },
 })
