@@ -7,14 +7,14 @@ import { SwitchField } from '@/components/form/switch-field'
 import { RowCard } from '@/components/ui/card'
 import { IconTile } from '@/components/ui/icon-tile'
 import { Text } from '@/components/ui/text'
+import { useWorkspace } from '@/features/businesses/components/use-workspace'
 import { DOCUMENT_RULES, isNoteType } from '@/features/documents/document-rules'
 import { applyOriginalTerms } from '@/features/documents/return-totals'
-import { useBalanceLabel } from '@/features/parties/components/use-balance-label'
+import { formatBalance } from '@/features/parties/party-labels'
 import { requirePartySummary, type PartySummary } from '@/features/parties/party-repository'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { formatDate } from '@/i18n/date-format'
 import { useTranslate } from '@/i18n/use-translate'
-import { formatMoneyShort } from '@/lib/number-format'
 import { spacing } from '@/theme/tokens'
 
 import { canChangeParty } from '../editor-rules'
@@ -79,10 +79,9 @@ function PartyRow(): ReactNode {
 function PartyTerms({ summary }: { summary: PartySummary }): ReactNode {
   const t = useTranslate()
   const { dueDate } = useDraftFields('dueDate')
-  const balanceLabel = useBalanceLabel(summary)
-  const { balancePaise } = summary
+  const { membership } = useWorkspace()
   const terms = compact([
-    balancePaise !== 0 && `${balanceLabel} ${formatMoneyShort(Math.abs(balancePaise))}`,
+    summary.balancePaise !== 0 && formatBalance(membership, summary),
     dueDate && t('editor.party.due', { date: formatDate(dueDate, 'd MMM') }),
   ])
   return terms.length > 0 && <Text variant="caption">{terms.join(' · ')}</Text>
