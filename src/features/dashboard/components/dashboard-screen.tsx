@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { usePermission, useWorkspace } from '@/features/businesses/components/use-workspace'
+import { InvitationNotice } from '@/features/staff/components/invitation-notice'
 import { SyncIndicator } from '@/features/sync/components/sync-indicator'
 import { useSyncRefreshControl } from '@/features/sync/components/use-sync-refresh-control'
 import { useLocalQuery } from '@/hooks/use-local-query'
@@ -56,6 +57,7 @@ export function DashboardScreen(): ReactNode {
         <QueryView query={query}>
           {(dashboard) => (
             <Column gap="md" style={styles.cards}>
+              <InvitationNotice />
               {!hasReports && <CollectionCard />}
               <BalanceCards dashboard={dashboard} />
               {isOwner && <SetupChecklistCard />}
