@@ -1,5 +1,5 @@
 /** Everything that the editor reads once, when it opens. */
-import type { Business, TradeDocument } from '@/db/schema'
+import type { Business, Item, TradeDocument } from '@/db/schema'
 import { requireBusinessRecord } from '@/features/businesses/business-record'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
 import { listWalkInPayments } from '@/features/documents/counter-payments'
@@ -23,7 +23,7 @@ import { getBusinessDate } from '@/lib/dates'
 import { advanceDraftDate } from './draft-edits'
 import { findRouteDraft } from './draft-repository'
 import type { NewDocumentRequest } from './route-parameters'
-import { listFrequentItemIds } from './suggestion-repository'
+import { listFrequentItemIds, listSuggestedItems } from './suggestion-repository'
 
 export interface EditorSession {
   initialDraft: DocumentDraft
@@ -33,7 +33,7 @@ export interface EditorSession {
   storeId: string
   initialBusiness: Business
   source: DraftSource | null
-  frequentItemIds: string[]
+  suggestedItems: Item[]
   /** Null for a new document. */
   savedDocument: TradeDocument | null
   lockedLineIds: string[]
@@ -98,6 +98,7 @@ async function buildSession(
   const source = await loadDraftSource(context.database, initialDraft)
   const storeId = source?.document.storeId ?? context.storeId
   const { ledgerType } = DOCUMENT_RULES[initialDraft.type]
+  const frequentItemIds = await listFrequentItemIds({ ...context, storeId }, ledgerType)
   return {
     initialDraft,
     isRestored: false,
@@ -105,7 +106,7 @@ async function buildSession(
     storeId,
     initialBusiness: await requireRecord(context.database, 'business', context.businessId),
     source,
-    frequentItemIds: await listFrequentItemIds({ ...context, storeId }, ledgerType),
+    suggestedItems: await listSuggestedItems(context, frequentItemIds),
     savedDocument: null,
     lockedLineIds: [],
     walkInPayments: [],

@@ -36,9 +36,11 @@ export function ItemEntry({ opensScanner }: { opensScanner: boolean }): ReactNod
   const [isSearching, setIsSearching] = useState(false)
   const [isScanning, setIsScanning] = useState(opensScanner)
   const [freeTextLine, setFreeTextLine] = useState<DraftLine | null>(null)
-  const { data: suggestedItems = [] } = useLocalQuery(
-    ['suggestedItems', session.frequentItemIds],
-    () => listSuggestedItems(context, session.frequentItemIds),
+  // Prices stay current, but the order is fixed so that a sync never moves a chip under the thumb.
+  const suggestedIds = session.suggestedItems.map((item) => item.id)
+  const { data: suggestedItems = session.suggestedItems } = useLocalQuery(
+    ['suggestedItems', suggestedIds],
+    () => listSuggestedItems(context, suggestedIds),
   )
 
   function addItem(item: Item): void {

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit'
 import { memo, useState, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
@@ -93,13 +92,14 @@ function LineDetails({
   )
   const sourceLine = findSourceLine(source, line)
   const lastRateLabel = formatLastRate(line, lastRate)
-  const details = compact([
-    formatLinePrice(line, isGst),
-    sourceLine && t('editor.line.limit', { quantity: formatQuantity(sourceLine.limitMilli) }),
-  ])
   return (
     <View style={styles.details}>
-      <Text variant="caption">{details.join(' · ')}</Text>
+      <Text variant="caption">{formatLinePrice(line, isGst)}</Text>
+      {sourceLine && (
+        <Text variant="caption" color="outflow">
+          {t('editor.line.limit', { quantity: formatQuantity(sourceLine.limitMilli) })}
+        </Text>
+      )}
       {availableMilli !== null && (
         <Text variant="caption" color="warning">
           {availableMilli > 0
@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   inlineFigures: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
-  amount: { minWidth: 72 },
+  amount: { minWidth: 76 },
 })
