@@ -53,6 +53,7 @@ export function getStockLedgerRow(page: Page, change: string): Locator {
 /** With the scanner open: holds `code` before the camera, then takes it out of view. */
 export async function presentBarcode(page: Page, code: string): Promise<void> {
   const camera = page.getByRole('textbox', { name: 'Show a code to the camera' })
+  await camera.click()
   await camera.fill(code)
   await camera.press('Enter')
   await expect(camera.and(page.locator('[aria-busy=true]'))).toHaveCount(0)

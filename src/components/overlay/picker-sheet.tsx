@@ -14,6 +14,7 @@ import { spacing } from '@/theme/tokens'
 
 import type { MenuAction } from './menu-sheet'
 import { Sheet } from './sheet'
+import { useSheetFocus } from './use-sheet-focus'
 
 interface PickerSheetProps {
   title: string
@@ -36,13 +37,14 @@ export function PickerSheet(props: PickerSheetProps): ReactNode {
 function PickerContent({ placeholder, autoFocus, renderResults }: PickerSheetProps): ReactNode {
   const t = useTranslate()
   const [searchText, setSearchText] = useState('')
+  const inputRef = useSheetFocus(autoFocus === true)
   return (
     <>
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
         placeholder={placeholder ?? t('common.search')}
-        autoFocus={autoFocus}
+        ref={inputRef}
       />
       <View style={styles.results}>{renderResults(searchText.trim())}</View>
     </>

@@ -21,17 +21,18 @@ export function ItemScannerSheet({ onItem, onClose, children }: ItemScannerSheet
   const t = useTranslate()
   const context = useServiceContext()
   const { showError } = useFeedback()
+  // Later scans leave this notice in place, so that a missed item is noticed.
   const [unknownCode, setUnknownCode] = useState<string>()
   const [isCreating, setIsCreating] = useState(false)
 
-  function acceptItem(item: Item): void {
+  function acceptNewItem(item: Item): void {
     setUnknownCode(undefined)
     onItem(item)
   }
 
   async function lookUpCode(code: string): Promise<void> {
     const item = await findItemByBarcode(context, code)
-    if (item) acceptItem(item)
+    if (item) onItem(item)
     else setUnknownCode(code)
   }
 
@@ -53,7 +54,7 @@ export function ItemScannerSheet({ onItem, onClose, children }: ItemScannerSheet
       {isCreating && (
         <NewItemSheet
           initialBarcode={unknownCode}
-          onCreate={acceptItem}
+          onCreate={acceptNewItem}
           onClose={() => setIsCreating(false)}
         />
       )}

@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react'
-import type { TextInput } from 'react-native'
+import { useState, type ReactNode } from 'react'
 
 import { InputBox } from '@/components/form/input-box'
+import { useSheetFocus } from '@/components/overlay/use-sheet-focus'
 import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { useTranslate } from '@/i18n/use-translate'
@@ -21,13 +21,9 @@ export function TypedCodeField({
   opensKeyboard,
 }: TypedCodeFieldProps): ReactNode {
   const t = useTranslate()
-  const inputRef = useRef<TextInput>(null)
+  const inputRef = useSheetFocus(!isPaused)
   const [text, setText] = useState('')
   const [wasTapped, setWasTapped] = useState(false)
-
-  useEffect(() => {
-    if (!isPaused) inputRef.current?.focus()
-  }, [isPaused])
 
   function submitCode(code: string): void {
     setText('')
