@@ -5,6 +5,7 @@ import type { ReactNode } from 'react'
 
 import { AppRoot } from '@/app-root'
 
+import { addPreviewStyles } from './preview-styles'
 import { createPreviewServices } from './stand-ins/preview-services'
 
 const services = createPreviewServices()
@@ -13,4 +14,5 @@ function PreviewApp(): ReactNode {
   return <AppRoot services={services} />
 }
 
+addPreviewStyles()
 registerRootComponent(PreviewApp)
