@@ -8,6 +8,7 @@ import { OUTPUT_DIRECTORY } from '@dev/scripts/paths'
 import { expect } from './fixtures'
 
 const SETTLE_DELAY_MS = 300
+const SKELETON_LABEL = /^(Loading|लोड हो रहा है)$/
 
 /** Labels, roles and contrast. Axe's other rules concern web pages, not a phone's screens. */
 const ACCESSIBILITY_RULES = [
@@ -28,8 +29,14 @@ const ACCESSIBILITY_RULES = [
 /** For `test.use`: the smallest supported screen, in Hindi. */
 export const SMALL_HINDI_PHONE = { viewport: { width: 360, height: 640 }, locale: 'hi-IN' }
 
-/** Saves `output/screenshots/<name>.{light,dark}.png` and checks accessibility in both themes. */
+/**
+ * Saves `output/screenshots/<name>.{light,dark}.png` and checks accessibility in both themes. It
+ * first waits for loading skeletons to go, unless `name` contains `loading`.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  if (!name.includes('loading')) {
+    await expect(page.getByRole('progressbar', { name: SKELETON_LABEL })).toHaveCount(0)
+  }
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme })
     await page.waitForTimeout(SETTLE_DELAY_MS)

@@ -25,6 +25,8 @@ interface DataListProps<Row> {
   getSectionTitle?(row: Row): string
   /** Search, filters and totals. It scrolls with the rows. */
   header?: ReactNode
+  /** Puts `empty` directly under the header, and not in the middle of the screen. */
+  hasTallHeader?: boolean
   empty: EmptyStateProps
   /** Set only while a search or filter is on, so that no rows means "no match". */
   onClearFilters?(): void
@@ -92,13 +94,18 @@ export function DataList<Row>(props: DataListProps<Row>): ReactNode {
   )
 }
 
-function ListPlaceholder<Row>({ query, empty, onClearFilters }: DataListProps<Row>): ReactNode {
+function ListPlaceholder<Row>({
+  query,
+  empty,
+  hasTallHeader,
+  onClearFilters,
+}: DataListProps<Row>): ReactNode {
   const t = useTranslate()
   const styles = useStyles()
   if (query.data === undefined || query.error !== null) return <PendingState query={query} />
   if (!onClearFilters) {
     return (
-      <View style={styles.empty}>
+      <View style={!hasTallHeader && styles.empty}>
         <EmptyState {...empty} />
       </View>
     )

@@ -64,6 +64,7 @@ export function ItemStockTab({ stock }: { stock: ItemStock }): ReactNode {
     <DataList
       query={query}
       header={(canViewCosts || hasSeveralStores) && header}
+      hasTallHeader
       getKey={(row) => `${row.sourceId}:${row.lineId}:${row.status}`}
       getSectionTitle={() =>
         hasSeveralStores ? `${t('stock.ledger')} · ${ledgerStore.name}` : t('stock.ledger')
