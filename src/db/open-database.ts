@@ -1,6 +1,12 @@
 import { sql } from 'drizzle-orm'
 
-import { createDatabase, type Database, type Executor, type SqliteConnection } from './database'
+import {
+  createDatabase,
+  isStorageFullError,
+  type Database,
+  type Executor,
+  type SqliteConnection,
+} from './database'
 
 export interface SqliteConnections {
   primary: SqliteConnection
@@ -38,7 +44,10 @@ export async function openDatabases(
 
 /** Until this runs, the log and the main file can hold the earlier content of deleted rows. */
 export async function truncateWriteAheadLog(database: Database): Promise<void> {
-  await database.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`)
+  await database.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`).catch((error: unknown) => {
+    // A checkpoint can grow the main file, and the app must still open on a full disk.
+    if (!isStorageFullError(error)) throw error
+  })
 }
 
 /** `user_version` counts the applied scripts and commits with each, so an interruption resumes. */
