@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { DetailRow } from '@/components/data/detail-row'
 import { Column, Row } from '@/components/layout/flex'
@@ -53,15 +54,21 @@ export function TotalSummary(): ReactNode {
     .map(({ name, amountPaise }) => `${name} ${formatMoney(amountPaise)}`)
     .join(' + ')
   return (
-    <Row justify="space-between">
-      <Text variant="caption" numberOfLines={2}>
+    <Row justify="flex-end" style={styles.summary}>
+      <Text variant="caption" style={styles.taxSplit}>
         {taxSplit || t('editor.itemCount', { count: content.lines.length })}
       </Text>
       <Column accessible role="group" aria-label={`${t('common.total')}: ${total}`}>
-        <Text variant="title" style={{ fontSize: 24, lineHeight: 32 }}>
+        <Text variant="title" style={styles.total}>
           {total}
         </Text>
       </Column>
     </Row>
   )
 }
+
+const styles = StyleSheet.create({
+  summary: { flexWrap: 'wrap', rowGap: 0 },
+  taxSplit: { flexGrow: 1 },
+  total: { fontSize: 24, lineHeight: 32 },
+})
