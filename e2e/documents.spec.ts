@@ -1,6 +1,6 @@
+import { getToday } from '@/features/businesses/service-context'
 import { getStockQuantity } from '@/features/stock/stock-repository'
 import { addDaysToDate } from '@/lib/dates'
-import { getToday } from '@/features/businesses/service-context'
 import {
   createTestDocument,
   createTestInvoice,
@@ -120,4 +120,20 @@ test('search and filters find a bill from before this month', async ({ page, sho
   await tapButton(page, 'Party: All')
   await tapButton(page.getByRole('dialog'), /^Sharma Traders/)
   await expectFigure(page, 'Overdue', '₹2,360')
+})
+
+test("a dashboard figure replaces the list's filters", async ({ page, shop }) => {
+  await createTestInvoice(shop.context)
+  await shop.context.syncNow()
+  await signIn(page, shop.email)
+  await openTab(page, 'Bills')
+  await tapButton(page, 'Search')
+  await page.getByRole('searchbox').fill('Patil')
+  await chooseOption(page, 'Type', 'Quotation')
+
+  await openTab(page, 'Home')
+  await tapButton(page, 'Sales: ₹1,180')
+
+  await expect(page.getByRole('group', { name: 'Sales: ₹1,180' })).toBeVisible()
+  await expect(page.getByRole('searchbox')).toBeHidden()
 })

@@ -21,7 +21,7 @@ import { DOCUMENT_RULES, isNoteType } from './document-rules'
 import type { DraftSource } from './draft-source'
 import { applyOriginalTerms, calculateReturnTotals } from './return-totals'
 
-export const BUSINESS_COPY_FIELDS = [
+const BUSINESS_COPY_FIELDS = [
   'businessName',
   'businessLegalName',
   'businessAddress',

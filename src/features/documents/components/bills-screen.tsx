@@ -48,7 +48,7 @@ export function BillsScreen(): ReactNode {
           <IconButton
             icon={isSearching ? 'chevron-up' : 'search-outline'}
             label={t(isSearching ? 'documents.list.closeSearch' : 'common.search')}
-            onPress={() => filters.setParameters({ search: isSearching ? undefined : '' })}
+            onPress={filters.toggleSearch}
           />
           <IconButton
             icon="add-circle-outline"

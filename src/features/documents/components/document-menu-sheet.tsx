@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 
-import { MenuSheet } from '@/components/overlay/menu-sheet'
+import { MenuSheet, type MenuAction } from '@/components/overlay/menu-sheet'
 import { showToast } from '@/components/overlay/toast'
 import { usePermission } from '@/features/businesses/components/use-workspace'
 import { useTranslate } from '@/i18n/use-translate'

@@ -13,16 +13,16 @@ import { IconButton } from '@/components/ui/icon-button'
 import { IconTile } from '@/components/ui/icon-tile'
 import { Notice } from '@/components/ui/notice'
 import { usePermission } from '@/features/businesses/components/use-workspace'
+import { LedgerEntryRow } from '@/features/payments/components/ledger-entry-row'
 import {
   PrintDocumentButton,
   ShareDocumentButton,
 } from '@/features/printing/components/document-buttons'
 import { DocumentPreview } from '@/features/printing/components/document-preview'
-import { LedgerEntryRow } from '@/features/payments/components/ledger-entry-row'
-import { formatMoneyShort } from '@/lib/number-format'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { formatDate, formatDateTime } from '@/i18n/date-format'
 import { useTranslate } from '@/i18n/use-translate'
+import { formatMoneyShort } from '@/lib/number-format'
 
 import { loadDocumentDetail, type DocumentDetail } from '../document-detail'
 import { DOCUMENT_RULES, getLedgerPermission, type LinkKind } from '../document-rules'

@@ -29,6 +29,8 @@ const parametersSchema = z.object({
 
 type BillParameters = Partial<z.infer<typeof parametersSchema>>
 
+const DEFAULT_PERIOD: BillParameters = { period: undefined, from: undefined, to: undefined }
+
 export interface BillFilters {
   /** Its `searchText` is undefined while the search field is closed. */
   filter: DocumentFilter
@@ -37,6 +39,8 @@ export interface BillFilters {
   isNarrowed: boolean
   setParameters(parameters: BillParameters): void
   setPeriod(period: Period): void
+  /** Opening the search drops the chosen period, which may be the dashboard's "Today". */
+  toggleSearch(): void
   clearFilters(): void
 }
 
@@ -68,7 +72,11 @@ export function useBillFilters(): BillFilters {
     setParameters,
     setPeriod: (newPeriod) =>
       setParameters(
-        typeof newPeriod === 'string' ? { period: newPeriod } : { period: undefined, ...newPeriod },
+        typeof newPeriod === 'string' ? { period: newPeriod } : { ...DEFAULT_PERIOD, ...newPeriod },
+      ),
+    toggleSearch: () =>
+      setParameters(
+        searchText === undefined ? { ...DEFAULT_PERIOD, search: '' } : { search: undefined },
       ),
     clearFilters: () =>
       setParameters({ ...mapValues(parametersSchema.shape, () => undefined), ledgerType }),
