@@ -22,6 +22,8 @@ export function HtmlView({ html, title, script, onMessage }: HtmlViewProps): Rea
       injectedJavaScript={script}
       onMessage={(event) => onMessage(event.nativeEvent.data)}
       dataDetectorTypes={['none']}
+      // Android would otherwise apply the system font size, which paper does not have.
+      textZoom={100}
       scrollEnabled={false}
       overScrollMode="never"
       showsVerticalScrollIndicator={false}

@@ -26,16 +26,16 @@ const CONTENT_SECURITY_POLICY =
 const BASE_CSS = `
   * { box-sizing: border-box; margin: 0; }
   html {
-    font: 12.5px/1.45 ${PRINT_FONT_FAMILY}, sans-serif; color: #0f1828; background: #fff;
+    font: 11.5px/1.45 ${PRINT_FONT_FAMILY}, sans-serif; color: #0f1828; background: #fff;
     -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none;
   }
-  body { overflow-wrap: anywhere; }
+  body { overflow-wrap: anywhere; text-rendering: geometricPrecision; }
   h1, h2, h3, th, strong { font-weight: 600; }
   table { width: 100%; border-collapse: collapse; }
   tr { break-inside: avoid; }
   /* A footer group would repeat the totals on every page. */
   tfoot { display: table-row-group; }
-  th, td { padding: 0.45rem 0.55rem; text-align: left; vertical-align: top; }
+  th, td { padding: 0.38rem 0.55rem; text-align: left; vertical-align: top; }
   th { overflow-wrap: normal; }
   .numeric { text-align: right; }
   td.numeric { white-space: nowrap; }
@@ -50,9 +50,8 @@ function buildPaperCss({ isLandscape, marginMm }: PageSetup): string {
   return `
     @page {
       size: A4 ${isLandscape ? 'landscape' : 'portrait'}; margin: ${marginMm}mm;
-      @bottom-right {
-        content: counter(page) ' / ' counter(pages); font: 9px ${PRINT_FONT_FAMILY}; color: #576172;
-      }
+      font: 9px ${PRINT_FONT_FAMILY}; color: #576172;
+      @bottom-right { content: counter(page) ' / ' counter(pages); }
     }
     @media screen { body { max-width: ${isLandscape ? 297 : 210}mm; margin: auto; padding: ${marginMm}mm; } }
   `

@@ -45,6 +45,7 @@ export const printing: typeof en.printing = {
   inclusiveRateNote: '* रेट में GST शामिल है',
   billDiscountNote: 'बिल पर {{amount}} की छूट शामिल है',
   taxOnValue: '{{amount}} पर {{tax}}',
+  totalInWords: 'कुल रकम शब्दों में: {{words}}',
   taxableValue: 'टैक्सेबल रकम',
   subtotal: 'जोड़',
   roundOff: 'राउंड ऑफ़',

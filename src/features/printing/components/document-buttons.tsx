@@ -3,10 +3,10 @@ import type { ReactNode } from 'react'
 import type { TradeDocument } from '@/db/schema'
 import { useSession } from '@/features/auth/components/use-session'
 
-import { listCopyLabels } from '../models/document-headings'
-import { loadDocumentModel } from '../models/document-model'
 import { PrintButton } from './print-button'
 import { ShareButton } from './share-button'
+import { listCopyLabels } from '../models/document-headings'
+import { loadDocumentModel } from '../models/document-model'
 
 interface DocumentButtonProps {
   document: TradeDocument

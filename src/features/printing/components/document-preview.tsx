@@ -5,8 +5,8 @@ import type { TradeDocument } from '@/db/schema'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 
-import { loadDocumentModel } from '../models/document-model'
 import { PaperView } from './paper-view'
+import { loadDocumentModel } from '../models/document-model'
 
 export function DocumentPreview({ document }: { document: TradeDocument }): ReactNode {
   const t = useTranslate()

@@ -17,11 +17,11 @@ import { requireItem } from '@/features/items/item-repository'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 
+import { LabelItemList } from './label-item-list'
+import { usePdfSharing, type PdfSharing } from './use-pdf-sharing'
 import { assignMissingBarcodes } from '../labels/barcode-service'
 import { createLabelFormValues, labelFormSchema } from '../labels/label-form'
 import { buildLabelPage, LABELS_PER_SHEET, SHEET_LAYOUTS } from '../labels/label-page'
-import { LabelItemList } from './label-item-list'
-import { usePdfSharing, type PdfSharing } from './use-pdf-sharing'
 
 export function LabelsScreen({ itemId }: { itemId?: string }): ReactNode {
   const t = useTranslate()

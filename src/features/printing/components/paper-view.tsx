@@ -8,8 +8,8 @@ import { shadows, spacing } from '@/theme/tokens'
 
 import type { PrintModel } from '../models/print-model'
 import { renderPage } from '../print-page'
-import { buildTemplatePage } from '../templates/template-page'
 import { usePrintFonts } from './use-print-fonts'
+import { buildTemplatePage } from '../templates/template-page'
 
 const ESTIMATED_HEIGHT = 480
 

@@ -11,8 +11,8 @@ import { useTranslate } from '@/i18n/use-translate'
 
 import type { PrintModel } from '../models/print-model'
 import type { PrinterProblem } from '../printer-error'
-import { buildTemplatePage } from '../templates/template-page'
 import { usePdfSharing } from './use-pdf-sharing'
+import { buildTemplatePage } from '../templates/template-page'
 
 interface PrinterProblemSheetProps {
   problem: PrinterProblem

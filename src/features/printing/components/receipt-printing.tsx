@@ -9,10 +9,10 @@ import { useTranslate } from '@/i18n/use-translate'
 import type { PrintModel } from '../models/print-model'
 import { PrinterError, type PrinterProblem } from '../printer-error'
 import { printerSettings } from '../printer-settings'
-import { encodeReceipt } from '../receipt/receipt-encoder'
-import { buildReceiptRows, buildTestRows } from '../receipt/receipt-rows'
 import { PrinterProblemSheet } from './printer-problem-sheet'
 import { useRasterizer } from './use-rasterizer'
+import { encodeReceipt } from '../receipt/receipt-encoder'
+import { buildReceiptRows, buildTestRows } from '../receipt/receipt-rows'
 
 /** A printer problem opens a sheet with the alternatives, and does not reject. */
 interface ReceiptPrinting {

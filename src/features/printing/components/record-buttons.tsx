@@ -6,13 +6,13 @@ import { useServiceContext, useWorkspace } from '@/features/businesses/component
 import { useTranslate } from '@/i18n/use-translate'
 import type { DateRange } from '@/lib/date-ranges'
 
+import { PrintButton } from './print-button'
+import { ShareButton } from './share-button'
+import { usePrintActions } from './use-print-actions'
 import { loadPaymentModel } from '../models/payment-model'
 import type { ModelLoader } from '../models/print-model'
 import { loadStatementModel } from '../models/statement-model'
 import { loadTransferModel } from '../models/transfer-model'
-import { PrintButton } from './print-button'
-import { ShareButton } from './share-button'
-import { usePrintActions } from './use-print-actions'
 
 function FooterButtons({ loadModel }: { loadModel: ModelLoader }): ReactNode {
   return (

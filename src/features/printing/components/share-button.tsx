@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/button'
 import { useAction } from '@/hooks/use-action'
 import { useTranslate } from '@/i18n/use-translate'
 
+import { usePdfSharing } from './use-pdf-sharing'
 import type { ModelLoader } from '../models/print-model'
 import { buildTemplatePage } from '../templates/template-page'
-import { usePdfSharing } from './use-pdf-sharing'
 
 interface ShareButtonProps {
   loadModel: ModelLoader

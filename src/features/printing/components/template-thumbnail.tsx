@@ -8,8 +8,8 @@ import { useTranslate } from '@/i18n/use-translate'
 import { createStyles } from '@/theme/theme'
 import { spacing } from '@/theme/tokens'
 
-import type { PrintModel } from '../models/print-model'
 import { PaperView } from './paper-view'
+import type { PrintModel } from '../models/print-model'
 
 const LAYOUT_WIDTH = 360
 

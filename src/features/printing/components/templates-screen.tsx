@@ -18,11 +18,11 @@ import { useFeedback } from '@/hooks/use-feedback'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 
+import { PaperView } from './paper-view'
+import { TemplateThumbnail } from './template-thumbnail'
 import { loadDocumentModel } from '../models/document-model'
 import { buildSampleInvoice } from '../models/sample-invoice'
 import { TEMPLATE_IDS } from '../templates/template-page'
-import { PaperView } from './paper-view'
-import { TemplateThumbnail } from './template-thumbnail'
 
 export function TemplatesScreen(): ReactNode {
   const t = useTranslate()

@@ -2,11 +2,11 @@ import type { MenuAction } from '@/components/overlay/menu-sheet'
 import { useAction } from '@/hooks/use-action'
 import { useTranslate } from '@/i18n/use-translate'
 
-import type { ModelLoader, PrintModel } from '../models/print-model'
-import { buildTemplatePage } from '../templates/template-page'
 import { useReceiptPrinting } from './receipt-printing'
 import { usePdfSharing } from './use-pdf-sharing'
 import { usePrinterSettings } from './use-printer-settings'
+import type { ModelLoader, PrintModel } from '../models/print-model'
+import { buildTemplatePage } from '../templates/template-page'
 
 interface PrintActions extends Record<'share' | 'receipt' | 'a4' | 'allCopies', MenuAction> {
   isRunning: boolean

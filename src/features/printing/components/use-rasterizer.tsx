@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { useServices } from '@/hooks/use-services'
 
+import { usePrintFontLoader } from './use-print-fonts'
 import { parseRasterReply, RASTER_SCRIPT, renderRasterPage } from '../receipt/raster-page'
 import type { Rasterizer, RasterRequest } from '../receipt/receipt-encoder'
-import { usePrintFontLoader } from './use-print-fonts'
 
 const RASTER_TIMEOUT_MS = 30_000
 

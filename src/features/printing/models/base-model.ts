@@ -32,7 +32,7 @@ export function describeParty(party: PartyDetails): PrintParty {
     details: compact([
       legalName !== name && legalName,
       ...(address?.split('\n') ?? []),
-      ...stateAndPhone,
+      stateAndPhone.join(', '),
       gstin && `${translate('gst.gstin')} ${gstin}`,
     ]),
   }

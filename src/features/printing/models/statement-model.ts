@@ -40,7 +40,10 @@ export async function loadStatementModel(
     recipient: describeParty(statement.party),
     fields: buildFields([
       ['common.period.title', formatPeriod(range.from === ALL_TIME.from ? 'allTime' : range)],
-      ['printing.statement.opening', formatBalance(statement.openingBalancePaise)],
+      [
+        'printing.statement.opening',
+        statement.openingBalancePaise !== 0 && formatBalance(statement.openingBalancePaise),
+      ],
     ]),
     table: statement.rows.length > 0 ? buildEntryTable(statement.rows) : null,
     footnotes: [translate('printing.statement.legend')],

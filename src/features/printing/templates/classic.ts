@@ -1,7 +1,7 @@
 import { html } from '@/lib/html'
 
-import { buildFields } from '../models/print-model'
 import * as sections from './sections'
+import { buildFields } from '../models/print-model'
 
 /** The ruled black-and-white form that wholesalers and accountants know. */
 export const classicTemplate: sections.Template = {
@@ -24,7 +24,8 @@ export const classicTemplate: sections.Template = {
     .totals .total { margin: 0.2rem 0; border: solid #000; border-width: 1px 0; background: #eee; }
     .amount-in-words { padding: 0.4rem 0.55rem; font-weight: 600; }
     .signature { flex: 1; display: grid; align-content: space-between; align-self: stretch; max-width: none; }
-    .upi { width: 11rem; }
+    .upi { width: 11.5rem; }
+    .logo + .issuer { margin-right: 15%; }
   `,
   render(model) {
     const identity = buildFields([

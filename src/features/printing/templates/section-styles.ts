@@ -13,7 +13,7 @@ export const SECTION_CSS = `
   .title { max-width: 45%; }
   .fields { max-width: 50%; }
   .fields dt { color: #576172; overflow-wrap: normal; }
-  .lines .text { width: 100%; min-width: 7rem; }
+  .lines .text { width: 36%; min-width: 7rem; }
   .lines th, .code { white-space: nowrap; }
   .footnotes { padding: 0.3rem 0.55rem; font-size: 0.85rem; break-before: avoid; }
   .totals { flex: none; min-width: 38%; margin-left: auto; }
@@ -22,7 +22,7 @@ export const SECTION_CSS = `
   .totals .balance { font-weight: 600; }
   .tax-summary { font-size: 0.92rem; break-inside: avoid; }
   .tax-summary th, .tax-summary td { padding-top: 0.25rem; padding-bottom: 0.25rem; }
-  .upi { flex: none; width: 10rem; font-size: 0.85rem; text-align: center; }
+  .upi { flex: none; width: 10.5rem; font-size: 0.85rem; text-align: center; }
   .upi svg { display: block; background: #fff; }
   .remarks { font-size: 0.92rem; }
   .remarks > div + div { margin-top: 0.6rem; }

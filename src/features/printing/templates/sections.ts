@@ -93,7 +93,12 @@ export function renderTotals({ totals }: PrintModel): Html {
 }
 
 export function renderAmountInWords({ amountInWords }: PrintModel): HtmlValue {
-  return amountInWords && html`<p class="amount-in-words">${amountInWords}</p>`
+  return (
+    amountInWords &&
+    html`<p class="amount-in-words">
+      ${translate('printing.totalInWords', { words: amountInWords })}
+    </p>`
+  )
 }
 
 export function renderUpiQr({ upi }: PrintModel): HtmlValue {

@@ -31,6 +31,12 @@ function renderCopy(model: PrintModel, copyLabel: string | undefined): Html {
   </article>`
 }
 
+/** Repeats the number on every page, keeping only the characters that CGST Rule 46(b) allows. */
+function buildFooterCss({ number }: PrintModel): string {
+  const text = number?.replace(/[^A-Za-z0-9/-]/g, '') ?? ''
+  return `@page { @bottom-left { content: '${text}'; } }`
+}
+
 export function buildTemplatePage(
   model: PrintModel,
   copies: CopySelection = 'original',
@@ -39,6 +45,6 @@ export function buildTemplatePage(
   return {
     title: model.fileTitle,
     body: html`${copyLabels.map((copyLabel) => renderCopy(model, copyLabel))}`,
-    css: SECTION_CSS + TEMPLATES[model.templateId].css + NARROW_SCREEN_CSS,
+    css: buildFooterCss(model) + SECTION_CSS + TEMPLATES[model.templateId].css + NARROW_SCREEN_CSS,
   }
 }
