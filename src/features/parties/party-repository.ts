@@ -115,7 +115,7 @@ function selectSummaries(
     .select({
       party: parties,
       balancePaise: sql<number>`${balance}`,
-      // An advance that is not allocated yet still covers an overdue bill.
+      // An unallocated advance can leave more on overdue bills than the party owes.
       overduePaise: sql<number>`max(0, min(${balance}, ${selectOverdue(context, storeIds)}))`,
     })
     .from(parties)

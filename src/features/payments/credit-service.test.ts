@@ -5,6 +5,7 @@ import { listRemainingPaise } from '@dev/testing/ledger'
 import { addTestStore, createTestContext } from '@dev/testing/test-context'
 
 import { applyCredit, getUsableCredit } from './credit-service'
+import { loadDues } from './payment-dues'
 
 /** Advances of ₹1,000 and ₹500, then two invoices of ₹1,180. */
 async function createAdvancesAndBills() {
@@ -42,6 +43,19 @@ test('usable credit is the smaller of the advances and the unpaid bills', async 
   const { context, scope } = await createAdvancesAndBills()
 
   expect(await getUsableCredit(context, scope)).toBe(150_000)
+})
+
+test('the dues offered for a receipt are net of unused advances', async () => {
+  const { context, scope } = await createAdvancesAndBills()
+
+  const dues = await loadDues(context, {
+    partyId: scope.partyId,
+    storeId: context.storeId,
+    ledgerType: 'sales',
+    direction: 'in',
+  })
+
+  expect(dues.netPaise).toBe(86_000)
 })
 
 test('an advance in one store is not usable on a bill of another', async () => {

@@ -2,7 +2,7 @@
 import { and, eq, or, sql, type SQL } from 'drizzle-orm'
 import { groupBy, partition, sumBy } from 'es-toolkit'
 
-import { ledgerEntries, type LedgerEntry } from '@/db/schema'
+import { ledgerEntries, type LedgerEntry, type LedgerType } from '@/db/schema'
 import { sumIntegers } from '@/db/sql-helpers'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { isVisibleLedger } from '@/features/parties/party-visibility'
@@ -14,6 +14,7 @@ import { isOpenPartyEntry, OLDEST_FIRST, type PartyScope } from './ledger-reposi
 export interface CreditScope extends PartyScope {
   /** Uses only this payment or return. */
   creditId?: string
+  ledgerType?: LedgerType
 }
 
 /** What `applyCredit` would allocate. A credit settles only bills of its own store and ledger. */
@@ -74,11 +75,12 @@ function subtractTargets(
 
 function isInScope(
   context: ServiceContext,
-  { partyId, storeIds, creditId }: CreditScope,
+  { partyId, storeIds, creditId, ledgerType }: CreditScope,
 ): SQL | undefined {
   return and(
     isOpenPartyEntry(context.businessId, partyId, storeIds),
     isVisibleLedger(context.membership, ledgerEntries.ledgerType),
+    ledgerType && eq(ledgerEntries.ledgerType, ledgerType),
     creditId ? or(eq(ledgerEntries.role, 'debit'), eq(ledgerEntries.id, creditId)) : undefined,
   )
 }

@@ -62,7 +62,7 @@ export const payments = {
     unallocated: 'Not against a bill',
   },
   credit: {
-    available: '{{amount}} of advance can go to unpaid bills.',
+    available: '{{amount}} of advances and returns can go to unpaid bills.',
     apply: 'Use it',
     confirmTitle: 'Use {{amount}} on unpaid bills?',
     confirmMessage: 'The oldest bills are settled first. The party’s balance stays the same.',

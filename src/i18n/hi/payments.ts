@@ -64,7 +64,7 @@ export const payments: typeof en.payments = {
     unallocated: 'किसी बिल में नहीं',
   },
   credit: {
-    available: '{{amount}} एडवांस बाकी बिलों में लग सकता है।',
+    available: 'एडवांस और वापसी के {{amount}} बाकी बिलों में लग सकते हैं।',
     apply: 'लगाएँ',
     confirmTitle: '{{amount}} बाकी बिलों में लगाएँ?',
     confirmMessage: 'पहले सबसे पुराने बिल चुकेंगे। पार्टी का बैलेंस वही रहेगा।',

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react'
 
 import type { SchemaForm } from '@/components/form/use-schema-form'
 import { STATE_OPTIONS } from '@/features/gst/components/state-options'
-import { findGstinStateCode } from '@/features/gst/gstin'
+import { findGstinStateCode, getGstinStateCode, normalizeGstin } from '@/features/gst/gstin'
+import { findState } from '@/features/gst/states'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 import { normalizePhone } from '@/lib/phone'
@@ -28,7 +29,8 @@ export function PartyIdentityFields({ form, partyId }: PartyIdentityFieldsProps)
   const phoneHint = otherName ? t('parties.editor.duplicatePhone', { name: otherName }) : undefined
 
   function applyGstinState({ value }: { value: string }): void {
-    form.setFieldValue('stateCode', (stateCode) => findGstinStateCode(value) ?? stateCode)
+    const state = findState(getGstinStateCode(normalizeGstin(value)))
+    if (state) form.setFieldValue('stateCode', state.code)
   }
 
   return (

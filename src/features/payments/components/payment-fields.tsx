@@ -21,7 +21,7 @@ import { PaymentPartyField } from './payment-party-field'
 
 interface PaymentFieldsProps {
   form: SchemaForm<PaymentFormValues>
-  /** The amount that settles every open entry. */
+  /** The amount that clears the party's dues. */
   fullAmountPaise: number
 }
 

@@ -1,5 +1,4 @@
 import { useStore } from '@tanstack/react-form'
-import { sumBy } from 'es-toolkit'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 
@@ -14,6 +13,7 @@ import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatMoneyShort } from '@/lib/number-format'
 
+import { NO_DUES } from '../payment-dues'
 import {
   buildDefaultAllocations,
   parseTypedAmount,
@@ -26,7 +26,7 @@ import { recordPayment } from '../payment-service'
 import { loadPaymentFormValues, type PaymentStart } from '../payment-start'
 import { AllocationSection } from './allocation-section'
 import { PaymentFields } from './payment-fields'
-import { useOpenEntries } from './use-open-entries'
+import { useDues } from './use-dues'
 
 export function RecordPaymentScreen(start: PaymentStart): ReactNode {
   const t = useTranslate()
@@ -65,8 +65,8 @@ function PaymentForm({ defaultValues, documentId }: PaymentFormProps): ReactNode
   })
 
   const values = useStore(form.store, (state) => state.values)
-  const openEntriesQuery = useOpenEntries(values, documentId)
-  const openEntries = openEntriesQuery.data ?? []
+  const duesQuery = useDues(values, documentId)
+  const { openEntries, netPaise } = duesQuery.data ?? NO_DUES
   const amountPaise = parseTypedAmount(values.amount)
   const allocations = values.allocations ?? buildDefaultAllocations(amountPaise, openEntries)
   const unallocatedPaise = amountPaise - sumTypedAllocations(allocations)
@@ -78,7 +78,7 @@ function PaymentForm({ defaultValues, documentId }: PaymentFormProps): ReactNode
       subtitle={stores.length > 1 && stores.find(({ id }) => id === values.storeId)?.name}
       submitLabel={t('payments.form.save')}
       footerSummary={
-        openEntriesQuery.data &&
+        duesQuery.data &&
         unallocatedPaise > 0 && (
           <DetailRow
             label={getUnallocatedLabel(values)}
@@ -87,14 +87,11 @@ function PaymentForm({ defaultValues, documentId }: PaymentFormProps): ReactNode
         )
       }
     >
-      <PaymentFields
-        form={form}
-        fullAmountPaise={sumBy(openEntries, (entry) => entry.remainingPaise)}
-      />
-      <QueryView query={openEntriesQuery}>
-        {(entries) => (
+      <PaymentFields form={form} fullAmountPaise={netPaise} />
+      <QueryView query={duesQuery}>
+        {() => (
           <form.AppField name="allocations">
-            {() => <AllocationSection openEntries={entries} allocations={allocations} />}
+            {() => <AllocationSection openEntries={openEntries} allocations={allocations} />}
           </form.AppField>
         )}
       </QueryView>
