@@ -1,0 +1,139 @@
+import { i18n } from '@/i18n/translate'
+import { createTestParty, recordTestPayment } from '@dev/testing/factories'
+
+import { fillField, openTab, setPreviewSetting, signIn, tapButton } from '../support/app'
+import { addShopStaff } from '../support/auth-steps'
+import { captureScreen, SMALL_HINDI_PHONE } from '../support/capture'
+import { expect, test } from '../support/fixtures'
+import { captureListStates, SIMULATED_SQL_ERROR } from '../support/list-states'
+import { createPartyLedgers, LONG_PARTY_NAME } from '../support/party-ledgers'
+import {
+  confirmDialog,
+  enterParty,
+  expectPartyRefused,
+  getRow,
+  openParty,
+} from '../support/party-steps'
+
+test('party list and detail', async ({ page, shop }) => {
+  await createPartyLedgers(shop.context)
+  await signIn(page, shop.email)
+  await openTab(page, 'Parties')
+  await getRow(page, 'Sharma Traders').waitFor()
+  await captureScreen(page, 'parties/list')
+  await page.getByRole('searchbox').fill('zzz')
+  await page.getByText('Nothing matches').waitFor()
+  await captureScreen(page, 'parties/no-match')
+  await tapButton(page, 'Clear filters')
+
+  await openParty(page, 'Sharma Traders')
+  await captureScreen(page, 'parties/ledger')
+  await openTab(page, 'Unpaid bills')
+  await getRow(page, 'Use it').waitFor()
+  await captureScreen(page, 'parties/unpaid')
+  await openTab(page, 'Details')
+  await captureScreen(page, 'parties/details')
+  await tapButton(page, 'Delete party')
+  await captureScreen(page, 'parties/delete')
+  await confirmDialog(page, 'Delete')
+  await openParty(page, 'Sharma Traders')
+  await captureScreen(page, 'parties/deleted')
+  await tapButton(page, 'Back')
+
+  await openParty(page, 'Mehta Distributors')
+  await captureScreen(page, 'parties/supplier')
+  await tapButton(page, 'New bill')
+  await captureScreen(page, 'parties/new-bill')
+  await tapButton(page, 'Close')
+  await tapButton(page, 'Back')
+
+  await tapButton(page, 'More options')
+  await captureScreen(page, 'parties/menu')
+  await tapButton(page, 'Party groups')
+  await getRow(page, 'Wholesale').waitFor()
+  await captureScreen(page, 'parties/groups')
+  await getRow(page, 'Wholesale').click()
+  await fillField(page, 'Name', 'hotels')
+  await tapButton(page, 'Save')
+  await captureScreen(page, 'parties/group-editor')
+})
+
+test('party editor and list states', async ({ page, shop, expectedErrors }) => {
+  expectedErrors.push(SIMULATED_SQL_ERROR)
+  await signIn(page, shop.email)
+  await captureListStates(page, 'parties', 'from "parties"', () => openTab(page, 'Parties'))
+
+  await enterParty(page, { name: 'Patil Caterers', gstin: '29ZZZCZ0002Z1Z' })
+  await fillField(page, 'Phone', '90000 00012')
+  await expectPartyRefused(page, 'This one has 14')
+  await captureScreen(page, 'parties/editor')
+  await fillField(page, 'GSTIN', '29ZZZCZ0002Z1ZV')
+  await tapButton(page, 'More details')
+  await fillField(page, 'Credit days', '15')
+  await captureScreen(page, 'parties/editor-more')
+  await tapButton(page, 'Save party')
+  await openParty(page, 'Patil Caterers')
+  await captureScreen(page, 'parties/ledger-empty')
+})
+
+test('parties as a cashier', async ({ page, shop }) => {
+  await createPartyLedgers(shop.context)
+  await signIn(page, await addShopStaff(shop, 'cashier'))
+  await openParty(page, 'Khan Tea House')
+  await captureScreen(page, 'parties/cashier-detail')
+  await tapButton(page, 'Back')
+  await captureScreen(page, 'parties/cashier-list')
+  await tapButton(page, 'New Party')
+  await captureScreen(page, 'parties/cashier-editor')
+})
+
+test('contact import', async ({ page, shop }) => {
+  await createTestParty(shop.context, { name: 'Hotel Annapurna', phone: '9100000000' })
+  await shop.context.syncNow()
+  await signIn(page, shop.email)
+  await openTab(page, 'Parties')
+  for (const state of ['denied', 'limited', 'empty']) {
+    await setPreviewSetting(page, 'contacts', state)
+    await tapButton(page, 'More options')
+    await tapButton(page, 'Import from contacts')
+    await captureScreen(page, `contacts/${state}`)
+    await tapButton(page, 'Close')
+  }
+  await setPreviewSetting(page, 'contacts', null)
+  await tapButton(page, 'New Party')
+  await tapButton(page, 'From contacts')
+  await page.getByRole('checkbox').nth(1).click()
+  await page.getByRole('checkbox').nth(3).click()
+  await captureScreen(page, 'contacts/list')
+})
+
+test.describe('on a small phone in Hindi', () => {
+  test.use(SMALL_HINDI_PHONE)
+  const t = i18n.getFixedT('hi')
+
+  test('parties and payments with a long name and a large amount', async ({ page, shop }) => {
+    const party = await createTestParty(shop.context, {
+      name: LONG_PARTY_NAME,
+      phone: '9000000014',
+      openingBalancePaise: 2 * 99_999_999_900,
+    })
+    await recordTestPayment(shop.context, party, 99_999_999_900)
+    await createPartyLedgers(shop.context)
+    await signIn(page, shop.email)
+    await openTab(page, t('shell.tabs.parties'))
+    await expect(getRow(page, LONG_PARTY_NAME)).toBeVisible()
+    await captureScreen(page, 'parties/small-list')
+    await tapButton(page, t('parties.new'))
+    await captureScreen(page, 'parties/small-editor')
+    await tapButton(page, t('common.close'))
+    await getRow(page, LONG_PARTY_NAME).click()
+    await page.getByText(t('parties.openingBalance')).waitFor()
+    await captureScreen(page, 'parties/small-ledger')
+    await tapButton(page, t('payments.action.sales.in'))
+    await tapButton(page, t('payments.form.fullAmount'))
+    await captureScreen(page, 'payments/small-form')
+    await tapButton(page, t('payments.form.save'))
+    await getRow(page, t('payments.detail.cancel')).waitFor()
+    await captureScreen(page, 'payments/small-detail')
+  })
+})
