@@ -1,3 +1,5 @@
+import { unionBy } from 'es-toolkit'
+
 import { getColumn, listColumns } from './report-format'
 import type { ReportColumn, ReportRequest } from './report-types'
 
@@ -12,20 +14,28 @@ export interface RowColumns {
 
 /** Applies the report's layout to the current sort and stores. */
 export function arrangeRowColumns(request: ReportRequest): RowColumns {
-  const { section, title, subtitle = [], value, valueDetail, details } = request.report.layout
-  // A quantity already shows its unit.
-  const placedKeys = [section, title, ...subtitle, value, valueDetail, 'unit']
+  const { report, parameters, sort } = request
+  const { section, title, subtitle = [], value, valueDetail } = report.layout
   // Another order would scatter the sections, so each row then names its own.
-  const subtitleKeys = section && request.sort ? [section, ...subtitle] : subtitle
-  const hasOneStore = request.parameters.stores.length === 1
+  const subtitleKeys = section && sort ? [section, ...subtitle] : subtitle
+  const hasOneStore = parameters.stores.length === 1
   return {
-    section: section && !request.sort ? getColumn(section) : undefined,
+    section: section && !sort ? getColumn(section) : undefined,
     title: getColumn(title),
     subtitle: subtitleKeys.filter((key) => key !== 'store' || !hasOneStore).map(getColumn),
     value: getColumn(value),
     valueDetail: valueDetail && getColumn(valueDetail),
-    details:
-      details?.map(getColumn) ??
-      listColumns(request).filter(({ key }) => !placedKeys.includes(key)),
+    details: listDetailColumns(request),
   }
+}
+
+/** Includes the sorted column, so that the order is visible in the rows. */
+function listDetailColumns(request: ReportRequest): ReportColumn[] {
+  const { section, title, subtitle = [], value, valueDetail, details } = request.report.layout
+  // A quantity already shows its unit.
+  const placedKeys: unknown[] = [section, title, ...subtitle, value, valueDetail, 'unit']
+  const otherColumns = listColumns(request).filter(({ key }) => !placedKeys.includes(key))
+  if (!details) return otherColumns
+  const sortedColumns = otherColumns.filter(({ key }) => key === request.sort?.columnKey)
+  return unionBy(details.map(getColumn), sortedColumns, ({ key }) => key)
 }

@@ -164,8 +164,8 @@ export const reportTitles = {
     question: 'Which selling prices need a review?',
   },
   'price-list': {
-    title: 'Rate list to share',
-    question: 'What are my prices? Shows no costs',
+    title: 'Rate list',
+    question: 'My prices to share, with no costs',
   },
   'item-data-errors': {
     title: 'Items to complete',

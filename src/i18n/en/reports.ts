@@ -48,7 +48,7 @@ export const reports = {
   toPay: '{{amount}} to pay',
   empty: {
     title: 'Nothing to show',
-    period: 'Nothing was entered for this report in these dates.',
+    period: 'There are no entries in these dates.',
     allTime: 'Entries will appear here when there are any.',
     showAllTime: 'Show all time',
   },

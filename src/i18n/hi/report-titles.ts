@@ -166,8 +166,8 @@ export const reportTitles: typeof en.reportTitles = {
     question: 'किन आइटम का दाम दोबारा देखना है?',
   },
   'price-list': {
-    title: 'भेजने के लिए रेट लिस्ट',
-    question: 'मेरे दाम क्या हैं? इसमें लागत नहीं दिखती',
+    title: 'रेट लिस्ट',
+    question: 'भेजने के लिए मेरे दाम, बिना लागत के',
   },
   'item-data-errors': {
     title: 'अधूरे आइटम',

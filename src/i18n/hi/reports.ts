@@ -77,7 +77,7 @@ export const reports: typeof en.reports = {
   noSupplier: 'नकद खरीद',
   otherLines: 'दूसरी लाइनें',
   unknownStaff: 'पुराना स्टाफ़',
-  walkIn: 'नकद',
+  walkIn: 'काउंटर',
   entryTypes: {
     brought_forward: 'पिछला बाकी',
     opening_balance: 'पुराना बाकी',

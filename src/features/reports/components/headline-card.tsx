@@ -58,26 +58,28 @@ function MainFigure({ columnKey, totals }: { columnKey: ColumnKey; totals: Repor
   const { label, value } = formatFigure(column, totals)
   const marginBps = getProfitMarginBps(columnKey, totals)
   return (
-    <Row gap="md" align="flex-end" style={styles.mainRow}>
-      <Column accessible role="group" aria-label={`${label}: ${value}`} style={styles.mainFigure}>
-        <Text variant="caption">{label}</Text>
-        <AmountText
-          variant="display"
-          color={getCellColor(column, totals)}
-          fullSizeLength={MAIN_FIGURE_LENGTH}
-        >
-          {value}
-        </AmountText>
-      </Column>
-      {marginBps !== null && (
-        <Column style={styles.badge}>
+    <Column>
+      <Text aria-hidden variant="caption">
+        {label}
+      </Text>
+      <Row gap="md" style={styles.mainRow}>
+        <Column accessible role="group" aria-label={`${label}: ${value}`} style={styles.mainFigure}>
+          <AmountText
+            variant="display"
+            color={getCellColor(column, totals)}
+            fullSizeLength={MAIN_FIGURE_LENGTH}
+          >
+            {value}
+          </AmountText>
+        </Column>
+        {marginBps !== null && (
           <Badge
             label={t('reports.shareOfSales', { percent: formatPercent(marginBps) })}
             tone={marginBps < 0 ? 'destructive' : 'inflow'}
           />
-        </Column>
-      )}
-    </Row>
+        )}
+      </Row>
+    </Column>
   )
 }
 
@@ -120,5 +122,4 @@ function ColumnShares({
 const styles = StyleSheet.create({
   mainRow: { flexWrap: 'wrap', rowGap: 0 },
   mainFigure: { flexShrink: 1 },
-  badge: { marginBottom: 12 },
 })

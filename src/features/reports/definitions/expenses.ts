@@ -34,7 +34,7 @@ function listRecentMonths({ range, asOfDate }: ReportParameters): string[] {
 
 function listMonthColumns(parameters: ReportParameters): ReportColumn[] {
   return listRecentMonths(parameters).map((month) => ({
-    ...COLUMN_FORMATS.expensesPaise,
+    ...COLUMN_FORMATS.otherMonthsPaise,
     key: month,
     label: formatRowDate(month),
   }))
