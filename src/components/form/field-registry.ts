@@ -46,8 +46,9 @@ export function createFieldRegistry(
   async function revealField(isTarget: (field: RegisteredField) => boolean): Promise<void> {
     const field = (await listVisibleFields()).find(isTarget)
     if (!field) return
-    scrollRef.current?.scrollTo({ y: Math.max(0, field.y - SCROLL_MARGIN) })
+    // Focusing scrolls too, and would interrupt a scroll that had already started.
     field.inputRef?.current?.focus()
+    scrollRef.current?.scrollTo({ y: Math.max(0, field.y - SCROLL_MARGIN) })
   }
 
   return {

@@ -13,7 +13,7 @@ export const account = {
   delete: 'Delete account',
   deleteKeyword: 'DELETE',
   deleteMessage: 'You will be signed out everywhere, and your data on this phone will be erased.',
-  deleteOwned: 'What you own is deleted for you and your staff: {{names}}.',
+  deleteOwned: '{{names}} will be deleted too, for you and your staff.',
   deleteJoined: 'The bills you made for {{names}} stay there, with your name.',
   deleteUnsynced_one: '{{count}} change for someone else’s business has not synced. Sync it first.',
   deleteUnsynced_other:

@@ -64,16 +64,19 @@ export function EmailCodeScreen({ email, onBack }: { email: string; onBack(): vo
           theme={inputTheme}
           textProps={{ maxFontSizeMultiplier: MAX_FONT_SCALE }}
           textInputProps={{ 'aria-label': t('auth.code') }}
+          onTextChange={request.clearFailure}
           onFilled={(code) => request.run('verify', () => verifyCode(code))}
         />
         {request.failure && <FailureNotice {...request.failure} />}
-        {request.runningName === 'verify' ? (
-          <SignInProgress />
+        {request.runningName === 'verify' && <SignInProgress />}
+        {seconds > 0 ? (
+          <Text color="mutedForeground" align="center">
+            {t('auth.resendCountdown', { seconds })}
+          </Text>
         ) : (
           <Button
-            variant="plain"
-            label={seconds > 0 ? t('auth.resendCountdown', { seconds }) : t('auth.resend')}
-            isDisabled={seconds > 0}
+            variant="secondary"
+            label={t('auth.resend')}
             isBusy={request.runningName === 'resend'}
             onPress={() => request.run('resend', resendCode)}
           />

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar'
 import { useRef, type PropsWithChildren, type ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -15,6 +15,9 @@ import { i18n } from '@/i18n/translate'
 import { useTranslate } from '@/i18n/use-translate'
 import { createStyles } from '@/theme/theme'
 import { fontFamilies, radius, spacing } from '@/theme/tokens'
+
+/** On a shorter screen the benefits would push the sign-in buttons out of view. */
+const MIN_HEIGHT_FOR_BENEFITS = 740
 
 const BENEFITS = [
   { id: 'offline', icon: 'cloud-offline-outline' },
@@ -60,6 +63,7 @@ export function SignInLayout({ children }: PropsWithChildren): ReactNode {
 function Introduction(): ReactNode {
   const t = useTranslate()
   const styles = useStyles()
+  const showsBenefits = useWindowDimensions().height >= MIN_HEIGHT_FOR_BENEFITS
   return (
     <>
       <Logo size={64} />
@@ -69,14 +73,16 @@ function Introduction(): ReactNode {
       <Text variant="title" color="onNavigationMuted" style={styles.tagline}>
         {t('auth.tagline')}
       </Text>
-      <Column gap="md">
-        {BENEFITS.map(({ id, icon }) => (
-          <Row key={id} gap="md">
-            <Icon name={icon} size={20} color="onNavigationMuted" />
-            <Text color="onNavigationMuted">{t(`auth.benefits.${id}`)}</Text>
-          </Row>
-        ))}
-      </Column>
+      {showsBenefits && (
+        <Column gap="md" style={styles.benefits}>
+          {BENEFITS.map(({ id, icon }) => (
+            <Row key={id} gap="md">
+              <Icon name={icon} size={20} color="onNavigationMuted" />
+              <Text color="onNavigationMuted">{t(`auth.benefits.${id}`)}</Text>
+            </Row>
+          ))}
+        </Column>
+      )}
     </>
   )
 }
@@ -92,7 +98,8 @@ const useStyles = createStyles((colors) => ({
     paddingBottom: spacing.xxl,
   },
   name: { marginTop: spacing.sm },
-  tagline: { fontFamily: fontFamilies.regular, marginBottom: spacing.xl },
+  tagline: { fontFamily: fontFamilies.regular },
+  benefits: { marginTop: spacing.xxl },
   panel: {
     padding: spacing.xl,
     borderTopLeftRadius: radius.sheet,

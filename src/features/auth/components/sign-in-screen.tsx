@@ -47,7 +47,7 @@ export function SignInScreen(): ReactNode {
           message={t(`auth.endReason.${endReason}`)}
         />
       )}
-      <form.AppField name="email">
+      <form.AppField name="email" listeners={{ onChange: request.clearFailure }}>
         {(field) => (
           <field.TextField
             kind="email"

@@ -13,6 +13,8 @@ export interface SignInRequest<Name> {
   run(name: Name, sendRequest: () => Promise<void>): Promise<void>
   runningName: Name | null
   failure: SignInFailure | null
+  /** Call when the input changes, so that Retry cannot resend the old value. */
+  clearFailure(): void
 }
 
 /** Runs one request at a time, and keeps an API failure on the screen so that it can be retried. */
@@ -42,5 +44,6 @@ export function useSignInRequest<Name extends string>(): SignInRequest<Name> {
       error: failedRequest.error,
       retry: () => run(failedRequest.name, failedRequest.sendRequest),
     },
+    clearFailure: () => setFailedRequest(null),
   }
 }
