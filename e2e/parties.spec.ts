@@ -44,6 +44,19 @@ test('a party is saved with what was typed, after its GSTIN is corrected', async
   await expectFigure(page, 'Group', 'Hotels')
 })
 
+test('editing a party replaces its opening balance', async ({ page, shop }) => {
+  const party = await createTestParty(shop.context, { openingBalancePaise: 68_000 })
+  await shop.context.syncNow()
+  await signIn(page, shop.email)
+  await expectAmountToCollect(page, party.name, '₹680')
+
+  await tapButton(page, 'Edit')
+  await openTab(page, 'To pay')
+  await tapButton(page, 'Save party')
+
+  await expectFigure(page, 'To pay', '₹680')
+})
+
 test('a cashier sees no suppliers, payables or opening balance', async ({ page, shop }) => {
   await createTestParty(shop.context, { openingBalancePaise: 68_000 })
   await createTestParty(shop.context, {
