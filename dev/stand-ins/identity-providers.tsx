@@ -11,8 +11,8 @@ import type { AppServices } from '@/platform/services'
 import { useThemeScheme } from '@/theme/theme'
 import { radius, spacing } from '@/theme/tokens'
 
-import { DEMO_LOGINS } from '../demo/demo-logins'
 import { readPreviewSetting } from './preview-storage'
+import { DEMO_LOGINS } from '../demo/demo-logins'
 
 /**
  * Both sign in as the setting `identityEmail`, with a token from the dev server's fake issuer.

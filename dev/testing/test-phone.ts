@@ -10,9 +10,9 @@ import { createSessionController, type SessionController } from '@/features/auth
 import type { SessionDependencies, UserSession } from '@/features/auth/user-session'
 
 import { signInByEmail } from '../mailbox'
+import { createTestNetwork, type TestNetwork } from './test-network'
 import { createNodeDependencies } from '../node/dependencies'
 import { createNodeSqlite } from '../node/sqlite'
-import { createTestNetwork, type TestNetwork } from './test-network'
 
 /** A device whose database files and secure store outlast a session. */
 export interface TestPhone {
