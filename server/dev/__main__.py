@@ -49,7 +49,10 @@ def run_server() -> None:
         except psycopg.Error as error:
             sys.exit(describe_database_error(error))
         app = create_dev_app(database_url, arguments.preview_origin)
-        uvicorn.run(app, host="127.0.0.1", port=arguments.port, log_level="warning")
+        # SQLite blocks Node's event loop, so a test would miss the closing of an idle connection.
+        uvicorn.run(
+            app, host="127.0.0.1", port=arguments.port, log_level="warning", timeout_keep_alive=600
+        )
 
 
 if __name__ == "__main__":
