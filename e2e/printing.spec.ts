@@ -6,11 +6,11 @@ import { createTestItem } from '@dev/testing/factories'
 import { addLetterhead, createWholesaleInvoice, LOGO_BASE64 } from '@dev/testing/printed-invoices'
 
 import { fillField, getButton, setPreviewSetting, signIn, tapButton } from './support/app'
+import { getDocumentPreview } from './support/document-steps'
 import { createSale, enterSale } from './support/editor-steps'
 import { expect, test, type Shop } from './support/fixtures'
 import {
   choosePrinter,
-  getBillPreview,
   getPrintedReceipt,
   printReceipt,
   scanCode,
@@ -42,7 +42,7 @@ test('a PDF shared offline has the document number as its name, and the logo', a
   shop,
 }) => {
   await page.goto(await signInWithInvoice(page, shop))
-  await expect(getBillPreview(page).getByRole('img', { name: 'Logo' })).toBeVisible()
+  await expect(getDocumentPreview(page).getByRole('img', { name: 'Logo' })).toBeVisible()
   await page.context().setOffline(true)
 
   const { fileName, html } = await sharePdf(page, 'Share')

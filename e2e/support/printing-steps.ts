@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 
-import type { FrameLocator, Locator, Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader'
 
 import { renderPage, type PrintPage } from '@/features/printing/print-page'
@@ -34,10 +34,6 @@ export async function showPrintPage(page: Page, printPage: PrintPage): Promise<v
   const fonts = { regularUri: readFontUri('400Regular'), semiboldUri: readFontUri('600SemiBold') }
   await page.setContent(renderPage(printPage, fonts))
   await page.evaluate(() => document.fonts.ready)
-}
-
-export function getBillPreview(page: Page): FrameLocator {
-  return page.frameLocator('iframe[title="Bill preview"]')
 }
 
 /** The canvas on which the stand-in printer draws. It contains the text of a text-mode receipt. */

@@ -15,7 +15,7 @@ export const printing = {
   },
   cancelled: 'CANCELLED',
   logo: 'Logo',
-  phone: 'Phone {{phone}}',
+  phone: 'Ph. {{phone}}',
   number: 'No.',
   billTo: 'Bill to',
   deliverTo: 'Deliver to',
@@ -120,7 +120,7 @@ export const printing = {
   problem: {
     noPrinter: {
       title: 'No printer chosen',
-      message: 'Choose a Bluetooth printer to print 58 mm or 80 mm receipts.',
+      message: 'Choose a 58 mm or 80 mm Bluetooth printer for your receipts.',
     },
     permissionDenied: {
       title: 'Bluetooth is not allowed',

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react'
 
 import { EmptyState } from '@/components/data/empty-state'
 import { QueryView } from '@/components/data/query-view'
+import { useDiscardGuard } from '@/components/form/use-discard-guard'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { Footer } from '@/components/layout/footer'
 import { Screen } from '@/components/layout/screen'
@@ -42,6 +43,7 @@ function LabelForm({ initialItem }: { initialItem: Item | null }): ReactNode {
   const pdfSharing = usePdfSharing()
   const outputRef = useRef<keyof PdfSharing>('printPdf')
   const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const [labelledItems, setLabelledItems] = useState<Item[]>([])
   const form = useSchemaForm({
     schema: labelFormSchema,
     defaultValues: createLabelFormValues(initialItem),
@@ -50,11 +52,15 @@ function LabelForm({ initialItem }: { initialItem: Item | null }): ReactNode {
         context,
         rows.map((row) => row.item.id),
       )
+      setLabelledItems(items)
       const labelRows = rows.map(({ count }, index) => ({ item: items[index]!, count }))
       await pdfSharing[outputRef.current](buildLabelPage(business, labelRows, options))
     },
   })
-  const items = useStore(form.store, (state) => state.values.rows).map((row) => row.item)
+  const items = useStore(form.store, (state) => state.values.rows).map(
+    ({ item }) => labelledItems.find(({ id }) => id === item.id) ?? item,
+  )
+  useDiscardGuard(useStore(form.store, (state) => !state.isDefaultValue) && items.length > 0)
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting)
   const addAction: ButtonProps = {
     label: t('printing.labels.addItem'),

@@ -7,7 +7,6 @@ import { formatState } from '@/features/gst/states'
 import { loadImageDataUri } from '@/features/images/image-repository'
 import { translate } from '@/i18n/translate'
 import { formatMoneyShort } from '@/lib/number-format'
-import { formatPhone } from '@/lib/phone'
 
 import { buildUpiUri } from '../upi'
 import type { PrintModel, PrintParty } from './print-model'
@@ -25,7 +24,7 @@ export function describeParty(party: PartyDetails): PrintParty {
   const { name, legalName, address, stateCode, phone, gstin } = party
   const stateAndPhone = compact([
     stateCode && formatState(stateCode),
-    phone && translate('printing.phone', { phone: formatPhone(phone) }),
+    phone && translate('printing.phone', { phone }),
   ])
   return {
     name,

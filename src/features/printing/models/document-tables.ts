@@ -11,7 +11,7 @@ import {
   buildTable,
   type ColumnDefinition,
   type PrintColumn,
-  type PrintField,
+  type ReceiptField,
   type PrintTable,
 } from './print-model'
 
@@ -79,7 +79,7 @@ function formatChargeCells(charge: DocumentCharge): LineCells {
   }
 }
 
-function buildLineReceiptRows(cells: LineCells, isGst: boolean): PrintField[] {
+function buildLineReceiptRows(cells: LineCells, isGst: boolean): ReceiptField[] {
   const details = compact([
     cells.hsnSac && `HSN ${cells.hsnSac}`,
     isGst && `GST ${cells.taxRate}`,
@@ -93,6 +93,7 @@ function buildLineReceiptRows(cells: LineCells, isGst: boolean): PrintField[] {
   return labels.map((label, index) => ({
     label,
     value: index === labels.length - 1 ? cells.amount : '',
+    isBold: index === 0,
   }))
 }
 
@@ -156,7 +157,7 @@ export function buildTaxSummary(document: TradeDocument): PrintTable | null {
   ): ColumnDefinition<RateRow> {
     return { label, kind: 'numeric', formatCell }
   }
-  function buildReceiptRows(row: RateRow): PrintField[] {
+  function buildReceiptRows(row: RateRow): ReceiptField[] {
     if (row.taxRateBps === 0) return []
     return heads.map((head) => ({
       label: translate('printing.taxOnValue', {

@@ -13,6 +13,10 @@ export interface PrintTotal extends PrintField {
   emphasis?: 'total' | 'balance'
 }
 
+export interface ReceiptField extends PrintField {
+  isBold?: boolean
+}
+
 export interface PrintParty {
   name: string
   details: string[]
@@ -30,7 +34,7 @@ export interface PrintTable {
   columns: PrintColumn[]
   rows: string[][]
   /** The same content for receipt paper, which fits only two columns. */
-  receiptRows: PrintField[]
+  receiptRows: ReceiptField[]
 }
 
 export interface PrintModel {
@@ -70,7 +74,7 @@ export interface ColumnDefinition<Row> extends PrintColumn {
 export function buildTable<Row>(
   rows: readonly Row[],
   definitions: readonly (ColumnDefinition<Row> | false)[],
-  buildReceiptRows: (row: Row) => PrintField[],
+  buildReceiptRows: (row: Row) => ReceiptField[],
 ): PrintTable {
   const columns = compact(definitions)
   return {

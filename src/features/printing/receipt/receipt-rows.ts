@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit'
 
 import { translate } from '@/i18n/translate'
 
-import type { PrintField, PrintModel } from '../models/print-model'
+import type { PrintField, PrintModel, ReceiptField } from '../models/print-model'
 import type { PaperWidthMm } from '../printer-settings'
 
 export interface TextRow {
@@ -37,8 +37,8 @@ function createFieldLine({ label, value }: PrintField, style?: TextStyle): TextR
   return { ...createLine(label, style), value }
 }
 
-function createFieldLines(fields: readonly PrintField[] = []): TextRow[] {
-  return fields.map((field) => createFieldLine(field))
+function createFieldLines(fields: readonly ReceiptField[] = []): TextRow[] {
+  return fields.map((field) => createFieldLine(field, { isBold: field.isBold }))
 }
 
 /** Puts a rule between the sections that have rows. */

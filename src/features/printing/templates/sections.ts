@@ -85,7 +85,7 @@ export function renderLineTable({ table, footnotes }: PrintModel): HtmlValue {
 }
 
 export function renderTaxSummary({ taxSummary }: PrintModel): HtmlValue {
-  return taxSummary && renderTable(taxSummary, 'tax-summary')
+  return taxSummary && renderTable(taxSummary, 'tax-summary paper-only')
 }
 
 export function renderTotals({ totals }: PrintModel): Html {
