@@ -46,7 +46,8 @@ export function TrendChart({
       aria-label={description}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <View aria-hidden style={[styles.plot, { height }]}>
+      {/* BarChart applies `initialSpacing` twice, so padding centres the bars on their labels. */}
+      <View aria-hidden style={[styles.plot, { height, paddingLeft: (slotWidth - barWidth) / 2 }]}>
         {width > 0 && (
           <BarChart
             data={bars}
@@ -55,7 +56,7 @@ export function TrendChart({
             maxValue={height}
             barWidth={barWidth}
             spacing={slotWidth - barWidth}
-            initialSpacing={(slotWidth - barWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderRadius={Math.min(barWidth / 2, spacing.xs)}
             yAxisExtraHeight={0}
