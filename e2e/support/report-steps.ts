@@ -7,10 +7,6 @@ import * as en from '@/i18n/en'
 import { tapButton } from './app'
 import { expect } from './fixtures'
 
-export async function waitForReport(page: Page): Promise<void> {
-  await expect(page.getByRole('progressbar')).toHaveCount(0)
-}
-
 /** Opens a report from the catalogue. `messages` are those of the app's language. */
 export async function openReport(page: Page, id: ReportId, messages = en): Promise<void> {
   const { title } = messages.reportTitles[id]

@@ -68,6 +68,12 @@ test('a report computed in TypeScript has totals like any other', async () => {
   })
 })
 
+test('totals include the columns that only a chart shows', async () => {
+  const { totals } = await runReport(ledger.main, 'quotation-outcomes')
+
+  expect(totals).toMatchObject({ wonPaise: 800_000, waitingPaise: 35_400 })
+})
+
 test('a trend has one point for each date', async () => {
   const request = await buildTestRequest(ledger.main, 'profit-and-loss')
 

@@ -26,9 +26,14 @@ export interface ReportSummary {
 }
 
 function listSummedKeys(request: ReportRequest): string[] {
-  const { headline, hasCosts } = request.report
+  const { headline, chart, hasCosts } = request.report
   const summedColumns = listColumns(request).filter((column) => column.isSummed)
-  return uniq([...headline, ...summedColumns.map(({ key }) => key), ...(hasCosts ? COST_KEYS : [])])
+  return uniq([
+    ...headline,
+    ...(chart?.kind === 'columnShares' ? chart.columns : []),
+    ...summedColumns.map(({ key }) => key),
+    ...(hasCosts ? COST_KEYS : []),
+  ])
 }
 
 /** Presents rows computed in TypeScript as a query, so that they sort and total like the others. */

@@ -28,7 +28,7 @@ export const reportTitles = {
     question: 'Which bills were discounted, and by how much?',
   },
   'extra-charges': {
-    title: 'Delivery and packing charged',
+    title: 'Delivery and packing',
     question: 'What did I bill besides items?',
   },
   'quotation-outcomes': {
@@ -88,7 +88,7 @@ export const reportTitles = {
     question: 'Which bills are late, and when did I last ask?',
   },
   'supplier-bills-due': {
-    title: 'What I must pay, and when',
+    title: 'What I must pay',
     question: 'How much money do I need this week?',
   },
   'unallocated-credits': {
@@ -104,7 +104,7 @@ export const reportTitles = {
     question: 'Which route or group buys, and which pays?',
   },
   'inactive-customers': {
-    title: 'Customers who stopped coming',
+    title: 'Who stopped coming',
     question: 'Whom should I call back?',
   },
   'customer-payment-speed': {
@@ -140,7 +140,7 @@ export const reportTitles = {
     question: 'How much is from last season, even if the item still sells?',
   },
   'stock-adjustments': {
-    title: 'Damage and count corrections',
+    title: 'Damage and corrections',
     question: 'What changed without a bill?',
   },
   'stock-transfers': {
@@ -148,15 +148,15 @@ export const reportTitles = {
     question: 'What went where?',
   },
   'item-ledger': {
-    title: "One item's history",
+    title: 'One item’s history',
     question: 'Why is its stock this figure?',
   },
   'sales-by-item': {
-    title: 'What sells and what comes back',
+    title: 'What sells most',
     question: 'Which items sell most, and which are returned?',
   },
   'customer-item-rates': {
-    title: 'Rate given to each customer',
+    title: 'Each customer’s rate',
     question: 'What did this customer pay for this item?',
   },
   'purchase-price-changes': {

@@ -49,7 +49,7 @@ export const reports = {
   empty: {
     title: 'Nothing to show',
     period: 'There are no entries in these dates.',
-    allTime: 'Entries will appear here when there are any.',
+    allTime: 'This report has no entries.',
     showAllTime: 'Show all time',
   },
   chooseParty: 'Choose a party',

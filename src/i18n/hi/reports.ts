@@ -51,7 +51,7 @@ export const reports: typeof en.reports = {
   empty: {
     title: 'दिखाने के लिए कुछ नहीं',
     period: 'इन तारीखों में इस रिपोर्ट की कोई एंट्री नहीं है।',
-    allTime: 'कोई एंट्री होगी तो यहाँ दिखेगी।',
+    allTime: 'इस रिपोर्ट में कोई एंट्री नहीं है।',
     showAllTime: 'शुरू से अब तक देखें',
   },
   chooseParty: 'पार्टी चुनें',

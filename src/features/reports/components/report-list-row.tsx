@@ -66,6 +66,8 @@ function RowValue({ row, columns }: Pick<ReportListRowProps, 'row' | 'columns'>)
   const { value, valueDetail } = columns
   const figure = formatFigure(value, row)
   const costStatus = getCostStatus(row)
+  // Nearly every customer, store or month includes an estimate, which the report's notice covers.
+  const marksEstimate = row.recordType === 'document' || row.recordType === 'item'
   return (
     <View style={styles.value}>
       <Text variant="heading" color={getCellColor(value, row)}>
@@ -75,7 +77,7 @@ function RowValue({ row, columns }: Pick<ReportListRowProps, 'row' | 'columns'>)
       {valueDetail && row[valueDetail.key] !== null && (
         <LabelledCell column={valueDetail} row={row} />
       )}
-      {costStatus !== 'actual' && (
+      {(costStatus === 'missing' || (costStatus === 'estimated' && marksEstimate)) && (
         <Badge
           label={t(`reports.costBadge.${costStatus}`)}
           tone={costStatus === 'missing' ? 'warning' : 'neutral'}

@@ -46,8 +46,9 @@ export const partyStatement: Report = {
   columns: ['date', 'entry', 'number', 'debitPaise', 'creditPaise', 'balancePaise'],
   headline: ['netBalancePaise', 'debitPaise', 'creditPaise'],
   layout: {
+    section: 'date',
     title: 'entry',
-    subtitle: ['date', 'number'],
+    subtitle: ['number'],
     value: 'amountPaise',
     valueDetail: 'balancePaise',
     details: [],

@@ -10,6 +10,8 @@ import { countDays, divideRounded, type ReportScope } from '../sources/report-sq
 import { selectStockBalances } from '../sources/stock-rows'
 
 const SALES_RATE_DAY_COUNT = 30
+/** Daily sales are an average, so they are rounded to a tenth of a unit. */
+const SALES_RATE_STEP_MILLI = 100
 
 /** `column` of the latest live movement that meets `condition`, for a row's item and store. */
 function selectLastMovement(column: SQL, condition: SQL, { range }: ReportScope): SQL {
@@ -61,7 +63,8 @@ export const lowStock: Report = {
     )
     SELECT 'item' AS recordType, items.id AS recordId, name AS item, unit, stockMilli,
       1 AS itemCount, stockMilli <= 0 AS outOfStockCount, low_stock_level_milli AS lowLevelMilli,
-      ${divideRounded(sql`soldMilli`, SALES_RATE_DAY_COUNT)} AS dailySalesMilli,
+      ${divideRounded(sql`soldMilli`, SALES_RATE_DAY_COUNT * SALES_RATE_STEP_MILLI)}
+        * ${SALES_RATE_STEP_MILLI} AS dailySalesMilli,
       ${divideRounded(sql`max(stockMilli, 0) * ${SALES_RATE_DAY_COUNT}`, sql`soldMilli`)}
         AS stockDayCount,
       coalesce(pendingMilli, 0) AS onOrderMilli, (
