@@ -25,7 +25,6 @@ export const stock = {
   adjust: 'Adjust stock',
   transfer: 'Transfer stock',
   reason: 'Reason',
-  type: 'Type',
   note: 'Note',
   store: 'Store',
   from: 'From store',

@@ -27,7 +27,6 @@ export const stock: typeof en.stock = {
   adjust: 'स्टॉक सुधारें',
   transfer: 'स्टॉक भेजें',
   reason: 'वजह',
-  type: 'टाइप',
   note: 'नोट',
   store: 'दुकान',
   from: 'किस दुकान से',

@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 
 import { navigateBack } from '@/components/layout/navigation'
 import { confirmAction } from '@/components/overlay/dialog'
-import { MenuSheet } from '@/components/overlay/menu-sheet'
+import { MenuButton } from '@/components/overlay/menu-button'
 import { IconButton } from '@/components/ui/icon-button'
 import type { Item } from '@/db/schema'
 import { usePermission, useServiceContext } from '@/features/businesses/components/use-workspace'
@@ -19,7 +19,6 @@ export function ItemActions({ item }: { item: Item }): ReactNode {
   const context = useServiceContext()
   const canEdit = usePermission('edit_items')
   const { showSuccess } = useFeedback()
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
 
   const deletion = useAction(async () => {
     const isConfirmed = await confirmAction({
@@ -44,31 +43,23 @@ export function ItemActions({ item }: { item: Item }): ReactNode {
           onPress={() => router.push(`/items/${item.id}/edit`)}
         />
       )}
-      <IconButton
-        icon="ellipsis-vertical"
-        label={t('common.moreOptions')}
+      <MenuButton
         color="onNavigation"
-        onPress={() => setIsMenuOpen(true)}
+        title={item.name}
+        actions={[
+          {
+            label: t('items.printLabels'),
+            icon: 'pricetags-outline',
+            onPress: () => router.push(`/labels?itemId=${item.id}`),
+          },
+          canEdit && {
+            label: t('items.deleteItem'),
+            icon: 'trash-outline',
+            isDestructive: true,
+            onPress: deletion.run,
+          },
+        ]}
       />
-      {isMenuOpen && (
-        <MenuSheet
-          title={item.name}
-          onClose={() => setIsMenuOpen(false)}
-          actions={[
-            {
-              label: t('items.printLabels'),
-              icon: 'pricetags-outline',
-              onPress: () => router.push(`/labels?itemId=${item.id}`),
-            },
-            canEdit && {
-              label: t('items.deleteItem'),
-              icon: 'trash-outline',
-              isDestructive: true,
-              onPress: deletion.run,
-            },
-          ]}
-        />
-      )}
     </>
   )
 }

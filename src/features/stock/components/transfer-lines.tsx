@@ -116,6 +116,7 @@ function TransferLine({
           <field.TextField
             kind="decimal"
             isLabelHidden
+            placeholder={t('stock.quantity')}
             label={t('stock.quantityOf', { name })}
             flex={2}
           />
