@@ -34,7 +34,7 @@ export async function openOwnerDevice(
 
 export async function openAnotherDevice(
   server: ApiTransport,
-  { email }: TestDevice,
+  { email }: Pick<TestDevice, 'email'>,
   overrides?: Overrides,
 ): Promise<TestDevice> {
   const network = createTestNetwork(server)

@@ -73,7 +73,7 @@ async function pushBatch(
   }
 }
 
-export function serializeChange({ id, timestamp, patches }: QueuedChange): Schemas['Change'] {
+function serializeChange({ id, timestamp, patches }: QueuedChange): Schemas['Change'] {
   const records = patches.map((patch) => ({
     recordType: patch.recordType,
     id: patch.id,

@@ -37,26 +37,24 @@ export function SyncScreen(): ReactNode {
   }))
   return (
     <Screen title={t('sync.title')}>
-      <ScrollContent refreshControl={refreshControl}>
-        <SyncStatusCard />
-        <NotSavedNotice />
-        <QueryView query={query}>
-          {({ brokenLinks, queuedChanges }) => (
-            <>
-              <Section title={t('sync.needsAttention')} rowCount={brokenLinks.length}>
-                {brokenLinks.slice(0, MAX_ROWS_PER_SECTION).map((link) => (
-                  <BrokenLinkRow key={link.id} link={link} />
-                ))}
-              </Section>
-              <Section title={t('sync.waiting')} rowCount={queuedCount}>
-                {queuedChanges.map((change) => (
-                  <ChangeRow key={change.id} change={change} />
-                ))}
-              </Section>
-            </>
-          )}
-        </QueryView>
-      </ScrollContent>
+      <QueryView query={query}>
+        {({ brokenLinks, queuedChanges }) => (
+          <ScrollContent refreshControl={refreshControl}>
+            <SyncStatusCard />
+            <NotSavedNotice />
+            <Section title={t('sync.needsAttention')} rowCount={brokenLinks.length}>
+              {brokenLinks.slice(0, MAX_ROWS_PER_SECTION).map((link) => (
+                <BrokenLinkRow key={link.id} link={link} />
+              ))}
+            </Section>
+            <Section title={t('sync.waiting')} rowCount={queuedCount}>
+              {queuedChanges.map((change) => (
+                <ChangeRow key={change.id} change={change} />
+              ))}
+            </Section>
+          </ScrollContent>
+        )}
+      </QueryView>
       <Footer>
         <Button
           grow={1}
