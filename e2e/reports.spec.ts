@@ -29,7 +29,7 @@ test('profit and loss leads through its sales, sorted, to a bill', async ({ page
 
   await openReport(page, 'profit-and-loss')
   await expectFigure(page, 'Gross profit', '₹1,200')
-  await tapButton(page, 'Sales: ₹3,000')
+  await tapButton(page, 'Sales before GST: ₹3,000')
   await expectFigure(page, 'Total', '₹3,540')
   await tapButton(page, 'Sort')
   await page.getByRole('radio', { name: 'Total' }).click()

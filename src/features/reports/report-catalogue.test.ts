@@ -33,7 +33,7 @@ describe.each(REPORTS)('$id $option', ({ id, option, partyFilter, itemFilter }) 
   test('its rows have every column that the screen, the pickers and the exports read', async () => {
     const request = await buildRequest()
     const columns = [...listColumns(request), ...Object.values(arrangeRowColumns(request)).flat()]
-    const keys = columns.flatMap((column) => column?.key ?? [])
+    const keys = [...request.report.headline, ...columns.flatMap((column) => column?.key ?? [])]
     if (partyFilter === 'optional') keys.push('partyId')
     if (itemFilter === 'optional') keys.push('itemId')
 

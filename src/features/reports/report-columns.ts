@@ -135,6 +135,8 @@ export const COLUMN_FORMATS: Record<ColumnKey, ColumnFormat> = {
   stockLossPaise: AMOUNT,
   taxPaise: AMOUNT,
   taxablePaise: AMOUNT,
+  taxableReturnsPaise: AMOUNT,
+  taxableSalesPaise: AMOUNT,
   toCollectPaise: AMOUNT,
   toPayPaise: AMOUNT,
   totalCostPaise: AMOUNT,

@@ -104,6 +104,8 @@ export const reportColumns = {
   stockLossPaise: 'Damage and corrections',
   taxPaise: 'GST',
   taxablePaise: 'Before GST',
+  taxableReturnsPaise: 'Returns before GST',
+  taxableSalesPaise: 'Sales before GST',
   toCollectPaise: 'To collect',
   toPayPaise: 'To pay',
   totalCostPaise: 'Cost after GST credit',

@@ -106,6 +106,8 @@ export const reportColumns: typeof en.reportColumns = {
   stockLossPaise: 'नुकसान और सुधार',
   taxPaise: 'GST',
   taxablePaise: 'GST से पहले',
+  taxableReturnsPaise: 'वापसी (GST से पहले)',
+  taxableSalesPaise: 'बिक्री (GST से पहले)',
   toCollectPaise: 'लेना है',
   toPayPaise: 'देना है',
   totalCostPaise: 'खर्चा (GST क्रेडिट के बाद)',

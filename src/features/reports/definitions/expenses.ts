@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm'
 
 import { sumIntegers } from '@/db/sql-helpers'
+import { addDaysToDate } from '@/lib/dates'
 
 import { COLUMN_FORMATS } from '../report-columns'
 import { formatRowDate, listMonths } from '../report-dates'
@@ -29,7 +30,9 @@ export const expenseRegister: Report = {
 }
 
 function listRecentMonths({ range, asOfDate }: ReportParameters): string[] {
-  return listMonths({ from: range.from, to: asOfDate }).slice(-MAX_MONTH_COLUMN_COUNT)
+  const yearAgo = addDaysToDate(asOfDate, -365)
+  const from = range.from > yearAgo ? range.from : yearAgo
+  return listMonths({ from, to: asOfDate }).slice(-MAX_MONTH_COLUMN_COUNT)
 }
 
 function listMonthColumns(parameters: ReportParameters): ReportColumn[] {

@@ -10,8 +10,8 @@ import { calculateBps, calculateShareBps, selectName } from '../sources/report-s
 const MARGIN_BPS = calculateBps(sql`profitPaise`, sql`max(netSalesPaise - uncostedSalesPaise, 0)`)
 
 const INCOME_STATEMENT: readonly StatementLine[] = [
-  { column: 'salesPaise', role: 'addition', reportId: 'sales-register' },
-  { column: 'returnsPaise', role: 'deduction', reportId: 'sales-returns-register' },
+  { column: 'taxableSalesPaise', role: 'addition', reportId: 'sales-register' },
+  { column: 'taxableReturnsPaise', role: 'deduction', reportId: 'sales-returns-register' },
   { column: 'netSalesPaise', role: 'subtotal' },
   { column: 'costPaise', role: 'deduction', reportId: 'profit-by-item' },
   {

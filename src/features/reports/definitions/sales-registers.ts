@@ -21,7 +21,7 @@ export const salesRegister: Report = {
     'settledPaise',
     'duePaise',
   ],
-  headline: ['totalPaise', 'billCount', 'taxPaise', 'duePaise'],
+  headline: ['totalPaise', 'taxablePaise', 'taxPaise', 'duePaise'],
   layout: {
     section: 'date',
     title: 'customer',

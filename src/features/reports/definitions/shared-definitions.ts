@@ -33,7 +33,7 @@ export function sumCredits(amount: SQL): SQL {
 export function selectRegister(scope: ReportScope, types: readonly DocumentType[]): SQL {
   return sql`
     SELECT *, ${STORE_NAME} AS store, party AS customer, party AS supplier,
-      totalPaise - duePaise AS settledPaise, 1 AS billCount
+      totalPaise - duePaise AS settledPaise
     FROM (${selectDocuments(scope, types)})`
 }
 

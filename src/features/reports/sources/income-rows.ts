@@ -48,14 +48,15 @@ export function selectIncomeStatements(scope: ReportScope, groupKey: SQL): SQL {
       SELECT *, 0, 0, 0, 0, 0 FROM (${selectOverheads(scope)})
     ), sums AS (
       SELECT ${groupKey} AS groupKey, sum(component = 'sales') AS billCount,
-        ${sumComponent('sales')} AS salesPaise, -${sumComponent('returns')} AS returnsPaise,
+        ${sumComponent('sales')} AS taxableSalesPaise,
+        -${sumComponent('returns')} AS taxableReturnsPaise,
         ${COST_SUMS}, sum(profitPaise) AS grossProfitPaise,
         ${sumComponent('stockLoss')} AS stockLossPaise,
         ${sumComponent('purchaseCosts')} AS purchaseCostsPaise,
         ${sumComponent('expenses')} AS expensesPaise, ${sumComponent('roundOff')} AS roundOffPaise
       FROM entries GROUP BY groupKey
     )
-    SELECT *, salesPaise - returnsPaise AS netSalesPaise,
+    SELECT *, taxableSalesPaise - taxableReturnsPaise AS netSalesPaise,
       grossProfitPaise - stockLossPaise - purchaseCostsPaise - expensesPaise + roundOffPaise
         AS netProfitPaise
     FROM sums`
