@@ -243,7 +243,6 @@ test('a step or keystroke in a 100-line bill does not render the other lines', a
 
   const shortCounts = await measureRenders(shortBill.id)
   const longCounts = await measureRenders(longBill.id)
-  console.log(shortCounts, longCounts)
 
   const extraLineCount = longBill.lines.length - shortBill.lines.length
   for (const action of ['step', 'keystroke'] as const) {

@@ -140,6 +140,7 @@ export const editor = {
     title: 'This bill is already paid',
     message: '{{amount}} paid on it will stay in {{name}}’s account as an advance.',
   },
+  reservationNotice: 'Getting bill numbers. Until then, series {{prefix}}.',
   overflowNotice: 'Offline: this bill gets a number in series {{prefix}}.',
   gstin: {
     missing: 'Your GSTIN is missing from this bill.',

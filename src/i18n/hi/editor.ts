@@ -142,6 +142,7 @@ export const editor: typeof en.editor = {
     title: 'इस बिल पर पेमेंट हो चुका है',
     message: 'इस पर आए {{amount}} {{name}} के खाते में एडवांस रहेंगे।',
   },
+  reservationNotice: 'बिल नंबर आ रहे हैं। तब तक {{prefix}} सीरीज़।',
   overflowNotice: 'ऑफ़लाइन: इस बिल का नंबर {{prefix}} सीरीज़ में होगा।',
   gstin: {
     missing: 'इस बिल पर आपका GSTIN नहीं है।',

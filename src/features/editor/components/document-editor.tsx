@@ -26,7 +26,6 @@ import { GstinNotice } from './gstin-notice'
 import { HoldChip } from './hold-chip'
 import { ItemEntry } from './item-entry'
 import { LineList } from './line-list'
-import { NumberNotice } from './number-notice'
 import { OptionsButton } from './options-sheet'
 import { PartyCard } from './party-card'
 import { TotalsCard } from './totals'
@@ -54,12 +53,7 @@ export function DocumentEditor({ session, opensScanner }: DocumentEditorProps): 
     <EditorContext value={store}>
       <EditorFrame>
         <ScrollContent>
-          {!session.savedDocument && (
-            <>
-              <NumberNotice />
-              <GstinNotice />
-            </>
-          )}
+          {!session.savedDocument && <GstinNotice />}
           <PartyCard />
           {!isLinkedReturn(session) && <ItemEntry opensScanner={opensScanner} />}
           <LineList />

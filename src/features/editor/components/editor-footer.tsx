@@ -15,6 +15,7 @@ import { formatMoneyShort } from '@/lib/number-format'
 
 import { getPaymentDirection } from '../editor-rules'
 import { BuyerSheet } from './buyer-sheet'
+import { NumberNotice } from './number-notice'
 import { TenderSheet } from './tender-sheet'
 import { TotalSummary } from './totals'
 import { UpiSheet } from './upi-sheet'
@@ -98,6 +99,7 @@ export function EditorFooter(): ReactNode {
 
   const summary = (
     <>
+      {!savedDocument && <NumberNotice />}
       {advancePaise > 0 && (
         <SwitchField
           label={t('editor.payment.useAdvance', { amount: formatMoneyShort(advancePaise) })}

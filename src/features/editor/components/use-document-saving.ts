@@ -3,6 +3,8 @@ import { useState } from 'react'
 
 import { confirmAction } from '@/components/overlay/dialog'
 import type { TradeDocument } from '@/db/schema'
+import { useSession } from '@/features/auth/components/use-session'
+import type { DocumentDraft } from '@/features/documents/document-draft'
 import {
   createDocument,
   updateDocument,
@@ -15,6 +17,7 @@ import { useTranslate } from '@/i18n/use-translate'
 import { formatMoneyShort } from '@/lib/number-format'
 
 import { calculateReleasedAmount, lacksBuyerDetails } from '../editor-rules'
+import { waitForReservation } from '../number-availability'
 import { useDocumentContext, useEditor } from './use-editor'
 
 export type AfterSave = 'view' | 'print'
@@ -34,6 +37,7 @@ interface DocumentSaving {
 export function useDocumentSaving(onSaved: () => void): DocumentSaving {
   const t = useTranslate()
   const context = useDocumentContext()
+  const { scheduler } = useSession()
   const { showSuccess } = useFeedback()
   const { session, state, closeSession } = useEditor()
   const { savedDocument } = session
@@ -54,18 +58,24 @@ export function useDocumentSaving(onSaved: () => void): DocumentSaving {
     })
   }
 
+  async function saveDraft(draft: DocumentDraft, settlement: Settlement): Promise<TradeDocument> {
+    if (savedDocument) return updateDocument(context, draft, settlement)
+    if (scheduler.state.getState().failure === null) await waitForReservation(context, draft)
+    return createDocument(context, draft, settlement)
+  }
+
   const saving = useAction(async ({ afterSave, ...settlement }: SaveRequest) => {
     setPendingRequest(null)
     if (savedDocument && !(await confirmRelease(savedDocument))) return
-    const saveDocument = savedDocument ? updateDocument : createDocument
-    if (!(await closeSession((draft) => saveDocument(context, draft, settlement)))) return
+    if (!(await closeSession((draft) => saveDraft(draft, settlement)))) return
 
     const { id, type } = state.getState().draft
     onSaved()
     showSuccess(t('editor.saved', { type: t(`common.documentType.${type}`) }))
-    // An edit also replaces the document's screen underneath, so that Back does not show it twice.
+    // An edit returns to the document's screen underneath, and prints again only on request.
     if (savedDocument) router.dismissTo(`/documents/${id}`)
-    router.replace(`/documents/${id}?afterSave=${afterSave}`)
+    if (!savedDocument || afterSave === 'print')
+      router.replace(`/documents/${id}?afterSave=${afterSave}`)
   })
 
   return {

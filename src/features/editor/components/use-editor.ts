@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow'
 
 import type { LedgerType } from '@/db/schema'
 import { useServiceContext } from '@/features/businesses/components/use-workspace'
-import type { ServiceContext } from '@/features/businesses/service-context'
+import type { WorkspaceContext } from '@/features/businesses/workspace'
 import type { DocumentDraft } from '@/features/documents/document-draft'
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
 import { useRequiredContext } from '@/hooks/use-required-context'
@@ -36,7 +36,7 @@ export function useLedgerType(): LedgerType {
 }
 
 /** The service context of the document's own store, which can differ from the active one. */
-export function useDocumentContext(): ServiceContext {
+export function useDocumentContext(): WorkspaceContext {
   const context = useServiceContext()
   const { storeId } = useEditor().session
   return useMemo(() => ({ ...context, storeId }), [context, storeId])
