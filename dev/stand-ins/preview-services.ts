@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit'
+import { asyncNoop, noop } from 'es-toolkit'
 
 import { showToast } from '@/components/overlay/toast'
 import { cryptography } from '@/platform/cryptography'
@@ -6,8 +6,8 @@ import { locale } from '@/platform/locale'
 import { network } from '@/platform/network'
 import type { AppServices } from '@/platform/services'
 
-import { TestLogins } from '../demo/test-logins'
 import { BarcodeCamera } from './barcode-camera'
+import { biometrics } from './biometrics'
 import { contacts } from './contacts'
 import { DatePicker } from './date-picker'
 import { fileSharing } from './file-sharing'
@@ -20,6 +20,7 @@ import { readPreviewSetting } from './preview-storage'
 import { secureStore } from './secure-store'
 import { sqlite } from './sqlite'
 import { thermalPrinter } from './thermal-printer'
+import { TestLogins } from '../demo/test-logins'
 
 const DEV_API_URL = 'http://127.0.0.1:8000'
 
@@ -28,6 +29,7 @@ export function createPreviewServices(): AppServices {
   return {
     apiTransport,
     ...createIdentityProviders(apiTransport),
+    biometrics,
     contacts,
     crashReporter: { reportError: (error) => console.error(error) },
     cryptography,
@@ -42,6 +44,7 @@ export function createPreviewServices(): AppServices {
     locale,
     network,
     pagePrinter,
+    screenPrivacy: { enableProtection: asyncNoop, disableProtection: asyncNoop },
     secureStore,
     sqlite,
     thermalPrinter,
