@@ -27,16 +27,34 @@ class RecordMetadata(ApiModel):
     synced_at: Timestamp
 
 
-class RecordRow(RecordMetadata, SQLModel):
+class TableModel(ApiModel, SQLModel):
+    # The bases declare different types for model_config. Pydantic still merges both values.
+    model_config = SQLModel.model_config
+
+
+class RecordRow(RecordMetadata, TableModel):
     version: int = Field(sa_type=BigInteger)
     # The timestamp of the winning change per field. An absent field dates from created_at.
     field_timestamps: dict[str, int] = Field(sa_type=JSONB)
 
 
-class ChildRow(ApiModel, SQLModel):
+class ChildRow(TableModel):
     business_id: UUID
     parent_id: UUID
     position: int
+
+
+def build_creation_metadata(
+    business_id: UUID, record_id: UUID, user_id: UUID, timestamp: int
+) -> Row:
+    return {
+        "business_id": business_id,
+        "id": record_id,
+        "created_by": user_id,
+        "created_at": timestamp,
+        "updated_at": timestamp,
+        "field_timestamps": {},
+    }
 
 
 def build_record_constraints(table_name: str, *store_columns: str) -> tuple[SchemaItem, ...]:

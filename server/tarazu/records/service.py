@@ -7,7 +7,7 @@ from sqlmodel import Session
 
 from tarazu.businesses.models import Business
 from tarazu.clock import get_time_ms
-from tarazu.records.base import RecordRow
+from tarazu.records.base import RecordRow, build_creation_metadata
 from tarazu.records.definitions import RecordType
 from tarazu.records.repository import save_rows
 from tarazu.schemas import ApiModel
@@ -35,17 +35,9 @@ def insert_record(
     fields: ApiModel,
 ) -> None:
     now = get_time_ms()
-    metadata = RecordRow(
-        business_id=business.id,
-        id=record_id,
-        created_by=user_id,
-        created_at=now,
-        updated_at=now,
-        synced_at=now,
-        version=allocate_version(business),
-        field_timestamps={},
-    )
-    save_rows(session, business.id, record_type, [fields.model_dump() | metadata.model_dump()])
+    row = fields.model_dump() | build_creation_metadata(business.id, record_id, user_id, now)
+    row |= {"version": allocate_version(business), "synced_at": now}
+    save_rows(session, business.id, record_type, [row])
 
 
 def update_record(business: Business, record: RecordRow, values: dict[str, Any]) -> None:

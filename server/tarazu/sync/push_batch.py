@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 from tarazu.access.service import Access
-from tarazu.records.base import Row
+from tarazu.records.base import Row, build_creation_metadata
 from tarazu.records.definitions import RECORD_DEFINITIONS, RecordType
 from tarazu.sync.merge import merge_values, parse_patch_values, validate_fields
 from tarazu.sync.rejections import ChangeRejectedError
@@ -88,7 +88,9 @@ class PushBatch:
         require_deletion_access(self.access, record_type, values, stored)
         fields = validate_fields(definition, (stored or {}) | values)
         if stored is None:
-            row = fields.model_dump() | self._build_metadata(patch.id, timestamp)
+            row = fields.model_dump() | build_creation_metadata(
+                self.access.business_id, patch.id, self.access.user_id, timestamp
+            )
         else:
             row = merge_values(
                 definition, stored, fields.model_dump(include=set(values)), timestamp
@@ -96,16 +98,6 @@ class PushBatch:
         require_write_access(self.access, record_type, row, is_new=stored is None)
         self._require_known_stores(row)
         return row, fields.model_dump(mode="json", by_alias=True, include=set(values))
-
-    def _build_metadata(self, record_id: UUID, timestamp: int) -> Row:
-        return {
-            "business_id": self.access.business_id,
-            "id": record_id,
-            "created_by": self.access.user_id,
-            "created_at": timestamp,
-            "updated_at": timestamp,
-            "field_timestamps": {},
-        }
 
     def _require_known_stores(self, row: Row) -> None:
         for name in ("store_id", "destination_store_id"):
