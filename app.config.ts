@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config'
 
+import { FIREBASE_FILES } from './firebase-files'
+
 const NAVY = '#0d244f'
 const CAMERA_PURPOSE = 'Tarazu uses the camera to scan barcodes and photograph your items and logo.'
 const APPLICATION_ID = 'app.tarazu.billing'
@@ -10,6 +12,16 @@ function listGoogleSignInPlugins(): NonNullable<ExpoConfig['plugins']> {
   if (!iosClientId) return []
   const iosUrlScheme = iosClientId.split('.').reverse().join('.')
   return [['@react-native-google-signin/google-signin', { iosUrlScheme }]]
+}
+
+/** Firebase's plugin throws without its files, and its iOS SDK needs dynamic frameworks. */
+function listFirebasePlugins(): NonNullable<ExpoConfig['plugins']> {
+  if (!FIREBASE_FILES) return []
+  return [
+    '@react-native-firebase/app',
+    '@react-native-firebase/crashlytics',
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+  ]
 }
 
 const config: ExpoConfig = {
@@ -23,16 +35,21 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: FIREBASE_FILES?.ios,
     infoPlist: {
       NSBluetoothAlwaysUsageDescription: 'Tarazu uses Bluetooth to print receipts on your printer.',
     },
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: FIREBASE_FILES?.android,
     // A restored database would share its number blocks with the phone that it came from.
     allowBackup: false,
     permissions: ['android.permission.BLUETOOTH_CONNECT'],
-    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+    blockedPermissions: [
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.WRITE_CONTACTS',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -44,6 +61,11 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-apple-authentication',
     ...listGoogleSignInPlugins(),
+    ...listFirebasePlugins(),
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Tarazu uses Face ID to open its app lock.' },
+    ],
     [
       'expo-camera',
       { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },

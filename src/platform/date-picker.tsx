@@ -4,6 +4,7 @@ import { Platform } from 'react-native'
 
 import { Sheet } from '@/components/overlay/sheet'
 import { Button } from '@/components/ui/button'
+import { useIsLocked } from '@/hooks/use-is-locked'
 import { useTranslate } from '@/i18n/use-translate'
 import { fromLocalDate, toLocalDate, type BusinessDate } from '@/lib/dates'
 import { useColors, useThemeScheme } from '@/theme/theme'
@@ -17,6 +18,8 @@ export interface DatePickerProps {
 }
 
 export function DatePicker(props: DatePickerProps): ReactNode {
+  // Android's dialog has its own window, which would stay above the lock screen.
+  if (useIsLocked()) return null
   return Platform.OS === 'ios' ? <CalendarSheet {...props} /> : <CalendarDialog {...props} />
 }
 

@@ -1,7 +1,8 @@
 import { createAppleSignIn } from './apple-sign-in'
 import { BarcodeCamera } from './barcode-camera'
+import { biometrics } from './biometrics'
 import { contacts } from './contacts'
-import { crashReporter } from './crash-reporter'
+import { createCrashReporter } from './crash-reporter'
 import { cryptography } from './cryptography'
 import { DatePicker } from './date-picker'
 import { fileSharing } from './file-sharing'
@@ -14,6 +15,7 @@ import { links } from './links'
 import { locale } from './locale'
 import { network } from './network'
 import { pagePrinter } from './page-printer'
+import { screenPrivacy } from './screen-privacy'
 import { secureStore } from './secure-store'
 import type { AppServices } from './services'
 import { sqlite } from './sqlite'
@@ -23,8 +25,9 @@ export function createPhoneServices(apiUrl: string): AppServices {
   return {
     apiTransport: { baseUrl: apiUrl },
     appleSignIn: createAppleSignIn(process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true'),
+    biometrics,
     contacts,
-    crashReporter,
+    crashReporter: createCrashReporter(),
     cryptography,
     fileSharing,
     fontReader,
@@ -38,6 +41,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     locale,
     network,
     pagePrinter,
+    screenPrivacy,
     secureStore,
     sqlite,
     thermalPrinter: createThermalPrinter(),

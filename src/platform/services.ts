@@ -4,6 +4,7 @@ import type { ApiTransport } from '@/api/api-client'
 
 import type { AppleSignIn } from './apple-sign-in'
 import type { BarcodeCameraProps } from './barcode-camera'
+import type { Biometrics } from './biometrics'
 import type { Contacts } from './contacts'
 import type { CrashReporter } from './crash-reporter'
 import type { Cryptography } from './cryptography'
@@ -18,6 +19,7 @@ import type { Links } from './links'
 import type { Locale } from './locale'
 import type { Network } from './network'
 import type { PagePrinter } from './page-printer'
+import type { ScreenPrivacy } from './screen-privacy'
 import type { SecureStore } from './secure-store'
 import type { Sqlite } from './sqlite'
 import type { ThermalPrinter } from './thermal-printer'
@@ -26,6 +28,7 @@ import type { ThermalPrinter } from './thermal-printer'
 export interface AppServices {
   apiTransport: ApiTransport
   appleSignIn: AppleSignIn | null
+  biometrics: Biometrics
   contacts: Contacts
   crashReporter: CrashReporter
   cryptography: Cryptography
@@ -38,6 +41,7 @@ export interface AppServices {
   locale: Locale
   network: Network
   pagePrinter: PagePrinter
+  screenPrivacy: ScreenPrivacy
   secureStore: SecureStore
   sqlite: Sqlite
   thermalPrinter: ThermalPrinter

@@ -34,7 +34,7 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   return new Promise((resolve) => useOpenDialog.setState({ ...confirmation, resolve }, true))
 }
 
-function closeDialog(isConfirmed: boolean): void {
+export function closeDialog(isConfirmed: boolean): void {
   useOpenDialog.getState()?.resolve(isConfirmed)
   useOpenDialog.setState(null, true)
 }
@@ -46,20 +46,21 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
       <View aria-hidden={dialog !== null} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {dialog && <Dialog {...dialog} />}
+      {dialog && <Dialog {...dialog} onClose={closeDialog} />}
     </>
   )
 }
 
-function Dialog({
+export function Dialog({
   title,
   message,
   confirmLabel,
   cancelLabel,
   isDestructive,
-}: Confirmation): ReactNode {
+  onClose,
+}: Confirmation & { onClose(isConfirmed: boolean): void }): ReactNode {
   const t = useTranslate()
-  const cancel = (): void => closeDialog(false)
+  const cancel = (): void => onClose(false)
   useBackHandler(cancel)
   return (
     <View
@@ -85,7 +86,7 @@ function Dialog({
             grow={1}
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}
-            onPress={() => closeDialog(true)}
+            onPress={() => onClose(true)}
           />
         </Row>
       </Card>

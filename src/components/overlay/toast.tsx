@@ -7,6 +7,7 @@ import { create } from 'zustand'
 
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { useIsLocked } from '@/hooks/use-is-locked'
 import { createStyles } from '@/theme/theme'
 import { MOTION_DURATION_MS, radius, shadows, spacing } from '@/theme/tokens'
 
@@ -28,7 +29,6 @@ const useToast = create<Toast | null>(() => null)
 
 export function showToast(message: string, kind: Toast['kind'] = 'info'): void {
   useToast.setState({ message, kind }, true)
-  AccessibilityInfo.announceForAccessibility(message)
 }
 
 export function ToastHost(): ReactNode {
@@ -36,6 +36,11 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
   const toast = useToast()
+  const isLocked = useIsLocked()
+
+  useEffect(() => {
+    if (toast && !isLocked) AccessibilityInfo.announceForAccessibility(toast.message)
+  }, [toast, isLocked])
 
   useEffect(() => {
     if (!toast) return

@@ -1,3 +1,33 @@
 import type * as en from '../en'
 
-export const appLock: typeof en.appLock = {}
+export const appLock: typeof en.appLock = {
+  title: 'ऐप लॉक',
+  on: 'चालू',
+  off: 'बंद',
+  offTitle: 'अपना हिसाब अपने तक रखें',
+  description: 'तराज़ू खोलने पर, और 30 सेकंड बाहर रहने के बाद, आपका PIN माँगा जाएगा।',
+  setPin: 'PIN बनाएँ',
+  changePin: 'PIN बदलें',
+  turnOff: 'ऐप लॉक बंद करें',
+  biometrics: 'फ़िंगरप्रिंट या चेहरे से खोलें',
+  biometricsHint: 'जिसका भी फ़िंगरप्रिंट या चेहरा इस फ़ोन में सेव है, वह खोल सकेगा।',
+  biometricsPrompt: 'तराज़ू खोलें',
+  usePin: 'PIN डालें',
+  enterPin: 'अपना PIN डालें',
+  choosePin: 'नया PIN चुनें',
+  pinRule: '4 से 6 अंक',
+  repeatPin: 'वही PIN फिर डालें',
+  continue: 'आगे बढ़ें',
+  mismatch: 'दोनों PIN अलग थे। फिर से चुनें।',
+  wrongPin_one: 'PIN गलत है। एक और गलती पर साइन आउट हो जाएँगे।',
+  wrongPin_other: 'PIN गलत है। {{count}} मौके बचे हैं।',
+  deleteDigit: 'आखिरी अंक मिटाएँ',
+  digitCount: 'डाले गए अंक: {{digitCount}}',
+  forgotPin: 'PIN भूल गए?',
+  forgotMessage:
+    'PIN हटाने के लिए साइन आउट करके फिर से साइन इन करें। इसके लिए इंटरनेट चाहिए। आपका काम इसी फ़ोन में रहेगा।',
+  turnedOn: 'ऐप लॉक चालू है',
+  turnedOff: 'ऐप लॉक बंद है',
+  pinSaved: 'PIN सेव हो गया',
+  pinCleared: 'ऐप लॉक बंद है। सेटिंग में नया PIN बनाएँ।',
+}

@@ -9,7 +9,8 @@ export function RootNavigator(): ReactNode {
   const isSignedIn = useStore(useSessionController().state, (state) => state.session !== null)
   return (
     <OverlayHost>
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      {/* A transition would reveal the screen behind the lock when its session ends. */}
+      <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(session)" />
         </Stack.Protected>

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query'
 import { Stack } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 
+import { closeDialog } from '@/components/overlay/dialog'
 import { OverlayHost } from '@/components/overlay/overlay-host'
 import { SessionContext, useSessionController } from '@/features/auth/components/use-session'
 import type { UserSession } from '@/features/auth/user-session'
@@ -22,6 +23,8 @@ function SessionNavigator({ session }: { session: UserSession }): ReactNode {
   useQueryRefresh(session)
   useSyncTriggers(session)
   useRejectionToast(session.scheduler)
+  // An open question can name a party, so it must not stay above the sign-in screen.
+  useEffect(() => () => closeDialog(false), [])
   const { data: workspaceState } = useQuery({
     queryKey: [LOCAL_QUERY_KEY, session.user.id, 'workspaceState'],
     queryFn: () => session.context.database.runTransaction(loadWorkspaceState),
