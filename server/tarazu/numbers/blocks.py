@@ -3,7 +3,7 @@ from sqlmodel import Session, func, select
 from tarazu.errors import ConflictError, NotFoundError
 from tarazu.numbers.models import NumberBlock
 from tarazu.numbers.schemas import NumberBlockResponse, ReserveNumbersRequest
-from tarazu.numbers.series import get_max_sequence
+from tarazu.numbers.series import get_max_sequence, get_start_number
 from tarazu.records.businesses import NumberSeries
 
 BLOCK_SIZE = 20
@@ -40,8 +40,7 @@ def get_next_unreserved_number(session: Session, series: NumberSeries, fiscal_ye
             NumberBlock.fiscal_year == fiscal_year,
         )
     ).one()
-    start_number = series.start_number if series.start_fiscal_year == fiscal_year else 1
-    return max(last_reserved_number + 1, start_number)
+    return max(last_reserved_number + 1, get_start_number(series, fiscal_year))
 
 
 def _lock_series(session: Session, body: ReserveNumbersRequest) -> NumberSeries:

@@ -8,7 +8,7 @@ from sqlmodel import Session, select
 from tarazu.businesses.models import Business
 from tarazu.errors import ConflictError
 from tarazu.numbers.models import PrefixClaim
-from tarazu.records.businesses import NumberSeriesFields
+from tarazu.records.businesses import NumberSeries, NumberSeriesFields
 from tarazu.records.documents import MAX_NUMBER_LENGTH
 from tarazu.records.enums import DocumentType
 from tarazu.records.service import insert_record
@@ -32,6 +32,10 @@ DEFAULT_PREFIXES: dict[DocumentType, str] = {
 def get_max_sequence(prefix: str) -> int:
     digit_count = MAX_NUMBER_LENGTH - len(f"{prefix}/YY-YY/")
     return int("9" * digit_count)
+
+
+def get_start_number(series: NumberSeries, fiscal_year: str) -> int:
+    return series.start_number if series.start_fiscal_year == fiscal_year else 1
 
 
 def create_default_series(session: Session, business: Business, store_id: UUID) -> None:
