@@ -26,7 +26,8 @@ export async function loadDeviceSettings({
     void i18n.changeLanguage(LANGUAGES.find((supported) => supported === languageCode) ?? 'en')
   }
 
-  const json = await secureStore.getItem(DEVICE_SETTINGS_KEY)
+  // A failed read leaves the defaults, because the start-up error screen needs a theme too.
+  const json = await secureStore.getItem(DEVICE_SETTINGS_KEY).catch(crashReporter.reportError)
   const stored = JSON.parse(json ?? '{}') as Partial<DeviceSettings>
   const store = createStore<DeviceSettings>(() => ({ ...DEFAULT_SETTINGS, ...stored }))
   applyLanguage(store.getState())

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react'
+
+import { ListRow } from '@/components/data/list-row'
+import { OptionSheet } from '@/components/overlay/option-sheet'
+import { IconTile } from '@/components/ui/icon-tile'
+import type { Option } from '@/components/ui/option'
+import { useTranslate } from '@/i18n/use-translate'
+
+import type { DeviceSettings } from '../device-settings'
+import { useDeviceSettings } from './use-device-settings'
+
+export function LanguageRow(): ReactNode {
+  const t = useTranslate()
+  const [settings, updateSettings] = useDeviceSettings()
+  const [isOpen, setIsOpen] = useState(false)
+  // Each language has its own name, so that its readers find it in any other language.
+  const options: Option<DeviceSettings['language']>[] = [
+    { value: 'system', label: t('settings.language.system') },
+    { value: 'en', label: 'English' },
+    { value: 'hi', label: 'हिन्दी' },
+  ]
+  return (
+    <>
+      <ListRow
+        title={t('settings.language.title')}
+        subtitle={options.find(({ value }) => value === settings.language)?.label}
+        leading={<IconTile icon="language-outline" />}
+        hasChevron
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={t('settings.language.title')}
+          options={options}
+          value={settings.language}
+          onSelect={(language) => updateSettings({ language })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  )
+}
