@@ -9,6 +9,7 @@ from tarazu.auth.router import router as auth_router
 from tarazu.businesses.router import router as businesses_router
 from tarazu.database import create_database_engine
 from tarazu.errors import ErrorResponse, register_error_handlers
+from tarazu.history.router import router as history_router
 from tarazu.images.router import router as images_router
 from tarazu.mail import Mailer, SmtpMailer
 from tarazu.numbers.router import router as numbers_router
@@ -20,6 +21,7 @@ ROUTERS = (
     health.router,
     auth_router,
     businesses_router,
+    history_router,
     images_router,
     numbers_router,
     staff_router,

@@ -1,3 +1,37 @@
 import type * as en from '../en'
 
-export const history: typeof en.history = {}
+export const history: typeof en.history = {
+  action: {
+    created: '{{name}} ने बनाया',
+    edited: '{{name}} ने बदला',
+    cancelled: '{{name}} ने रद्द किया',
+  },
+  syncedLater: '{{time}} को सिंक हुआ',
+  added: 'जोड़ा',
+  removed: 'हटाया',
+  change: '{{label}}: पहले {{before}}, अब {{after}}',
+  fields: {
+    party: 'पार्टी',
+    dueDate: 'आखिरी तारीख',
+    placeOfSupply: 'सप्लाई की जगह',
+    tax: 'GST',
+    billDiscount: 'बिल पर छूट',
+    originalNumber: 'असली बिल',
+    originalDate: 'असली बिल की तारीख',
+    supplierBillNumber: 'सप्लायर का बिल',
+    supplierBillDate: 'सप्लायर के बिल की तारीख',
+    notes: 'नोट',
+    quantity: 'मात्रा',
+    rate: 'रेट',
+    discount: 'छूट',
+    hsnSac: 'HSN/SAC',
+    reason: 'वजह',
+  },
+  withGst: 'GST के साथ',
+  withoutGst: 'बिना GST',
+  rateWithTax: 'GST समेत {{amount}}',
+  unsynced: 'आपका आखिरी बदलाव सिंक होने के बाद यहाँ दिखेगा।',
+  emptyTitle: 'अभी सिंक नहीं हुआ',
+  emptyMessage: 'सिंक होने के बाद इस बिल की हिस्ट्री दिखेगी।',
+  offlineTitle: 'आप ऑफ़लाइन हैं',
+}

@@ -1,0 +1,135 @@
+import pytest
+from pydantic.alias_generators import to_camel
+
+from tarazu.records.documents import DocumentFields, DocumentLineFields
+from tests.support.members import create_owner, create_store
+from tests.support.staff import add_staff_member, revoke_staff
+from tests.support.users import generate_id
+
+CREATION_TIME = 1_000
+
+
+def build_blank_fields(model):
+    names = map(to_camel, model.model_fields)
+    return {name: 0 if name.endswith(("Paise", "Milli", "Bps")) else None for name in names}
+
+
+def build_invoice(store_id):
+    line = build_blank_fields(DocumentLineFields) | {
+        "id": generate_id(),
+        "description": "Sample",
+        "unit": "PCS",
+        "isService": False,
+        "priceIncludesTax": False,
+        "zeroRateType": "exempt",
+    }
+    return build_blank_fields(DocumentFields) | {
+        "storeId": store_id,
+        "type": "invoice",
+        "number": "INV/26-27/0001",
+        "date": "2027-01-08",
+        "revisionId": generate_id(),
+        "businessName": "Gupta General Store",
+        "businessStateCode": "27",
+        "businessRegistrationType": "regular",
+        "placeOfSupply": "27",
+        "isGst": True,
+        "templateId": "modern",
+        "lines": [line],
+        "charges": [],
+    }
+
+
+def push_values(member, document_id, timestamp, values):
+    record = {"recordType": "document", "id": document_id, "values": values}
+    change = {"id": generate_id(), "timestamp": timestamp, "records": [record]}
+    return member.push_changes(change)[0]["status"]
+
+
+def request_history(member, document_id, **params):
+    return member.send_business_request("GET", f"/documents/{document_id}/history", params=params)
+
+
+def list_field_values(member, document_id, name):
+    revisions = request_history(member, document_id).raise_for_status().json()["revisions"]
+    return [revision["document"][name] for revision in revisions]
+
+
+@pytest.fixture
+def invoice_id(owner):
+    document_id = generate_id()
+    status = push_values(owner, document_id, CREATION_TIME, build_invoice(owner.store_id))
+    assert status == "accepted"
+    return document_id
+
+
+def test_each_revision_has_the_whole_document(owner, invoice_id):
+    push_values(owner, invoice_id, 2_000, {"notes": "Deliver on Monday"})
+    push_values(owner, invoice_id, 3_000, {"templateId": "bold"})
+
+    notes = list_field_values(owner, invoice_id, "notes")
+
+    assert notes == [None, "Deliver on Monday", "Deliver on Monday"]
+
+
+def test_a_revision_names_its_user_after_the_user_has_left(owner, invoice_id):
+    manager = add_staff_member(owner, "manager")
+    manager.user.send_request(
+        "PATCH", "/auth/account", json={"displayName": "Ravi"}
+    ).raise_for_status()
+    push_values(manager, invoice_id, 2_000, {"notes": "Edited"})
+    revoke_staff(owner, manager)
+
+    revision = request_history(owner, invoice_id).json()["revisions"][-1]
+
+    assert (revision["userName"], revision["timestamp"]) == ("Ravi", 2_000)
+
+
+def test_an_edit_that_arrives_late_is_listed_before_the_edit_that_won(owner, invoice_id):
+    push_values(owner, invoice_id, 3_000, {"notes": "Later"})
+    push_values(owner, invoice_id, 2_000, {"notes": "Earlier"})
+
+    assert list_field_values(owner, invoice_id, "notes") == [None, "Earlier", "Later"]
+
+
+def test_a_cancellation_stays_in_later_revisions(owner, invoice_id):
+    push_values(owner, invoice_id, 2_000, {"cancelledAt": 2_000, "cancelReason": None})
+    push_values(owner, invoice_id, 3_000, {"cancelledAt": None, "cancelReason": None})
+
+    assert list_field_values(owner, invoice_id, "cancelledAt") == [None, 2_000, 2_000]
+
+
+@pytest.mark.parametrize(
+    ("params", "expected_page"),
+    [({}, (3, "2", "3", "12")), ({"endIndex": 3}, (0, None, None, "2"))],
+)
+def test_a_long_history_is_paged_from_its_end(owner, invoice_id, params, expected_page):
+    for index in range(1, 13):
+        push_values(owner, invoice_id, CREATION_TIME + index, {"notes": str(index)})
+
+    page = request_history(owner, invoice_id, **params).json()
+
+    previous_note = page["previousDocument"] and page["previousDocument"]["notes"]
+    notes = [revision["document"]["notes"] for revision in page["revisions"]]
+    assert (page["startIndex"], previous_note, notes[0], notes[-1]) == expected_page
+
+
+def test_a_rejected_change_is_not_listed(owner, invoice_id):
+    assert push_values(add_staff_member(owner), invoice_id, 2_000, {"notes": "No"}) == "rejected"
+
+    assert list_field_values(owner, invoice_id, "notes") == [None]
+
+
+@pytest.mark.parametrize(("role", "expected_status"), [("manager", 200), ("cashier", 403)])
+def test_history_needs_the_view_reports_permission(owner, invoice_id, role, expected_status):
+    assert request_history(add_staff_member(owner, role), invoice_id).status_code == expected_status
+
+
+def test_a_manager_of_another_store_is_refused(owner, invoice_id):
+    manager = add_staff_member(owner, "manager", [create_store(owner)])
+
+    assert request_history(manager, invoice_id).status_code == 403
+
+
+def test_a_document_of_another_business_is_not_found(client, invoice_id):
+    assert request_history(create_owner(client), invoice_id).status_code == 404

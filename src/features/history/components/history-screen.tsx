@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react'
+
+import { hasApiErrorCode } from '@/api/api-error'
+import { DataList } from '@/components/data/data-list'
+import { EmptyState } from '@/components/data/empty-state'
+import { Screen } from '@/components/layout/screen'
+import { Notice } from '@/components/ui/notice'
+import { requireBusinessRecord } from '@/features/businesses/business-record'
+import { useServiceContext } from '@/features/businesses/components/use-workspace'
+import { useSyncStatus } from '@/features/sync/components/use-sync-status'
+import { useLocalQuery, usePagedQuery } from '@/hooks/use-local-query'
+import { useTranslate } from '@/i18n/use-translate'
+
+import { listHistoryPage, type HistoryEntry } from '../history-service'
+import { HistoryRow } from './history-row'
+
+export function HistoryScreen({ documentId }: { documentId: string }): ReactNode {
+  const t = useTranslate()
+  const context = useServiceContext()
+  const isOffline = useSyncStatus() === 'offline'
+  // It refetches after each stored change, which can add an entry, and when the connection returns.
+  const entries = usePagedQuery<HistoryEntry, number>(
+    ['documentHistory', documentId, isOffline],
+    (_, cursor) => listHistoryPage(context, documentId, cursor),
+  )
+  const { data: document } = useLocalQuery(
+    ['historyDocument', documentId],
+    ({ database, businessId }) =>
+      requireBusinessRecord(database, businessId, 'document', documentId),
+  )
+  const isIncomplete = document?.syncedAt === null && Boolean(entries.data?.length)
+
+  return (
+    <Screen title={t('documents.view.history')} subtitle={document?.number}>
+      {hasApiErrorCode(entries.error, 'unreachable') ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="neutral"
+          title={t('history.offlineTitle')}
+          message={t('errors.offline')}
+          action={{
+            label: t('common.retry'),
+            icon: 'refresh',
+            variant: 'secondary',
+            onPress: entries.refetch,
+          }}
+        />
+      ) : (
+        <DataList
+          query={entries}
+          getKey={(entry) => entry.id}
+          renderRow={(entry) => <HistoryRow entry={entry} />}
+          header={
+            isIncomplete && <Notice icon="cloud-upload-outline" message={t('history.unsynced')} />
+          }
+          empty={{
+            icon: 'cloud-upload-outline',
+            title: t('history.emptyTitle'),
+            message: t('history.emptyMessage'),
+          }}
+        />
+      )}
+    </Screen>
+  )
+}
