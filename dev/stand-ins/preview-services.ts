@@ -10,11 +10,14 @@ import { BarcodeCamera } from './barcode-camera'
 import { biometrics } from './biometrics'
 import { contacts } from './contacts'
 import { DatePicker } from './date-picker'
+import { filePicker } from './file-picker'
 import { fileSharing } from './file-sharing'
 import { fontReader } from './font-reader'
 import { HtmlView } from './html-view'
 import { createIdentityProviders } from './identity-providers'
 import { imagePicker } from './image-picker'
+import { messaging } from './messaging'
+import { createNotifications } from './notifications'
 import { pagePrinter } from './page-printer'
 import { readPreviewSetting } from './preview-storage'
 import { secureStore } from './secure-store'
@@ -33,6 +36,7 @@ export function createPreviewServices(): AppServices {
     contacts,
     crashReporter: { reportError: (error) => console.error(error) },
     cryptography,
+    filePicker,
     fileSharing,
     fontReader,
     haptics: { signalSuccess: noop },
@@ -42,7 +46,9 @@ export function createPreviewServices(): AppServices {
       openAppSettings: async () => showToast('A phone would open the system settings'),
     },
     locale,
+    messaging,
     network,
+    notifications: createNotifications(localStorage),
     pagePrinter,
     screenPrivacy: { enableProtection: asyncNoop, disableProtection: asyncNoop },
     secureStore,

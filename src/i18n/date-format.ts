@@ -8,8 +8,12 @@ import { countDaysBetween, INDIA_UTC_OFFSET_MS, toLocalDate, type BusinessDate }
 import { i18n, translate } from './translate'
 
 /** `pattern` uses date-fns tokens. The default gives `8 Jan 2027`. */
-export function formatDate(date: BusinessDate, pattern = 'd MMM yyyy'): string {
-  return format(toLocalDate(date), pattern, { locale: i18n.language === 'hi' ? hi : enIN })
+export function formatDate(
+  date: BusinessDate,
+  pattern = 'd MMM yyyy',
+  language: string = i18n.language,
+): string {
+  return format(toLocalDate(date), pattern, { locale: language === 'hi' ? hi : enIN })
 }
 
 /** `Today`, `Yesterday`, `2 Jan`, or with the year when it is not this one. */

@@ -5,6 +5,7 @@ import { contacts } from './contacts'
 import { createCrashReporter } from './crash-reporter'
 import { cryptography } from './cryptography'
 import { DatePicker } from './date-picker'
+import { filePicker } from './file-picker'
 import { fileSharing } from './file-sharing'
 import { fontReader } from './font-reader'
 import { createGoogleSignIn } from './google-sign-in'
@@ -13,7 +14,9 @@ import { HtmlView } from './html-view'
 import { imagePicker } from './image-picker'
 import { links } from './links'
 import { locale } from './locale'
+import { messaging } from './messaging'
 import { network } from './network'
+import { createNotifications } from './notifications'
 import { pagePrinter } from './page-printer'
 import { screenPrivacy } from './screen-privacy'
 import { secureStore } from './secure-store'
@@ -29,6 +32,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     contacts,
     crashReporter: createCrashReporter(),
     cryptography,
+    filePicker,
     fileSharing,
     fontReader,
     googleSignIn: createGoogleSignIn({
@@ -39,7 +43,9 @@ export function createPhoneServices(apiUrl: string): AppServices {
     imagePicker,
     links,
     locale,
+    messaging,
     network,
+    notifications: createNotifications(),
     pagePrinter,
     screenPrivacy,
     secureStore,

@@ -9,6 +9,7 @@ import type { Contacts } from './contacts'
 import type { CrashReporter } from './crash-reporter'
 import type { Cryptography } from './cryptography'
 import type { DatePickerProps } from './date-picker'
+import type { FilePicker } from './file-picker'
 import type { FileSharing } from './file-sharing'
 import type { FontReader } from './font-reader'
 import type { GoogleSignIn } from './google-sign-in'
@@ -17,7 +18,9 @@ import type { HtmlViewProps } from './html-view'
 import type { ImagePicker } from './image-picker'
 import type { Links } from './links'
 import type { Locale } from './locale'
+import type { Messaging } from './messaging'
 import type { Network } from './network'
+import type { Notifications } from './notifications'
 import type { PagePrinter } from './page-printer'
 import type { ScreenPrivacy } from './screen-privacy'
 import type { SecureStore } from './secure-store'
@@ -32,6 +35,7 @@ export interface AppServices {
   contacts: Contacts
   crashReporter: CrashReporter
   cryptography: Cryptography
+  filePicker: FilePicker
   fileSharing: FileSharing
   fontReader: FontReader
   googleSignIn: GoogleSignIn | null
@@ -39,7 +43,9 @@ export interface AppServices {
   imagePicker: ImagePicker
   links: Links
   locale: Locale
+  messaging: Messaging
   network: Network
+  notifications: Notifications
   pagePrinter: PagePrinter
   screenPrivacy: ScreenPrivacy
   secureStore: SecureStore

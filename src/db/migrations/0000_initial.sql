@@ -252,6 +252,7 @@ CREATE TABLE `ledger_entries` (
 --> statement-breakpoint
 CREATE INDEX `ledger_entries_by_party` ON `ledger_entries` (`party_id`,`date`,`id`) WHERE party_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `open_ledger_entries` ON `ledger_entries` (`business_id`,`party_id`,`role`,`date`,`id`) WHERE remaining_paise > 0;--> statement-breakpoint
+CREATE INDEX `unpaid_invoices_by_due_date` ON `ledger_entries` (`business_id`,`due_date`,`id`) WHERE remaining_paise > 0 AND source_type = 'invoice';--> statement-breakpoint
 CREATE TABLE `party_balances` (
 	`party_id` text NOT NULL,
 	`store_id` text NOT NULL,

@@ -9,5 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 700a3b644c5eee368240e7d22cde4b07  -
-
+  // 4d07f523075add6edbc2cef61664788d  -

@@ -32,6 +32,9 @@ export const ledgerEntries = sqliteTable(
     index('open_ledger_entries')
       .on(table.businessId, table.partyId, table.role, table.date, table.id)
       .where(sql`remaining_paise > 0`),
+    index('unpaid_invoices_by_due_date')
+      .on(table.businessId, table.dueDate, table.id)
+      .where(sql`remaining_paise > 0 AND source_type = 'invoice'`),
   ],
 )
 

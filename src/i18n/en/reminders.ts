@@ -1,1 +1,76 @@
-export const reminders = {}
+export const reminders = {
+  send: 'Send Reminder',
+  sendForBill: 'Send Reminder for {{number}}',
+  remindedToday: 'Reminded today',
+  remindedAgo_one: 'Reminded yesterday',
+  remindedAgo_other: 'Reminded {{count}} days ago',
+  sheet: {
+    sms: 'Send SMS',
+    noPhone: 'This party has no phone number for an SMS.',
+    addPhone: 'Add number',
+    nothingDue: 'There is nothing to collect from this party.',
+    sent: 'Reminder sent',
+    confirmTitle: 'Did you send it?',
+    confirmMessage: '{{name}} will be marked as reminded today.',
+    confirmYes: 'Yes, sent',
+    confirmNo: 'Not sent',
+  },
+  errors: {
+    smsUnavailable: 'This phone cannot send an SMS. Use Share.',
+    smsFailed: 'The SMS was not sent. Try again, or use Share.',
+    missingPlaceholder: 'The message must include {{placeholder}}.',
+    unknownPlaceholder: '{{placeholder}} cannot be filled in. Use the buttons below.',
+  },
+  message: {
+    template:
+      'Dear {name}, {amount} is pending on {bills}. Due date: {date}. Kindly arrange the payment. Thank you, {shop}',
+    bill: 'bill {{number}}',
+    bills: '{{billCount}} bills',
+    account: 'your account',
+    balance: 'Total balance: {{amount}}',
+    upi: 'Pay by UPI: {{upiId}}',
+  },
+  alert: {
+    title_one: '1 bill is due today',
+    title_other: '{{count}} bills are due today',
+    total: '{{business}}: {{amount}} to collect',
+  },
+  list: {
+    tabs: {
+      overdue: 'Overdue',
+      today: 'Due today',
+      upcoming: 'Upcoming',
+    },
+    empty: {
+      overdue: 'No overdue bills',
+      today: 'No bills are due today',
+      upcoming: 'No bills are due later',
+    },
+    dateTitle: 'Bills due {{date}}',
+    dateEmpty: 'These bills are settled',
+    billCount: 'Bills',
+    openBusiness: 'Open',
+  },
+  settings: {
+    alerts: 'Due-date alerts',
+    alertsHint: 'A notification on each day that a customer’s bill is due',
+    time: 'Time',
+    notAllowed: 'Notifications are off for Tarazu on this phone.',
+    allow: 'Allow',
+    template: {
+      en: 'Message in English',
+      hi: 'Message in Hindi',
+    },
+    placeholders: {
+      name: 'Customer',
+      amount: 'Amount',
+      date: 'Due date',
+      bills: 'Bills',
+      shop: 'Shop',
+    },
+    example: 'Example',
+    exampleName: 'Anil Sharma',
+    reset: 'Use the standard message',
+    saved: 'Reminder settings saved',
+  },
+}
