@@ -8,7 +8,6 @@ import { FormSheet } from '@/components/form/form-sheet'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { Screen } from '@/components/layout/screen'
 import { ScrollContent } from '@/components/layout/scroll-content'
-import { confirmAction } from '@/components/overlay/dialog'
 import { RowCard } from '@/components/ui/card'
 import { IconButton } from '@/components/ui/icon-button'
 import { IconTile } from '@/components/ui/icon-tile'
@@ -16,35 +15,23 @@ import { DeletionSheet } from '@/features/businesses/components/deletion-sheet'
 import { useWorkspaceState } from '@/features/businesses/components/use-workspace'
 import type { AccessibleBusiness } from '@/features/businesses/workspace'
 import { NotSavedNotice } from '@/features/sync/components/not-saved-notice'
-import { countQueuedChanges } from '@/features/sync/outbox-repository'
-import { useAction } from '@/hooks/use-action'
 import { useFeedback } from '@/hooks/use-feedback'
 import { useTranslate } from '@/i18n/use-translate'
 import { shortTextSchema } from '@/lib/field-schemas'
 
 import { deleteAccount, renameUser } from '../account-service'
 import { useSession, useSessionController } from './use-session'
+import { useSignOut } from './use-sign-out'
 
 const nameFormSchema = z.object({ displayName: shortTextSchema })
 
 export function AccountScreen(): ReactNode {
   const t = useTranslate()
   const session = useSession()
-  const controller = useSessionController()
   const { workspace } = useWorkspaceState()
   const user = useSyncExternalStore(session.subscribeToChanges, () => session.user)
   const [openSheet, setOpenSheet] = useState<'name' | 'deletion' | null>(null)
-
-  const signOut = useAction(async () => {
-    const count = await countQueuedChanges(session.context.database)
-    const isConfirmed = await confirmAction({
-      title: t('account.signOutTitle'),
-      message: count > 0 ? t('account.signOutUnsynced', { count }) : t('account.signOutMessage'),
-      confirmLabel: t('account.signOut'),
-      isDestructive: count > 0,
-    })
-    if (isConfirmed) await controller.endSession('signed_out')
-  })
+  const signOut = useSignOut()
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/icon-button'
+import { useIsLocked } from '@/hooks/use-is-locked'
 import { useServices } from '@/hooks/use-services'
 import { useTranslate } from '@/i18n/use-translate'
 import type { BarcodeCameraProps } from '@/platform/barcode-camera'
@@ -17,10 +18,11 @@ export function Viewfinder({ isHidden, ...camera }: ViewfinderProps): ReactNode 
   const t = useTranslate()
   const styles = useStyles()
   const { BarcodeCamera } = useServices()
+  const isLocked = useIsLocked()
   const [isTorchOn, setIsTorchOn] = useState(false)
   return (
     <View style={[styles.viewfinder, isHidden && styles.hidden]}>
-      <BarcodeCamera {...camera} isTorchOn={isTorchOn} />
+      {!isLocked && <BarcodeCamera {...camera} isTorchOn={isTorchOn} />}
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <View style={styles.target} />
       </View>

@@ -8,6 +8,7 @@ import { LockControllerContext } from '@/features/app-lock/components/use-app-lo
 import { createLockController, type LockController } from '@/features/app-lock/lock-controller'
 import { SessionControllerContext } from '@/features/auth/components/use-session'
 import { createSessionController, type SessionController } from '@/features/auth/session-controller'
+import { clearAlertsOnSessionEnd } from '@/features/reminders/alert-service'
 import { isExpectedError } from '@/i18n/describe-error'
 import { translate } from '@/i18n/translate'
 import type { AppServices } from '@/platform/services'
@@ -38,6 +39,7 @@ async function loadControllers(services: AppServices): Promise<Controllers> {
     migrationScripts: BUNDLED_MIGRATIONS,
     getTime: () => Date.now(),
   })
+  clearAlertsOnSessionEnd(sessionController, services)
   const lockController = await createLockController({
     ...services,
     sessionController,
