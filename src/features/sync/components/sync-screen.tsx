@@ -40,8 +40,8 @@ export function SyncScreen(): ReactNode {
       <QueryView query={query}>
         {({ brokenLinks, queuedChanges }) => (
           <ScrollContent refreshControl={refreshControl}>
-            <SyncStatusCard />
             <NotSavedNotice />
+            <SyncStatusCard />
             <Section title={t('sync.needsAttention')} rowCount={brokenLinks.length}>
               {brokenLinks.slice(0, MAX_ROWS_PER_SECTION).map((link) => (
                 <BrokenLinkRow key={link.id} link={link} />
