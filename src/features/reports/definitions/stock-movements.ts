@@ -94,6 +94,7 @@ export const stockAdjustments: Report = {
 export const stockTransfers: Report = {
   id: 'stock-transfers',
   period: 'month',
+  storeFilter: 'allStores',
   itemFilter: 'optional',
   columns: [
     'date',
