@@ -5,13 +5,13 @@ import { hi } from 'date-fns/locale/hi'
 import type { Period } from '@/lib/date-ranges'
 import { countDaysBetween, INDIA_UTC_OFFSET_MS, toLocalDate, type BusinessDate } from '@/lib/dates'
 
-import { i18n, translate } from './translate'
+import { getLanguage, translate } from './translate'
 
 /** `pattern` uses date-fns tokens. The default gives `8 Jan 2027`. */
 export function formatDate(
   date: BusinessDate,
   pattern = 'd MMM yyyy',
-  language: string = i18n.language,
+  language = getLanguage(),
 ): string {
   return format(toLocalDate(date), pattern, { locale: language === 'hi' ? hi : enIN })
 }

@@ -6,6 +6,12 @@ import * as hi from './hi'
 export const LANGUAGES = ['en', 'hi'] as const
 export type Language = (typeof LANGUAGES)[number]
 
+/** Each language has its own name, so that its readers find it in any other language. */
+export const LANGUAGE_OPTIONS: readonly { value: Language; label: string }[] = [
+  { value: 'en', label: 'English' },
+  { value: 'hi', label: 'हिन्दी' },
+]
+
 type RemovePluralSuffix<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key
 type KeyPath<Messages> = {
   [Key in keyof Messages & string]: Messages[Key] extends string
@@ -28,5 +34,14 @@ void i18n.init({
   interpolation: { escapeValue: false },
 })
 
+export function getLanguage(): Language {
+  return i18n.language === 'hi' ? 'hi' : 'en'
+}
+
 /** Translates into the current language. Components use `useTranslate`, which re-renders. */
 export const translate: Translate = (key, values = {}) => i18n.t(key, values)
+
+/** The message in every language, to recognise text that the app wrote in another one. */
+export function listTranslations(key: TranslationKey, values: TranslationValues = {}): string[] {
+  return LANGUAGES.map((language) => i18n.getFixedT(language)(key, values))
+}

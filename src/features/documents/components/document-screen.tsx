@@ -19,6 +19,7 @@ import {
   ShareDocumentButton,
 } from '@/features/printing/components/document-buttons'
 import { DocumentPreview } from '@/features/printing/components/document-preview'
+import { InvoiceReminderCard } from '@/features/reminders/components/reminder-buttons'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { formatDate, formatDateTime } from '@/i18n/date-format'
 import { useTranslate } from '@/i18n/use-translate'
@@ -104,6 +105,7 @@ function DocumentView({
           />
         )}
         <BalanceCard detail={detail} />
+        {afterSave === undefined && <InvoiceReminderCard detail={detail} />}
         {detail.status === 'partlyConverted' && <PendingLines lines={detail.pendingLines} />}
         <DocumentPreview document={document} />
         {settlements.length + otherActions.length > 0 && (

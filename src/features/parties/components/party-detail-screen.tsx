@@ -13,6 +13,8 @@ import { SegmentedControl } from '@/components/ui/segmented-control'
 import type { Party } from '@/db/schema'
 import { usePermission, useWorkspace } from '@/features/businesses/components/use-workspace'
 import { useListEntries } from '@/features/managed-lists/components/use-list-entries'
+import { LastReminder } from '@/features/reminders/components/last-reminder'
+import { PartyReminderButton } from '@/features/reminders/components/reminder-buttons'
 import { useAction } from '@/hooks/use-action'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useServices } from '@/hooks/use-services'
@@ -80,7 +82,8 @@ function PartyDetail({ summary }: { summary: PartySummary }): ReactNode {
       )}
       {tab === 'unpaid' && <UnpaidBillsTab partyId={party.id} />}
       {tab === 'details' && <PartyDetailsTab party={party} groupName={groupName} />}
-      <Footer>
+      <Footer summary={summary.balancePaise > 0 && <LastReminder partyId={party.id} />}>
+        <PartyReminderButton summary={summary} />
         <PaymentButton summary={summary} />
       </Footer>
     </Screen>

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react'
 
 import { DataList } from '@/components/data/data-list'
-import { Badge } from '@/components/ui/badge'
 import type { DateCursor } from '@/db/date-paging'
-import { useToday, useWorkspace } from '@/features/businesses/components/use-workspace'
+import { useWorkspace } from '@/features/businesses/components/use-workspace'
 import { CreditNotice } from '@/features/payments/components/credit-notice'
+import { DueBadge } from '@/features/payments/components/due-badge'
 import { LedgerEntryRow } from '@/features/payments/components/ledger-entry-row'
 import { listUnpaidPage } from '@/features/payments/ledger-repository'
 import { usePagedQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
-import { countDaysBetween, type BusinessDate } from '@/lib/dates'
 import { formatMoneyShort } from '@/lib/number-format'
 
 export function UnpaidBillsTab({ partyId }: { partyId: string }): ReactNode {
@@ -31,19 +30,6 @@ export function UnpaidBillsTab({ partyId }: { partyId: string }): ReactNode {
         />
       )}
       empty={{ icon: 'checkmark-done', tone: 'inflow', title: t('parties.detail.noUnpaidTitle') }}
-    />
-  )
-}
-
-function DueBadge({ dueDate }: { dueDate: BusinessDate }): ReactNode {
-  const t = useTranslate()
-  const count = countDaysBetween(useToday(), dueDate)
-  if (count < 0)
-    return <Badge label={t('documents.badge.overdue', { count: -count })} tone="destructive" />
-  return (
-    <Badge
-      label={t(`documents.badge.${count === 0 ? 'dueToday' : 'dueIn'}`, { count })}
-      tone="outflow"
     />
   )
 }

@@ -10,6 +10,7 @@ import {
 } from '@/features/businesses/components/use-workspace'
 import { prepareStoreForBilling } from '@/features/numbering/number-reservation'
 import { ReceiptPrintingProvider } from '@/features/printing/components/receipt-printing'
+import { AlertEffects } from '@/features/reminders/components/alert-effects'
 import { useServices } from '@/hooks/use-services'
 
 export function WorkspaceLayout(): ReactNode {
@@ -37,6 +38,7 @@ function WorkspaceNavigator(): ReactNode {
           <Stack.Screen name="(drawer)" />
         </Stack>
       </ReceiptPrintingProvider>
+      <AlertEffects />
     </OverlayHost>
   )
 }

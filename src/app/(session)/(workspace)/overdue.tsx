@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { z } from 'zod'
+
+import { DueDateScreen } from '@/features/reminders/components/due-date-screen'
+import { OverdueScreen } from '@/features/reminders/components/overdue-screen'
+
+const parametersSchema = z.object({ dueDate: z.iso.date().optional().catch(undefined) })
+
+export default function OverdueRoute(): ReactNode {
+  const { dueDate } = parametersSchema.parse(useLocalSearchParams())
+  return dueDate ? <DueDateScreen dueDate={dueDate} /> : <OverdueScreen />
+}
