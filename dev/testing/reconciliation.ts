@@ -33,15 +33,20 @@ export interface ReportReader {
   getTotal(id: ReportId, column: ColumnKey, options?: ReportOptions): Promise<number>
 }
 
-export function describeRandomLedgers(defineTests: (reader: ReportReader) => void): void {
-  describe.each(SCENARIOS)(
+export const REGULAR_SCENARIOS = SCENARIOS.filter(
+  ({ registrationType }) => registrationType === 'regular',
+)
+
+export function describeRandomLedgers(
+  defineTests: (reader: ReportReader) => void,
+  scenarios = SCENARIOS,
+  createLedger = createRandomLedger,
+): void {
+  describe.each(scenarios)(
     'random ledger $seed',
     ({ seed, registrationType, range, storeIndexes }) => {
       let ledger: RandomLedger
-      beforeAll(
-        async () => void (ledger = await createRandomLedger(seed, registrationType)),
-        60_000,
-      )
+      beforeAll(async () => void (ledger = await createLedger(seed, registrationType)), 60_000)
 
       const getStoreIds = (): string[] => storeIndexes.map((index) => ledger.stores[index].storeId)
       const loadTable = (id: ReportId, options?: ReportOptions) =>

@@ -1,6 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm'
 import { beforeAll, describe, expect, test } from 'vitest'
 
+import { createTestInvoice } from '@dev/testing/factories'
+import { createLinkedDocument } from '@dev/testing/linked-documents'
 import { createReportLedger, type ReportLedger } from '@dev/testing/report-ledger'
 import { buildTestRequest, runReport } from '@dev/testing/report-runner'
 import { createTestContext, type TestContext } from '@dev/testing/test-context'
@@ -18,6 +20,10 @@ let ledger: ReportLedger
 let emptyContext: TestContext
 beforeAll(async () => {
   ledger = await createReportLedger()
+  // GSTR-1 lists a large inter-state sale and its return in sections of their own.
+  const largeSale = { item: ledger.kettle, quantityMilli: 100_000, placeOfSupply: '24' }
+  const invoice = await createTestInvoice(ledger.main, largeSale)
+  await createLinkedDocument(ledger.main, invoice, 'sales_return')
   // By then a customer has been inactive for the longest option.
   ledger.main.setDate('2027-03-01')
   emptyContext = await createTestContext()

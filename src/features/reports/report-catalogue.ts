@@ -1,4 +1,7 @@
 import type { IconName } from '@/components/ui/icon'
+import * as filing from '@/features/gst-returns/definitions/filing-reports'
+import * as gstr1 from '@/features/gst-returns/definitions/gstr1-reports'
+import * as tax from '@/features/gst-returns/definitions/tax-reports'
 import type * as messages from '@/i18n/en'
 import { translate } from '@/i18n/translate'
 import type { Tone } from '@/theme/tokens'
@@ -74,6 +77,25 @@ export const REPORT_GROUPS: readonly ReportGroup[] = [
       partyAccounts.partyGroupSummary,
       ...customers.inactiveCustomers,
       customers.customerPaymentSpeed,
+    ],
+  },
+  {
+    id: 'gst',
+    icon: 'document-text-outline',
+    tone: 'outflow',
+    reports: [
+      gstr1.gstr1Summary,
+      gstr1.gstr1B2b,
+      gstr1.gstr1B2cLarge,
+      gstr1.gstr1B2cSmall,
+      gstr1.gstr1CreditNotes,
+      gstr1.untaxedSales,
+      filing.hsnSummary,
+      filing.documentsIssued,
+      tax.gstr3bSummary,
+      tax.inputTaxRegister,
+      tax.gstByRate,
+      filing.gstDataErrors,
     ],
   },
   {

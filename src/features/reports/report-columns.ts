@@ -1,5 +1,6 @@
 /** How each column is formatted. A key means the same in every report, and names its label. */
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
+import { formatState } from '@/features/gst/states'
 import { getUnitLabel } from '@/features/items/units'
 import { formatTransferNumber } from '@/features/stock/transfer-number'
 import { i18n, translate, type TranslationKey } from '@/i18n/translate'
@@ -19,6 +20,10 @@ const PERCENT: ColumnFormat = { kind: 'percent', showsZero: true }
 
 function defineCodeColumn(getKey: (code: string) => string): ColumnFormat {
   return { ...TEXT, formatCode: (code) => translate(getKey(code) as TranslationKey) }
+}
+
+function defineFlagColumn(trueKey: TranslationKey, falseKey: TranslationKey): ColumnFormat {
+  return defineCodeColumn((flag) => (flag === '1' ? trueKey : falseKey))
 }
 
 function getEntryTypeKey(type: string): string {
@@ -233,4 +238,36 @@ export const COLUMN_FORMATS: Record<ColumnKey, ColumnFormat> = {
   returnBps: PERCENT,
   shareBps: PERCENT,
   taxRateBps: PERCENT,
+
+  // GST returns.
+  description: TEXT,
+  filingProblem: defineCodeColumn((problem) => `gstReports.problems.${problem}`),
+  firstNumber: TEXT,
+  gstin: TEXT,
+  hsnSac: { ...TEXT, nullKey: 'gstReports.missingHsn' },
+  isInterState: defineFlagColumn('gstReports.states.other', 'gstReports.states.same'),
+  isRegistered: defineFlagColumn('gstReports.buyers.registered', 'gstReports.buyers.unregistered'),
+  lastNumber: TEXT,
+  numberRange: TEXT,
+  placeOfSupply: { ...TEXT, formatCode: formatState },
+  returnLine: defineCodeColumn((line) => `gstReports.lines.${line}`),
+  returnSection: defineCodeColumn((section) => `gstReports.sections.${section}`),
+  series: TEXT,
+  supplierBillDate: DATE,
+  unitCode: TEXT,
+  untaxedKind: defineCodeColumn((kind) => `gstReports.untaxedKinds.${kind}`),
+  billValuePaise: AMOUNT,
+  cashTaxPaise: AMOUNT,
+  cgstPaise: AMOUNT,
+  expenseTaxPaise: AMOUNT,
+  igstPaise: AMOUNT,
+  inputCreditPaise: AMOUNT,
+  outputTaxPaise: AMOUNT,
+  purchaseTaxPaise: AMOUNT,
+  purchaseTaxablePaise: AMOUNT,
+  remainingCreditPaise: AMOUNT,
+  sgstPaise: AMOUNT,
+  cancelledCount: COUNT,
+  documentCount: { kind: 'count' },
+  issuedCount: COUNT,
 }

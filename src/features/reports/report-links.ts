@@ -63,9 +63,10 @@ export function getRowLink(
   row: ReportRow,
 ): string | null {
   if (row.recordType && row.recordId) return `${RECORD_ROUTES[row.recordType]}/${row.recordId}`
-  if (!report.drillDownId) return null
+  const drillDownId = (row.drillDownId as ReportId | undefined) ?? report.drillDownId
+  if (!drillDownId) return null
   const period = row.date
     ? intersectRanges(getRowRange(String(row.date)), parameters.range)
     : filters.period
-  return buildLink(report.drillDownId, period, String(row.storeId ?? getStoreChoice(filters)))
+  return buildLink(drillDownId, period, String(row.storeId ?? getStoreChoice(filters)))
 }

@@ -26,10 +26,11 @@ export interface ReportSummary {
 }
 
 function listSummedKeys(request: ReportRequest): string[] {
-  const { headline, chart, hasCosts } = request.report
+  const { headline, chart, statement = [], hasCosts } = request.report
   const summedColumns = listColumns(request).filter((column) => column.isSummed)
   return uniq([
     ...headline,
+    ...statement.map(({ column }) => column),
     ...(chart?.kind === 'columnShares' ? chart.columns : []),
     ...summedColumns.map(({ key }) => key),
     ...(hasCosts ? COST_KEYS : []),
@@ -55,7 +56,7 @@ async function buildFromClause(context: ServiceContext, request: ReportRequest):
   const { party, item } = parameters
   const query =
     'buildQuery' in report
-      ? report.buildQuery(parameters)
+      ? await report.buildQuery(parameters, context)
       : selectValues(request, await report.loadRows(context, parameters))
   const condition = and(
     report.partyFilter === 'optional' && party ? sql`partyId = ${party.id}` : undefined,

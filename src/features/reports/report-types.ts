@@ -96,6 +96,8 @@ export type ProgressCallback = (fraction: number) => Promise<void>
 export interface ShareAction {
   labelKey: TranslationKey
   icon: IconName
+  /** The user must accept any of these before the content is created. */
+  listWarnings?(context: ServiceContext, request: ReportRequest): Promise<string[]>
   /** A `PrintPage` is shared as a PDF. */
   createContent(
     context: ServiceContext,
@@ -127,7 +129,14 @@ interface ReportPresentation {
   hasCosts?: boolean
   /** Rows carry a running balance, which another order would make meaningless. */
   hasFixedOrder?: boolean
-  /** Rows that have no record open this report, narrowed to their `date` or `storeId`. */
+  /** A caveat about the figures, shown on the screen and in shared files. */
+  noticeKey?: TranslationKey
+  /** Replaces the empty state of a report in which no rows is the good outcome. */
+  allClearKey?: TranslationKey
+  /**
+   * Rows that have no record open this report, or the one in their own `drillDownId`, narrowed to
+   * their `date` or `storeId`.
+   */
   drillDownId?: ReportId
   /** Offered after PDF and Excel. */
   extraShareActions?: readonly ShareAction[]
@@ -136,7 +145,7 @@ interface ReportPresentation {
 }
 
 type RowSource =
-  | { buildQuery(parameters: ReportParameters): SQL }
+  | { buildQuery(parameters: ReportParameters, context: ServiceContext): SQL | Promise<SQL> }
   /** For a report computed in TypeScript. Each row also gets its `rowIndex`. */
   | { loadRows(context: ServiceContext, parameters: ReportParameters): Promise<ReportRow[]> }
 

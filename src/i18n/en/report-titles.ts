@@ -211,4 +211,53 @@ export const reportTitles = {
     title: 'All payments',
     question: 'Can I find this UPI or cheque entry?',
   },
+
+  'gstr1-summary': {
+    title: 'GSTR-1 at a glance',
+    question: 'What goes in each section?',
+  },
+  'gstr1-b2b': {
+    title: 'Bills to GST customers',
+    question: 'Which invoices will buyers claim credit on?',
+  },
+  'gstr1-b2c-large': {
+    title: 'Big bills to other states',
+    question: 'Which inter-state bills without a GSTIN exceed ₹1 lakh?',
+  },
+  'gstr1-b2c-small': {
+    title: 'Counter sales for GST',
+    question: 'What are my other retail sales, after returns?',
+  },
+  'gstr1-credit-notes': {
+    title: 'Credit notes to declare',
+    question: 'Which notes must be listed singly?',
+  },
+  'untaxed-sales': {
+    title: 'Sales with no GST',
+    question: 'What did I sell at 0% or on non-GST bills?',
+  },
+  'hsn-summary': {
+    title: 'Sales by HSN',
+    question: 'What goes in the HSN table?',
+  },
+  'documents-issued': {
+    title: 'Bill numbers used',
+    question: 'Which numbers were issued or cancelled?',
+  },
+  'gstr3b-summary': {
+    title: 'GST to pay',
+    question: 'GSTR-3B: what do my books say I owe?',
+  },
+  'input-tax-register': {
+    title: 'GST I paid on purchases',
+    question: 'What should my accountant match with GSTR-2B?',
+  },
+  'gst-by-rate': {
+    title: 'GST by rate',
+    question: 'What did I collect and pay at each rate?',
+  },
+  'gst-data-errors': {
+    title: 'Fix before filing',
+    question: 'Which bills have a mistake, or changed after the lock?',
+  },
 }

@@ -66,6 +66,7 @@ export const reports = {
   share: {
     pdf: 'PDF',
     excel: 'Excel',
+    warningTitle: 'Share it anyway?',
     preparing: 'Preparing the file',
     tooLongForPdf: 'A PDF holds up to {{limit}} rows. Share it as Excel, or choose fewer dates.',
     tooLongForExcel: 'One file holds up to {{limit}} rows. Choose fewer dates or one store.',

@@ -213,4 +213,53 @@ export const reportTitles: typeof en.reportTitles = {
     title: 'सारे पेमेंट',
     question: 'यह UPI या चेक की एंट्री कहाँ है?',
   },
+
+  'gstr1-summary': {
+    title: 'GSTR-1 एक नज़र में',
+    question: 'किस हिस्से में क्या जाएगा?',
+  },
+  'gstr1-b2b': {
+    title: 'GST ग्राहकों के बिल',
+    question: 'ग्राहक किन बिलों पर क्रेडिट लेंगे?',
+  },
+  'gstr1-b2c-large': {
+    title: 'दूसरे राज्यों के बड़े बिल',
+    question: 'बिना GSTIN के कौन से बिल ₹1 लाख से ऊपर हैं?',
+  },
+  'gstr1-b2c-small': {
+    title: 'GST के लिए काउंटर की बिक्री',
+    question: 'वापसी घटाकर बाकी खुदरा बिक्री कितनी है?',
+  },
+  'gstr1-credit-notes': {
+    title: 'रिटर्न में जाने वाले क्रेडिट नोट',
+    question: 'कौन से नोट अलग-अलग दिखाने हैं?',
+  },
+  'untaxed-sales': {
+    title: 'बिना GST की बिक्री',
+    question: '0% पर या बिना GST के बिल पर क्या बेचा?',
+  },
+  'hsn-summary': {
+    title: 'HSN के हिसाब से बिक्री',
+    question: 'HSN टेबल में क्या जाएगा?',
+  },
+  'documents-issued': {
+    title: 'इस्तेमाल हुए बिल नंबर',
+    question: 'कौन से नंबर कटे और कौन से रद्द हुए?',
+  },
+  'gstr3b-summary': {
+    title: 'कितना GST भरना है',
+    question: 'GSTR-3B: मेरे हिसाब से कितना टैक्स बनता है?',
+  },
+  'input-tax-register': {
+    title: 'खरीद पर दिया GST',
+    question: 'अकाउंटेंट को GSTR-2B से क्या मिलाना है?',
+  },
+  'gst-by-rate': {
+    title: 'दर के हिसाब से GST',
+    question: 'हर दर पर कितना लिया और कितना दिया?',
+  },
+  'gst-data-errors': {
+    title: 'फाइलिंग से पहले ठीक करें',
+    question: 'किन बिलों में गलती है, या कौन से लॉक के बाद बदले?',
+  },
 }

@@ -68,6 +68,7 @@ export const reports: typeof en.reports = {
   share: {
     pdf: 'PDF',
     excel: 'Excel',
+    warningTitle: 'फिर भी शेयर करें?',
     preparing: 'फ़ाइल बन रही है',
     tooLongForPdf: 'PDF में {{limit}} लाइनें तक आती हैं। Excel भेजें, या कम तारीखें चुनें।',
     tooLongForExcel: 'एक फ़ाइल में {{limit}} लाइनें तक आती हैं। कम तारीखें या एक दुकान चुनें।',

@@ -12,6 +12,7 @@ import { Chip, ChipRow } from '@/components/ui/chip'
 import { IconButton } from '@/components/ui/icon-button'
 import { IconTile } from '@/components/ui/icon-tile'
 import { useServiceContext } from '@/features/businesses/components/use-workspace'
+import { FilingLink } from '@/features/gst-returns/components/filing-link'
 import { useAction } from '@/hooks/use-action'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
@@ -100,6 +101,7 @@ export function CatalogueScreen(): ReactNode {
                 />
               ))}
             </ChipRow>
+            {(groupId ?? 'gst') === 'gst' && <FilingLink searchText={searchText} />}
           </>
         }
         empty={{ icon: 'bar-chart-outline', title: t('reports.empty.title') }}

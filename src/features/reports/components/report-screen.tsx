@@ -116,6 +116,13 @@ function buildEmptyState(
       action: { label: translate(labelKey), onPress: () => openPicker(missingKind) },
     }
   }
+  if (report.allClearKey) {
+    return {
+      icon: 'checkmark-circle-outline',
+      tone: 'inflow',
+      title: translate(report.allClearKey),
+    }
+  }
   const state = { icon: 'bar-chart-outline', title: translate('reports.empty.title') } as const
   const hasRange =
     report.period !== 'asOf' && report.period !== 'none' && filters.period !== 'allTime'

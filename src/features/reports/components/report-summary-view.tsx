@@ -34,6 +34,9 @@ export function ReportSummaryView({ state, summary }: SummaryProps): ReactNode {
     <>
       <HeadlineCard report={report} summary={summary} />
       <CostNotice state={state} summary={summary} />
+      {report.noticeKey && (
+        <Notice tone="neutral" icon="information-circle-outline" message={t(report.noticeKey)} />
+      )}
       {report.statement && (
         <StatementCard lines={report.statement} totals={totals} filters={filters} />
       )}

@@ -79,7 +79,7 @@ function renderSummary({ statement }: Report, table: ReportTable): Html {
       <p class="muted">${table.filters}</p>
     </header>
     <div class="figures">${figures}</div>
-    ${table.costNotice && html`<p class="notice">${table.costNotice}</p>`}
+    ${table.notice && html`<p class="notice">${table.notice}</p>`}
     ${
       statementRows &&
       html`<table class="statement">

@@ -43,12 +43,12 @@ export async function buildReportSheet(
   table: ReportTable,
   reportProgress?: ProgressCallback,
 ): Promise<WorkbookSheet> {
-  const { title, businessName, filters, costNotice, columns } = table
+  const { title, businessName, filters, notice, columns } = table
   const convertRow = (row: ReportRow): WorkbookCell[] =>
     columns.map((column) => convertCell(column, row))
   return {
     name: title,
-    titleLines: [`${title} · ${businessName}`, filters, costNotice ?? ''],
+    titleLines: [`${title} · ${businessName}`, filters, notice ?? ''],
     columns: columns.map(({ label, kind }) => ({
       header: kind === 'percent' ? `${label} %` : label,
       format: CELL_FORMATS[kind].format,

@@ -20,8 +20,8 @@ export interface ReportTable {
   period: string
   /** The period, stores, party, item and option, on one line. */
   filters: string
-  /** Set when some costs are estimated or missing. */
-  costNotice: string | null
+  /** The report's caveat, or that some costs are estimated or missing. */
+  notice: string | null
   headline: ReportColumn[]
   columns: ReportColumn[]
   rows: ReportRow[]
@@ -62,12 +62,16 @@ export async function loadReportTable(
   const rows = await listReportRows(context, request, maxRowCount)
   const business = await requireRecord(context.reportDatabase, 'business', context.businessId)
   const costStatus = getCostStatus(totals)
+  const noticeKey =
+    costStatus === 'actual'
+      ? request.report.noticeKey
+      : (`reports.costNotice.${costStatus}` as const)
   return {
     title: translate(`reportTitles.${request.report.id}.title`),
     businessName: business.name,
     period: describePeriod(request),
     filters: describeFilters(request),
-    costNotice: costStatus === 'actual' ? null : translate(`reports.costNotice.${costStatus}`),
+    notice: noticeKey ? translate(noticeKey) : null,
     headline: request.report.headline.map(getColumn),
     columns: listColumns(request).filter(
       ({ key, isOptional }) => !isOptional || rows.some((row) => row[key] !== 0),

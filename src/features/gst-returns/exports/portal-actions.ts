@@ -1,0 +1,69 @@
+import type { Business } from '@/db/schema'
+import { requirePermission } from '@/features/businesses/permissions'
+import type { ServiceContext } from '@/features/businesses/service-context'
+import type { ShareAction } from '@/features/reports/report-types'
+import type { ReportScope } from '@/features/reports/sources/report-sql'
+import { requireRecord } from '@/features/sync/record-repository'
+import type { TranslationKey } from '@/i18n/translate'
+import { buildFileName } from '@/lib/file-names'
+import { RuleError } from '@/lib/rule-error'
+import { createWorkbookFile } from '@/lib/workbook'
+
+import { coversWholeBusiness } from '../business-stores'
+import { loadGstr1, type Gstr1 } from '../gstr1'
+import { isReturnPeriod } from '../return-periods'
+import { listExportWarnings } from './export-warnings'
+import { formatFilingPeriod, serializeGstr1 } from './portal-json'
+import { buildPortalSheets } from './portal-workbook'
+
+/** Why `scope` cannot be filed as a GSTR-1, or null if it can. */
+export async function findPortalRefusal(
+  context: ServiceContext,
+  business: Business,
+  scope: ReportScope,
+): Promise<TranslationKey | null> {
+  if (business.registrationType !== 'regular') return 'gstReports.errors.notRegular'
+  if (business.gstin === null) return 'gstReports.errors.noGstin'
+  if (!(await coversWholeBusiness(context, scope.storeIds))) return 'gstReports.errors.allStores'
+  return isReturnPeriod(scope.range) ? null : 'gstReports.errors.wholePeriod'
+}
+
+async function loadPortalReturn(
+  context: ServiceContext,
+  scope: ReportScope,
+): Promise<{ title: string; gstin: string; gstr1: Gstr1 }> {
+  requirePermission(context.membership, 'view_reports')
+  const business = await requireRecord(context.database, 'business', context.businessId)
+  const refusalKey = await findPortalRefusal(context, business, scope)
+  if (refusalKey) throw new RuleError(refusalKey)
+  // The transaction keeps a sync from changing the books between one section and the next.
+  const gstr1 = await context.database.runTransaction((transaction) =>
+    loadGstr1(transaction, scope),
+  )
+  const gstin = business.gstin!
+  return { title: `GSTR1 ${gstin} ${formatFilingPeriod(gstr1)}`, gstin, gstr1 }
+}
+
+export const PORTAL_JSON_ACTION: ShareAction = {
+  labelKey: 'gstReports.share.portalJson',
+  icon: 'cloud-upload-outline',
+  listWarnings: listExportWarnings,
+  async createContent(context, { parameters }) {
+    const { title, gstin, gstr1 } = await loadPortalReturn(context, parameters)
+    return {
+      fileName: buildFileName(title, 'json'),
+      mimeType: 'application/json',
+      bytes: new TextEncoder().encode(serializeGstr1(gstin, gstr1)),
+    }
+  },
+}
+
+export const PORTAL_WORKBOOK_ACTION: ShareAction = {
+  labelKey: 'gstReports.share.portalWorkbook',
+  icon: 'grid-outline',
+  listWarnings: listExportWarnings,
+  async createContent(context, { parameters }) {
+    const { title, gstin, gstr1 } = await loadPortalReturn(context, parameters)
+    return createWorkbookFile(title, buildPortalSheets(gstin, gstr1))
+  },
+}
