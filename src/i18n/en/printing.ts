@@ -4,7 +4,6 @@ export const printing = {
     taxInvoice: 'Tax Invoice',
     billOfSupply: 'Bill of Supply',
   },
-  compositionDeclaration: 'Composition taxable person, not eligible to collect tax on supplies',
   copy: {
     originalForRecipient: 'Original for recipient',
     originalForConsignee: 'Original for consignee',

@@ -6,7 +6,6 @@ export const printing: typeof en.printing = {
     taxInvoice: 'टैक्स इनवॉइस',
     billOfSupply: 'बिल ऑफ़ सप्लाई',
   },
-  compositionDeclaration: 'Composition taxable person, not eligible to collect tax on supplies',
   copy: {
     originalForRecipient: 'ओरिजिनल: ग्राहक के लिए',
     originalForConsignee: 'ओरिजिनल: माल पाने वाले के लिए',

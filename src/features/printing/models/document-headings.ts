@@ -2,6 +2,10 @@
 import type { TradeDocument } from '@/db/schema'
 import { translate } from '@/i18n/translate'
 
+/** Rule 5(1)(f) prescribes these words, so they are not translated. */
+const COMPOSITION_DECLARATION =
+  'Composition taxable person, not eligible to collect tax on supplies'
+
 function isBillOfSupply(document: TradeDocument): boolean {
   return document.type === 'invoice' && document.businessRegistrationType === 'composition'
 }
@@ -13,9 +17,8 @@ export function getDocumentTitle(document: TradeDocument): string {
   return translate(`common.documentType.${document.type}`)
 }
 
-/** Rule 5(1)(f). */
 export function getDeclaration(document: TradeDocument): string | null {
-  return isBillOfSupply(document) ? translate('printing.compositionDeclaration') : null
+  return isBillOfSupply(document) ? COMPOSITION_DECLARATION : null
 }
 
 /** Rule 48 asks for three copies of an invoice for goods and two for services; Rule 55, for a challan. */
