@@ -45,6 +45,7 @@ import {
   expectPartyRefused,
   recordDocumentPayment,
 } from './support/party-steps'
+import { getLockScreen, sendToBackground, turnOnAppLock } from './support/settings-steps'
 
 const itemName = 'Steel Kettle'
 const partyName = 'Sharma Traders'
@@ -52,6 +53,10 @@ const partyName = 'Sharma Traders'
 async function openShop(page: Page, shop: Shop) {
   await shop.context.syncNow()
   await signIn(page, shop.email)
+}
+
+function getPrintedTotal(page: Page, label: string) {
+  return getDocumentPreview(page).locator(`dt:text-is("${label}") + dd`)
 }
 
 function getPrintedRow(page: Page, text: RegExp) {
@@ -91,9 +96,9 @@ test('check 2: an invoice within the state has CGST 90, SGST 90 and total 1,180'
   await expectFigure(page, 'CGST', '₹90.00')
   await saveBill(page)
 
-  await expect(getPrintedRow(page, /^CGST 90\.00$/)).toBeVisible()
-  await expect(getPrintedRow(page, /^SGST 90\.00$/)).toBeVisible()
-  await expect(getPrintedRow(page, /^Total ₹1,180\.00$/)).toBeVisible()
+  await expect(getPrintedTotal(page, 'CGST')).toHaveText('90.00')
+  await expect(getPrintedTotal(page, 'SGST')).toHaveText('90.00')
+  await expect(getPrintedTotal(page, 'Total')).toHaveText('₹1,180.00')
 })
 
 test('check 3: an invoice to another state has IGST 180', async ({ page, shop }) => {
@@ -104,8 +109,8 @@ test('check 3: an invoice to another state has IGST 180', async ({ page, shop })
 
   await createSale(page, { itemName, partyName })
 
-  await expect(getPrintedRow(page, /^IGST 180\.00$/)).toBeVisible()
-  await expect(getPrintedRow(page, /^CGST/)).toHaveCount(0)
+  await expect(getPrintedTotal(page, 'IGST')).toHaveText('180.00')
+  await expect(getPrintedTotal(page, 'CGST')).toHaveCount(0)
 })
 
 test('check 4: selling 3 of 10 leaves 7, and the ledger shows −3', async ({ page, shop }) => {
@@ -236,4 +241,16 @@ test('check 11: a scan adds quantity 1, and a second scan raises it to 2', async
 
   await presentBarcode(page, barcode)
   await expectLineQuantity(page, itemName, '2')
+})
+
+test('check 12: with the app lock on, the PIN screen appears after 40 s in the background', async ({
+  page,
+  shop,
+}) => {
+  await signIn(page, shop.email)
+  await turnOnAppLock(page, '4829')
+
+  await sendToBackground(page, 40_000)
+
+  await expect(getLockScreen(page).getByRole('heading', { name: 'Enter your PIN' })).toBeVisible()
 })
