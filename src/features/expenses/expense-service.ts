@@ -7,6 +7,7 @@ import type { ServiceContext } from '@/features/businesses/service-context'
 import { getGstinStateCode } from '@/features/gst/gstin'
 import { calculateTaxAmounts, type TaxAmounts } from '@/features/gst/tax-amounts'
 import { commitChange } from '@/features/sync/change-service'
+import { pickChangedFields } from '@/features/sync/patches'
 import { requireRecord } from '@/features/sync/record-repository'
 import type { RecordFields } from '@/features/sync/records'
 import { RuleError } from '@/lib/rule-error'
@@ -63,18 +64,27 @@ export async function createExpense(context: ServiceContext, input: ExpenseInput
   return expenseId
 }
 
-/** The expense stays in the store where it was recorded. */
+/**
+ * Writes only what differs from `snapshot`, the expense as its editor first showed it, or else from
+ * the stored one. The expense stays in the store where it was recorded.
+ */
 export async function updateExpense(
   context: ServiceContext,
   expenseId: string,
   input: ExpenseInput,
+  snapshot?: Expense,
 ): Promise<void> {
   requirePermission(context.membership, 'manage_expenses')
   await commitChange(context, async (change) => {
     const stored = await requireExpense(change.transaction, context.businessId, expenseId)
     await requireUnlockedDates(change.transaction, context.businessId, [stored.date, input.date])
     const business = await requireRecord(change.transaction, 'business', context.businessId)
-    change.updateRecord('expense', expenseId, buildExpenseFields(business, input))
+    const fields = buildExpenseFields(business, input)
+    change.updateRecord(
+      'expense',
+      expenseId,
+      pickChangedFields('expense', snapshot ?? stored, fields),
+    )
   })
 }
 

@@ -1,9 +1,10 @@
 /** Loads and saves the item editor's form. */
-import { isEqual, omit, pickBy } from 'es-toolkit'
+import { isEqual, omit } from 'es-toolkit'
 
 import type { Item } from '@/db/schema'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { loadOpeningStock } from '@/features/stock/opening-stock'
+import { pickChangedFields } from '@/features/sync/patches'
 
 import type { ItemFormOutput } from './item-form'
 import { requireItem } from './item-repository'
@@ -45,7 +46,7 @@ export async function saveItemForm(
     await createItem(context, fields, Object.fromEntries(quantities))
     return
   }
-  const changedFields = pickBy(fields, (value, key) => value !== item[key])
+  const changedFields = pickChangedFields('item', item, fields)
   const changedOpenings = openings
     .filter((opening, index) => !isEqual(opening, snapshot.openings[index]))
     .map((opening) => ({

@@ -44,6 +44,7 @@ export const partyFormSchema = z
   }))
 
 export type PartyFormValues = z.input<typeof partyFormSchema>
+export type PartyFormOutput = z.output<typeof partyFormSchema>
 
 export function buildPartyFormValues(input: NewParty, openingBalancePaise = 0): PartyFormValues {
   const party = { ...DEFAULT_PARTY_FIELDS, ...input }

@@ -1,31 +1,38 @@
 import { isEqual, pick } from 'es-toolkit'
 
 import { SERVER_RULES } from '@/api/generated/server-rules'
-import type { RecordPatch } from '@/db/schema'
+import type { RecordPatch, RecordType } from '@/db/schema'
 
 import type { QueuedPatch } from './outbox-repository'
 import type { LocalRecord, RecordKey } from './records'
 
 type FieldValues = Record<string, unknown>
 
-/** Keeps the `values` that differ from `current`, with their whole field groups; null if none. */
+/**
+ * Keeps the `values` that differ from `base`, with the rest of their field groups. An edit form
+ * passes the record as it was on opening, so that it does not undo an edit that synced in since.
+ */
+export function pickChangedFields<Values extends object>(
+  recordType: RecordType,
+  base: NoInfer<Values>,
+  values: Values,
+): Partial<Values> {
+  const groups: readonly (readonly string[])[] = SERVER_RULES.fieldGroups[recordType]
+  const fieldNames = Object.entries(values)
+    .filter(([name, value]) => value !== undefined && !isEqual(value, base[name as keyof Values]))
+    .flatMap(([name]) => groups.find((group) => group.includes(name)) ?? [name])
+  return pick(values, fieldNames as (keyof Values)[])
+}
+
+/** Returns null when none of `values` differs from `current`. */
 export function createUpdatePatch(
   { recordType, id }: RecordKey,
   current: LocalRecord,
   values: FieldValues,
 ): RecordPatch | null {
-  const currentValues: FieldValues = { ...current }
-  const groups: readonly (readonly string[])[] = SERVER_RULES.fieldGroups[recordType]
-  const fieldNames = Object.keys(values)
-    .filter((name) => values[name] !== undefined && !isEqual(values[name], currentValues[name]))
-    .flatMap((name) => groups.find((group) => group.includes(name)) ?? [name])
-  if (fieldNames.length === 0) return null
-  return {
-    recordType,
-    id,
-    isCreation: false,
-    values: pick({ ...currentValues, ...values }, fieldNames),
-  }
+  const changedFields = pickChangedFields(recordType, current, { ...current, ...values })
+  if (Object.keys(changedFields).length === 0) return null
+  return { recordType, id, isCreation: false, values: changedFields }
 }
 
 /** An update to a record that does not exist has no effect, and a cancellation is never undone. */

@@ -1,4 +1,3 @@
-import { pickBy } from 'es-toolkit'
 import { router } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 
@@ -11,6 +10,7 @@ import { SectionTitle } from '@/components/ui/section-title'
 import type { Business } from '@/db/schema'
 import { confirmGstin } from '@/features/gst/components/confirm-gstin'
 import { ImageField } from '@/features/images/components/image-field'
+import { pickChangedFields } from '@/features/sync/patches'
 import { useFeedback } from '@/hooks/use-feedback'
 import { useTranslate } from '@/i18n/use-translate'
 
@@ -40,10 +40,8 @@ function BusinessProfileForm({ business }: { business: Business }): ReactNode {
     schema: businessFormSchema,
     defaultValues: createBusinessFormInput(business),
     async onSubmit(values) {
-      // An untouched field must not undo an edit that synced in while the form was open.
-      const changedFields = pickBy(values, (value, key) => value !== business[key])
-      if (!(await confirmGstin(changedFields.gstin ?? null))) return false
-      await updateBusiness(context, changedFields)
+      if (values.gstin !== business.gstin && !(await confirmGstin(values.gstin))) return false
+      await updateBusiness(context, pickChangedFields('business', business, values))
       showSuccess(t('businesses.saved'))
       navigateBack()
     },

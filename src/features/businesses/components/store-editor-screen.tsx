@@ -7,6 +7,7 @@ import { useSchemaForm } from '@/components/form/use-schema-form'
 import { navigateBack } from '@/components/layout/navigation'
 import { Card } from '@/components/ui/card'
 import type { Store } from '@/db/schema'
+import { pickChangedFields } from '@/features/sync/patches'
 import { useFeedback } from '@/hooks/use-feedback'
 import { useTranslate } from '@/i18n/use-translate'
 import { allowBlank, longTextSchema, shortTextSchema } from '@/lib/field-schemas'
@@ -22,17 +23,18 @@ export function EditStoreScreen({ storeId }: { storeId: string }): ReactNode {
 }
 
 /** Creates a store when `store` is omitted. */
-export function StoreEditorScreen({ store }: { store?: Store }): ReactNode {
+export function StoreEditorScreen(props: { store?: Store }): ReactNode {
   const t = useTranslate()
   const context = useServiceContext()
   const { business } = useWorkspace()
   const { showSuccess } = useFeedback()
+  const [store] = useState(props.store)
   const [newStoreId] = useState(context.generateId)
   const form = useSchemaForm({
     schema: storeFormSchema,
     defaultValues: { name: store?.name ?? '', address: store?.address ?? '' },
     async onSubmit(values) {
-      if (store) await updateStore(context, store.id, values)
+      if (store) await updateStore(context, store.id, pickChangedFields('store', store, values))
       else await createStore(context, business.id, { ...values, id: newStoreId })
       showSuccess(t('businesses.stores.saved'))
       navigateBack()

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 
 import { QueryView } from '@/components/data/query-view'
 import { FormScreen } from '@/components/form/form-screen'
@@ -46,18 +46,19 @@ export function EditExpenseScreen({ expenseId }: { expenseId: string }): ReactNo
   )
 }
 
-function ExpenseEditor({ expense }: { expense: Expense | null }): ReactNode {
+function ExpenseEditor(props: { expense: Expense | null }): ReactNode {
   const t = useTranslate()
   const context = useServiceContext()
   const { stores } = useWorkspace()
   const { showSuccess } = useFeedback()
+  const [expense] = useState(props.expense)
   const storeId = expense?.storeId ?? context.storeId
   const form = useSchemaForm({
     schema: expenseFormSchema,
     defaultValues: buildExpenseFormValues(expense, useToday()),
     async onSubmit(input) {
       if (!(await confirmGstin(input.gst?.supplierGstin ?? null))) return false
-      if (expense) await updateExpense(context, expense.id, input)
+      if (expense) await updateExpense(context, expense.id, input, expense)
       else await createExpense(context, input)
       showSuccess(t('expenses.editor.saved'))
       navigateBack()

@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { QueryView } from '@/components/data/query-view'
@@ -23,61 +23,46 @@ import { useTranslate } from '@/i18n/use-translate'
 import { spacing } from '@/theme/tokens'
 
 import { getUsualSide } from '../balance-side'
-import { getOpeningBalance } from '../opening-balance-service'
-import {
-  buildPartyFormValues,
-  PARTY_TYPES,
-  partyFormSchema,
-  type PartyFormValues,
-} from '../party-form'
-import { requirePartySummary } from '../party-repository'
-import { createParty, updateParty } from '../party-service'
+import { loadPartySnapshot, savePartyEdits, type PartySnapshot } from '../party-editing'
+import { buildPartyFormValues, PARTY_TYPES, partyFormSchema } from '../party-form'
+import { createParty } from '../party-service'
 import { OpeningBalanceCard } from './opening-balance-card'
 import { PartyIdentityFields } from './party-identity-fields'
 
 export function NewPartyScreen(): ReactNode {
-  const { stateCode } = useWorkspace().business
-  return <PartyEditor defaultValues={buildPartyFormValues({ name: '', stateCode })} />
+  return <PartyEditor snapshot={null} />
 }
 
 export function EditPartyScreen({ partyId }: { partyId: string }): ReactNode {
   const t = useTranslate()
-  const query = useLocalQuery(['partyFormValues', partyId], async (context) => {
-    const { party } = await requirePartySummary(context, partyId, [context.storeId])
-    return buildPartyFormValues(party, await getOpeningBalance(context, partyId))
-  })
+  const query = useLocalQuery(['partySnapshot', partyId], (context) =>
+    loadPartySnapshot(context, partyId),
+  )
   return (
     <QueryView query={query} screenTitle={t('parties.editor.editTitle')}>
-      {(values) => <PartyEditor partyId={partyId} defaultValues={values} />}
+      {(snapshot) => <PartyEditor snapshot={snapshot} />}
     </QueryView>
   )
 }
 
-interface PartyEditorProps {
-  partyId?: string
-  defaultValues: PartyFormValues
-}
-
-function PartyEditor({ partyId, defaultValues }: PartyEditorProps): ReactNode {
+function PartyEditor(props: { snapshot: PartySnapshot | null }): ReactNode {
   const t = useTranslate()
   const context = useServiceContext()
   const { showSuccess } = useFeedback()
   const canManageParties = usePermission('manage_parties')
+  const { stateCode } = useWorkspace().business
+  const [snapshot] = useState(props.snapshot)
+  const partyId = snapshot?.party.id
   const form = useSchemaForm({
     schema: partyFormSchema,
-    defaultValues,
-    async onSubmit({ fields, openingBalancePaise }) {
-      if (!(await confirmGstin(fields.gstin))) return false
-      if (partyId) {
-        await updateParty(
-          context,
-          partyId,
-          fields,
-          canManageParties ? openingBalancePaise : undefined,
-        )
-      } else {
-        await createParty(context, fields, openingBalancePaise)
-      }
+    defaultValues: buildPartyFormValues(
+      snapshot?.party ?? { name: '', stateCode },
+      snapshot?.openingBalancePaise,
+    ),
+    async onSubmit(values) {
+      if (!(await confirmGstin(values.fields.gstin))) return false
+      if (snapshot) await savePartyEdits(context, snapshot, values)
+      else await createParty(context, values.fields, values.openingBalancePaise)
       showSuccess(t('parties.editor.saved'))
       navigateBack()
     },
