@@ -1,12 +1,13 @@
 import type { ImagePicker } from '@/platform/image-picker'
 
+import { openFileDialog } from './file-picker'
 import { readPreviewSetting } from './preview-storage'
 
 /** Both sources open the browser's file dialog. The preview setting `camera` can be `denied`. */
 export const imagePicker: ImagePicker = {
   async pickImage(source, maxEdgePixels) {
     if (source === 'camera' && readPreviewSetting('camera') === 'denied') return 'denied'
-    const file = await chooseImageFile()
+    const file = await openFileDialog('image/*')
     if (!file) return 'cancelled'
 
     const bitmap = await createImageBitmap(file)
@@ -18,14 +19,4 @@ export const imagePicker: ImagePicker = {
     const mimeType = file.type === 'image/png' ? 'image/png' : 'image/jpeg'
     return { mimeType, encodedContent: canvas.toDataURL(mimeType).split(',')[1]! }
   },
-}
-
-function chooseImageFile(): Promise<File | undefined> {
-  const input = document.createElement('input')
-  input.type = 'file'
-  input.accept = 'image/*'
-  return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => resolve(input.files?.[0])
-    input.click()
-  })
 }

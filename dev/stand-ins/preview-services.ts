@@ -32,6 +32,7 @@ export function createPreviewServices(): AppServices {
   return {
     apiTransport,
     ...createIdentityProviders(apiTransport),
+    appearance: { setTheme: noop },
     biometrics,
     contacts,
     crashReporter: { reportError: (error) => console.error(error) },

@@ -1,3 +1,4 @@
+import { appearance } from './appearance'
 import { createAppleSignIn } from './apple-sign-in'
 import { BarcodeCamera } from './barcode-camera'
 import { biometrics } from './biometrics'
@@ -27,6 +28,7 @@ import { createThermalPrinter } from './thermal-printer'
 export function createPhoneServices(apiUrl: string): AppServices {
   return {
     apiTransport: { baseUrl: apiUrl },
+    appearance,
     appleSignIn: createAppleSignIn(process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true'),
     biometrics,
     contacts,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react'
 
 import type { ApiTransport } from '@/api/api-client'
 
+import type { Appearance } from './appearance'
 import type { AppleSignIn } from './apple-sign-in'
 import type { BarcodeCameraProps } from './barcode-camera'
 import type { Biometrics } from './biometrics'
@@ -30,6 +31,7 @@ import type { ThermalPrinter } from './thermal-printer'
 /** Everything that the app needs from the device. The entry point passes it to `AppRoot`. */
 export interface AppServices {
   apiTransport: ApiTransport
+  appearance: Appearance
   appleSignIn: AppleSignIn | null
   biometrics: Biometrics
   contacts: Contacts

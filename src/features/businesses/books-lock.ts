@@ -1,4 +1,5 @@
 import type { Executor } from '@/db/database'
+import type { Business } from '@/db/schema'
 import { requireRecord } from '@/features/sync/record-repository'
 import { formatDate } from '@/i18n/date-format'
 import type { BusinessDate } from '@/lib/dates'
@@ -10,8 +11,12 @@ export async function requireUnlockedDates(
   businessId: string,
   dates: readonly BusinessDate[],
 ): Promise<void> {
-  const { booksLockedThrough } = await requireRecord(executor, 'business', businessId)
-  if (booksLockedThrough !== null && dates.some((date) => date <= booksLockedThrough)) {
+  const business = await requireRecord(executor, 'business', businessId)
+  for (const date of dates) requireUnlockedDate(business, date)
+}
+
+export function requireUnlockedDate({ booksLockedThrough }: Business, date: BusinessDate): void {
+  if (booksLockedThrough !== null && date <= booksLockedThrough) {
     throw new RuleError('errors.booksLocked', { date: formatDate(booksLockedThrough) })
   }
 }

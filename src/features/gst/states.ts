@@ -3,7 +3,7 @@ import stateCodes from './state-codes.json'
 export type GstState = (typeof stateCodes)[number]
 
 /** Codes 96 and 99 have no local tax: they are not places in India. */
-const INDIAN_STATES = stateCodes.filter((state) => state.localTax !== null)
+export const INDIAN_STATES = stateCodes.filter((state) => state.localTax !== null)
 
 export const SELECTABLE_STATES = INDIAN_STATES.filter((state) => !state.isRetired)
 
