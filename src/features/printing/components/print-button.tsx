@@ -4,6 +4,7 @@ import { MenuSheet } from '@/components/overlay/menu-sheet'
 import { Button } from '@/components/ui/button'
 import { useServiceContext } from '@/features/businesses/components/use-workspace'
 import { useAction } from '@/hooks/use-action'
+import { useIsLocked } from '@/hooks/use-is-locked'
 import { useTranslate } from '@/i18n/use-translate'
 
 import type { ModelLoader } from '../models/print-model'
@@ -29,7 +30,10 @@ export function PrintButton({
   const { receipt, a4, allCopies, isRunning } = usePrintActions(loadModel)
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
+  const isLocked = useIsLocked()
   const automaticPrint = useAction(async () => {
+    // A link can ask for this print while the app is locked.
+    if (isLocked) return
     if (shouldPrintOnMount?.(await printerSettings.read(database))) await receipt.onPress()
   })
   const runAutomaticPrint = useEffectEvent(automaticPrint.run)
