@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import { sortBy } from 'es-toolkit'
 
-import { numberSeries, type NumberSeries } from '@/db/schema'
+import { numberSeries, type DocumentType, type NumberSeries } from '@/db/schema'
+import { isOneOf } from '@/db/sql-helpers'
 import { getToday, type DeviceContext } from '@/features/businesses/service-context'
 import { DOCUMENT_TYPES } from '@/features/documents/document-rules'
 
@@ -13,12 +14,15 @@ import type { SeriesSettings } from './series-form'
 export async function listSeriesSettings(
   context: DeviceContext,
   storeId: string,
+  documentTypes: readonly DocumentType[] = DOCUMENT_TYPES,
 ): Promise<SeriesSettings[]> {
   const rows = await context.database
     .select()
     .from(numberSeries)
-    .where(eq(numberSeries.storeId, storeId))
-  const sortedRows = sortBy(rows, [(series) => DOCUMENT_TYPES.indexOf(series.documentType)])
+    .where(
+      and(eq(numberSeries.storeId, storeId), isOneOf(numberSeries.documentType, documentTypes)),
+    )
+  const sortedRows = sortBy(rows, [(series) => documentTypes.indexOf(series.documentType)])
   return Promise.all(sortedRows.map((series) => loadSeriesSettings(context, series)))
 }
 

@@ -1,27 +1,33 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { i18n, LANGUAGES, type Language } from '@/i18n/translate'
+import type { ThemeChoice } from '@/platform/appearance'
 import type { AppServices } from '@/platform/services'
 
 export const DEVICE_SETTINGS_KEY = 'device-settings'
 
 /** The settings that apply before sign-in too, so they live outside any user's database. */
 export interface DeviceSettings {
-  theme: 'light' | 'dark' | 'system'
+  theme: ThemeChoice
   language: Language | 'system'
 }
 
-/** `setState` stores the settings and applies the language. */
+/** `setState` stores and applies the settings. */
 export type DeviceSettingsStore = StoreApi<DeviceSettings>
 
 const DEFAULT_SETTINGS: DeviceSettings = { theme: 'system', language: 'system' }
 
 export async function loadDeviceSettings({
+  appearance,
   secureStore,
   locale,
   crashReporter,
-}: Pick<AppServices, 'secureStore' | 'locale' | 'crashReporter'>): Promise<DeviceSettingsStore> {
-  function applyLanguage({ language }: DeviceSettings): void {
+}: Pick<
+  AppServices,
+  'appearance' | 'secureStore' | 'locale' | 'crashReporter'
+>): Promise<DeviceSettingsStore> {
+  function applySettings({ theme, language }: DeviceSettings): void {
+    appearance.setTheme(theme)
     const languageCode = language === 'system' ? locale.getLanguageCode() : language
     void i18n.changeLanguage(LANGUAGES.find((supported) => supported === languageCode) ?? 'en')
   }
@@ -30,9 +36,9 @@ export async function loadDeviceSettings({
   const json = await secureStore.getItem(DEVICE_SETTINGS_KEY).catch(crashReporter.reportError)
   const stored = JSON.parse(json ?? '{}') as Partial<DeviceSettings>
   const store = createStore<DeviceSettings>(() => ({ ...DEFAULT_SETTINGS, ...stored }))
-  applyLanguage(store.getState())
+  applySettings(store.getState())
   store.subscribe((settings) => {
-    applyLanguage(settings)
+    applySettings(settings)
     secureStore
       .setItem(DEVICE_SETTINGS_KEY, JSON.stringify(settings))
       .catch(crashReporter.reportError)

@@ -21,10 +21,10 @@ export interface SettingsLink {
 
 export function useBillingLinks(): SettingsLink[] {
   const t = useTranslate()
-  const { business, membership, store } = useWorkspace()
-  const invoiceSeries = useLocalQuery(['seriesSettings', store.id], (context) =>
-    listSeriesSettings(context, store.id),
-  ).data?.find((series) => series.documentType === 'invoice')
+  const { business, membership } = useWorkspace()
+  const invoiceSeries = useLocalQuery(['invoiceSeries'], (context) =>
+    listSeriesSettings(context, context.storeId, ['invoice']),
+  ).data?.[0]
   const printerSettings = usePrinterSettings().data
   return filterPermitted<SettingsLink>(membership, [
     {
