@@ -1,3 +1,6 @@
+// i18next needs Intl.PluralRules, which Hermes lacks.
+import 'intl-pluralrules'
+
 import { createInstance } from 'i18next'
 
 import * as en from './en'

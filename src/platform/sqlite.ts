@@ -3,6 +3,8 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'ex
 import type { SqliteConnection } from '@/db/database'
 import type { SqliteConnections } from '@/db/open-database'
 
+const BUSY_TIMEOUT_MS = 5000
+
 export interface Sqlite {
   openConnections(fileName: string): Promise<SqliteConnections>
   /** Every connection to the file must be closed first. */
@@ -11,6 +13,8 @@ export interface Sqlite {
 
 export async function openSqliteConnection(fileName: string): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(fileName, { useNewConnection: true })
+  // expo-sqlite sets no timeout, so another connection's lock would fail a statement at once.
+  await database.execAsync(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`)
   return {
     async execute(sql, parameters) {
       const statement = await database.prepareAsync(sql)

@@ -85,6 +85,7 @@ function SheetFrame({
         accessibilityRole="none"
         accessibilityLabel={null}
         topInset={insets.top + spacing.xxl}
+        // Without the patch in patches/, a sheet that must rise to the top stays under the keyboard.
         bottomInset={keyboardHeight}
         snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
         enableDynamicSizing={!isTall}

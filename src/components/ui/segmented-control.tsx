@@ -35,7 +35,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.touchArea}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View collapsable={false} style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="label"
                 color={isSelected ? 'foreground' : 'mutedForeground'}

@@ -17,6 +17,8 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
   const colorName = color ?? (variant === 'caption' ? 'mutedForeground' : 'foreground')
   return (
     <NativeText
+      // React Native maps `aria-live` on a View, but not on Text.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],

@@ -1,6 +1,6 @@
 import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { SplashScreen } from 'expo-router'
-import type { PropsWithChildren, ReactNode } from 'react'
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react'
 
 import { showToast } from '@/components/overlay/toast'
 import { BUNDLED_MIGRATIONS } from '@/db/bundled-migrations'
@@ -52,6 +52,11 @@ async function loadControllers(services: AppServices): Promise<Controllers> {
 /** Renders nothing, behind the splash screen, until the stored session and its lock are restored. */
 export function ControllersProvider({ children }: PropsWithChildren): ReactNode {
   const controllers = useStartupValue(loadControllers)
+  // Android remounts the app in the same process when, for example, the font size changes.
+  useEffect(
+    () => () => void controllers?.sessionController.state.getState().session?.close(),
+    [controllers],
+  )
   if (!controllers) return null
   return (
     <QueryClientProvider client={controllers.queryClient}>

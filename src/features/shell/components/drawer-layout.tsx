@@ -61,64 +61,64 @@ function DrawerContent({ navigation }: DrawerContentComponentProps): ReactNode {
   }
 
   return (
-    <ScrollView
-      aria-hidden={!isOpen}
-      style={{ marginTop: insets.top }}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-    >
-      {isOpen && <StatusBar style="light" />}
-      <Row style={styles.brand}>
-        <Logo size={30} />
-        <Text variant="title" color="onNavigation">
-          {t('common.appName')}
-        </Text>
-      </Row>
-      <WorkspaceSwitcher onSwitch={navigation.closeDrawer} />
-      {invitations.length > 0 && (
+    <View aria-hidden={!isOpen} collapsable={false} style={{ flex: 1, marginTop: insets.top }}>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        {isOpen && <StatusBar style="light" />}
+        <Row style={styles.brand}>
+          <Logo size={30} />
+          <Text variant="title" color="onNavigation">
+            {t('common.appName')}
+          </Text>
+        </Row>
+        <WorkspaceSwitcher onSwitch={navigation.closeDrawer} />
+        {invitations.length > 0 && (
+          <DrawerRow
+            icon="mail-unread-outline"
+            color="brandAmber"
+            label={t('staff.invitations.count', { count: invitations.length })}
+            onPress={() => openRoute('/invitations')}
+          />
+        )}
         <DrawerRow
-          icon="mail-unread-outline"
-          color="brandAmber"
-          label={t('staff.invitations.count', { count: invitations.length })}
-          onPress={() => openRoute('/invitations')}
+          icon="add"
+          color="navigationLink"
+          label={t('shell.addBusinessOrStore')}
+          onPress={() => setIsAddMenuOpen(true)}
         />
-      )}
-      <DrawerRow
-        icon="add"
-        color="navigationLink"
-        label={t('shell.addBusinessOrStore')}
-        onPress={() => setIsAddMenuOpen(true)}
-      />
-      <View style={styles.divider} />
-      {filterPermitted(membership, DRAWER_DESTINATIONS).map(({ href, icon, labelKey }) => (
-        <DrawerRow key={href} icon={icon} label={t(labelKey)} onPress={() => openRoute(href)} />
-      ))}
-      {isAddMenuOpen && (
-        <MenuSheet
-          title={t('shell.addBusinessOrStore')}
-          onClose={() => setIsAddMenuOpen(false)}
-          actions={[
-            canAddStore && {
-              icon: 'storefront-outline',
-              label: t('shell.addStore'),
-              detail: t('shell.addStoreDetail', { business: business.name }),
-              onPress: () => openRoute('/stores/new'),
-            },
-            {
-              icon: 'business-outline',
-              label: t('shell.addBusiness'),
-              detail: t('shell.addBusinessDetail'),
-              onPress: () => openRoute('/businesses/new'),
-            },
-            {
-              icon: 'mail-open-outline',
-              label: t('staff.invitations.title'),
-              detail: t('staff.invitations.detail'),
-              onPress: () => openRoute('/invitations'),
-            },
-          ]}
-        />
-      )}
-    </ScrollView>
+        <View style={styles.divider} />
+        {filterPermitted(membership, DRAWER_DESTINATIONS).map(({ href, icon, labelKey }) => (
+          <DrawerRow key={href} icon={icon} label={t(labelKey)} onPress={() => openRoute(href)} />
+        ))}
+        {isAddMenuOpen && (
+          <MenuSheet
+            title={t('shell.addBusinessOrStore')}
+            onClose={() => setIsAddMenuOpen(false)}
+            actions={[
+              canAddStore && {
+                icon: 'storefront-outline',
+                label: t('shell.addStore'),
+                detail: t('shell.addStoreDetail', { business: business.name }),
+                onPress: () => openRoute('/stores/new'),
+              },
+              {
+                icon: 'business-outline',
+                label: t('shell.addBusiness'),
+                detail: t('shell.addBusinessDetail'),
+                onPress: () => openRoute('/businesses/new'),
+              },
+              {
+                icon: 'mail-open-outline',
+                label: t('staff.invitations.title'),
+                detail: t('staff.invitations.detail'),
+                onPress: () => openRoute('/invitations'),
+              },
+            ]}
+          />
+        )}
+      </ScrollView>
+    </View>
   )
 }
 
