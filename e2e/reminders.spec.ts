@@ -1,9 +1,11 @@
+import type { Page } from '@playwright/test'
+
 import { reminders } from '@/db/schema'
 import { formatDate } from '@/i18n/date-format'
 import { createDueInvoice } from '@dev/testing/due-invoices'
 import { createTestParty } from '@dev/testing/factories'
 
-import { expectFigure, signIn, tapButton } from './support/app'
+import { expectFigure, setPreviewSetting, signIn, tapButton } from './support/app'
 import { openFromMore } from './support/auth-steps'
 import { expect, test, type Shop } from './support/fixtures'
 import { confirmDialog, enterParty, getRow, recordDocumentPayment } from './support/party-steps'
@@ -13,6 +15,14 @@ import {
   readLastMessage,
   tapFirstNotification,
 } from './support/reminder-steps'
+import { openSetting } from './support/settings-steps'
+
+async function signInWithAlert(page: Page, shop: Shop) {
+  await createDueInvoice(shop.context, { daysUntilDue: 2 })
+  await shop.context.syncNow()
+  await signIn(page, shop.email)
+  await expect.poll(() => listNotifications(page)).toHaveLength(1)
+}
 
 async function addSecondBusinessInvoice(shop: Shop) {
   const context = await addShopBusiness(shop, 'Gupta Hardware')
@@ -47,9 +57,7 @@ test('an SMS from the overdue list states the amount and due date, and is record
 })
 
 test('a payment reschedules the notification of its bill', async ({ page, shop }) => {
-  await createDueInvoice(shop.context, { daysUntilDue: 2 })
-  await shop.context.syncNow()
-  await signIn(page, shop.email)
+  await signInWithAlert(page, shop)
   await tapFirstNotification(page)
   await getRow(page, 'Sharma Traders').click()
 
@@ -85,11 +93,29 @@ test('a notification of another business asks before closing a form', async ({ p
   await expectFigure(page, 'To collect', '₹700')
 })
 
-test('signing out clears the notifications', async ({ page, shop }) => {
-  await createDueInvoice(shop.context, { daysUntilDue: 2 })
-  await shop.context.syncNow()
-  await signIn(page, shop.email)
+test('permission is requested when an alert is needed', async ({ page, shop }) => {
+  await signInWithAlert(page, shop)
+  await page.goto('/blank')
+  await setPreviewSetting(page, 'notifications', null)
+  await setPreviewSetting(page, 'notificationPermission', 'requestable')
+
+  await page.goto('/')
+
   await expect.poll(() => listNotifications(page)).toHaveLength(1)
+})
+
+test('switching alerts off clears the notifications', async ({ page, shop }) => {
+  await signInWithAlert(page, shop)
+  await openSetting(page, 'Payment reminders')
+
+  await page.getByRole('switch', { name: 'Due-date alerts' }).click()
+  await tapButton(page, 'Save')
+
+  await expect.poll(() => listNotifications(page)).toEqual([])
+})
+
+test('signing out clears the notifications', async ({ page, shop }) => {
+  await signInWithAlert(page, shop)
   await openFromMore(page, 'Settings')
 
   await tapButton(page, 'Sign out')

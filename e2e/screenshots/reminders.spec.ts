@@ -10,12 +10,8 @@ import { test, type Shop } from '../support/fixtures'
 import { captureListStates, SIMULATED_SQL_ERROR } from '../support/list-states'
 import { LONG_PARTY_NAME } from '../support/party-ledgers'
 import { confirmDialog, getRow, openParty } from '../support/party-steps'
-import {
-  addShopBusiness,
-  getReminderSheet,
-  openReminderSettings,
-  tapFirstNotification,
-} from '../support/reminder-steps'
+import { addShopBusiness, getReminderSheet, tapFirstNotification } from '../support/reminder-steps'
+import { openSetting } from '../support/settings-steps'
 
 async function addDueInvoices({ context }: Shop) {
   await updateBusiness(context, { upiId: 'guptastore@example' })
@@ -39,6 +35,8 @@ test('sending reminders', async ({ page, shop }) => {
   await tapButton(page, 'Send SMS')
   await captureScreen(page, 'reminders/confirm-sent')
   await confirmDialog(page, 'Yes, sent')
+  await getButton(page, 'Receive Payment').waitFor()
+  await page.getByText('Reminded today').waitFor()
   await captureScreen(page, 'reminders/party')
   await tapButton(page, 'Back')
   await openFromMore(page, 'Overdue bills')
@@ -65,7 +63,7 @@ test('list states and settings', async ({ page, shop, expectedErrors }) => {
   )
   await tapButton(page, 'Back')
   await setPreviewSetting(page, 'notificationPermission', 'denied')
-  await openReminderSettings(page)
+  await openSetting(page, 'Payment reminders')
   await getButton(page, 'Open Settings').waitFor()
   await captureScreen(page, 'reminders/settings-denied')
   await fillField(page, 'Message in English', 'Dear {name}, please pay {amount}.')
@@ -92,6 +90,7 @@ test.describe('on a small phone in Hindi', () => {
     await getButton(page, t('reminders.sheet.sms')).waitFor()
     await captureScreen(page, 'reminders/small-sheet')
     await tapButton(page, t('reminders.sheet.sms'))
+    await getButton(page, t('reminders.send')).waitFor()
     await captureScreen(page, 'reminders/small-party')
     await tapButton(page, t('common.back'))
     await openTab(page, t('shell.tabs.more'))

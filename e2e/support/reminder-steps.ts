@@ -6,8 +6,7 @@ import type { LocalNotification } from '@/platform/notifications'
 import { openWorkspace } from '@dev/node/device'
 import { PREVIEW_SETTING_PREFIX } from '@dev/stand-ins/preview-storage'
 
-import { setPreviewSetting, tapButton } from './app'
-import { openFromMore } from './auth-steps'
+import { setPreviewSetting } from './app'
 import { expect, type Shop } from './fixtures'
 
 function readJsonSetting<Value>(page: Page, name: string): Promise<Value | null> {
@@ -34,12 +33,6 @@ export async function tapFirstNotification(page: Page): Promise<void> {
 
 export function getReminderSheet(page: Page): Locator {
   return page.getByRole('dialog', { name: 'Send Reminder' })
-}
-
-/** Starts on any tab. */
-export async function openReminderSettings(page: Page): Promise<void> {
-  await openFromMore(page, 'Settings')
-  await tapButton(page, /^Payment reminders/)
 }
 
 /** Adds a business from the owner's other device, and returns its context. */

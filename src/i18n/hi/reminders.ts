@@ -39,7 +39,7 @@ export const reminders: typeof en.reminders = {
   },
   list: {
     tabs: {
-      overdue: 'तारीख निकल गई',
+      overdue: 'लेट',
       today: 'आज',
       upcoming: 'आने वाले',
     },

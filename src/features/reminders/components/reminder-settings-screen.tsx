@@ -29,6 +29,8 @@ import { useNotificationPermission } from './use-notification-permission'
 
 /** Every half hour from 6:00 to 22:30. */
 const ALERT_MINUTES_OF_DAY = range(6 * 60, 23 * 60, 30)
+/** `10:00 AM` and `सुबह 10:00`. */
+const TIME_PATTERNS = { en: 'h:mm a', hi: 'B h:mm' }
 
 export function ReminderSettingsScreen(): ReactNode {
   const t = useTranslate()
@@ -47,7 +49,7 @@ function ReminderSettingsForm({ settings }: { settings: ReminderSettings }): Rea
   const today = useToday()
   const context = useServiceContext()
   const { showSuccess } = useFeedback()
-  const languages = uniq([useLanguage(), ...LANGUAGES])
+  const appLanguage = useLanguage()
   const form = useSchemaForm({
     schema: reminderSettingsSchema,
     defaultValues: settings,
@@ -60,7 +62,7 @@ function ReminderSettingsForm({ settings }: { settings: ReminderSettings }): Rea
   const isAlertEnabled = useStore(form.store, (state) => state.values.isAlertEnabled)
   const timeOptions = ALERT_MINUTES_OF_DAY.map((minuteOfDay) => ({
     value: minuteOfDay,
-    label: formatDateTime(getAlertTime(today, minuteOfDay), 'h:mm a'),
+    label: formatDateTime(getAlertTime(today, minuteOfDay), TIME_PATTERNS[appLanguage]),
   }))
 
   return (
@@ -85,7 +87,7 @@ function ReminderSettingsForm({ settings }: { settings: ReminderSettings }): Rea
           </>
         )}
       </Card>
-      {languages.map((language) => (
+      {uniq([appLanguage, ...LANGUAGES]).map((language) => (
         <form.AppField key={language} name={`templates.${language}`}>
           {() => <TemplateEditor language={language} />}
         </form.AppField>

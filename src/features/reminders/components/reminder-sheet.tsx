@@ -115,6 +115,7 @@ function ReminderComposer(props: ReminderComposerProps): ReactNode {
           variant={party.phone === null ? 'primary' : 'secondary'}
           icon="share-social-outline"
           label={t('common.share')}
+          isDisabled={sending.isRunning}
           onPress={() => sending.run('share')}
         />
         {party.phone !== null && (
@@ -122,6 +123,7 @@ function ReminderComposer(props: ReminderComposerProps): ReactNode {
             grow={1}
             icon="chatbubble-outline"
             label={t('reminders.sheet.sms')}
+            isDisabled={sending.isRunning}
             onPress={() => sending.run('sms')}
           />
         )}

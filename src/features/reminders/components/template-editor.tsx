@@ -1,4 +1,5 @@
 import { useRef, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { useFieldBinding } from '@/components/form/bound-fields'
 import { TextField } from '@/components/form/text-field'
@@ -56,6 +57,7 @@ export function TemplateEditor({ language }: { language: Language }): ReactNode 
         {...binding}
         kind="multiline"
         label={t(`reminders.settings.template.${language}`)}
+        style={styles.input}
         value={template}
         onChangeText={onChange}
         onSelectionChange={(event) => (cursorIndexRef.current = event.nativeEvent.selection.end)}
@@ -82,3 +84,5 @@ export function TemplateEditor({ language }: { language: Language }): ReactNode 
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ input: { minHeight: 112 } })
