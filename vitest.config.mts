@@ -10,7 +10,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{src,dev}/**/*.test.ts'],
+          include: ['{src,dev,bench}/**/*.test.ts'],
           exclude: ['dev/simulation/**', 'src/platform/**', '**/node_modules/**'],
         },
       },

@@ -5,6 +5,7 @@ import { promisify } from 'node:util'
 
 import { createTemporaryDirectory } from './temporary-directory'
 import { startApiServer, type ApiServer } from '../node/api-server'
+import { dropDatabase, getDatabaseUrl } from '../node/postgres'
 
 const runCommand = promisify(execFile)
 
@@ -34,18 +35,7 @@ export async function startRestorableServer(): Promise<RestorableServer> {
     },
     async stop() {
       await server.stop()
-      await runCommand('dropdb', [
-        '--force',
-        '--maintenance-db',
-        getDatabaseUrl('postgres'),
-        databaseName,
-      ])
+      await dropDatabase(databaseName)
     },
   }
-}
-
-function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://')
-  url.pathname = `/${databaseName}`
-  return url.href
 }

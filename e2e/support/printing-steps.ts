@@ -4,6 +4,7 @@ import type { Locator, Page } from '@playwright/test'
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader'
 
 import { renderPage, type PrintPage } from '@/features/printing/print-page'
+import { readPrintFonts } from '@dev/node/print-fonts'
 
 import { getButton, tapButton } from './app'
 import { expect } from './fixtures'
@@ -22,17 +23,9 @@ export async function scanCode(locator: Locator): Promise<string | undefined> {
   return result?.text
 }
 
-function readFontUri(weight: string): string {
-  const filePath = require.resolve(
-    `@expo-google-fonts/ibm-plex-sans-devanagari/${weight}/IBMPlexSansDevanagari_${weight}.ttf`,
-  )
-  return `data:font/ttf;base64,${readFileSync(filePath, 'base64')}`
-}
-
 /** Loads `printPage` on its own, without the app. */
 export async function showPrintPage(page: Page, printPage: PrintPage): Promise<void> {
-  const fonts = { regularUri: readFontUri('400Regular'), semiboldUri: readFontUri('600SemiBold') }
-  await page.setContent(renderPage(printPage, fonts))
+  await page.setContent(renderPage(printPage, readPrintFonts()))
   await page.evaluate(() => document.fonts.ready)
 }
 

@@ -46,6 +46,16 @@ export async function loadDraftSource(
     (linked) => linked.id !== draft.id && getLinkKind(linked.type) === kind,
   )
   const quantities = await loadRemainingQuantities(executor, document.id, kind, draft.id)
+  return buildDraftSource(kind, document, siblings, quantities)
+}
+
+/** `siblings` have already taken from `document`; `quantities` is what remains, by line id. */
+export function buildDraftSource(
+  kind: LinkKind,
+  document: TradeDocument,
+  siblings: readonly TradeDocument[],
+  quantities: ReadonlyMap<string, number>,
+): DraftSource {
   const siblingLines = siblings.flatMap((sibling) => sibling.lines)
   const siblingCharges = siblings.flatMap((sibling) => sibling.charges)
 
