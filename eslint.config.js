@@ -15,6 +15,27 @@ const UI_IMPORTS = {
   message: 'Rules, services, repositories and the sync engine also run in Node.',
 }
 
+const HERMES_MESSAGE = 'Node and the preview have it, but Hermes on a phone does not.'
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'CompressionStream', 'crypto', 'DecompressionStream', 'Worker'].map((name) => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { property: 'throwIfAborted' },
+      { property: 'toSorted' },
+      { object: 'Array', property: 'fromAsync' },
+      { object: 'Map', property: 'groupBy' },
+      { object: 'Object', property: 'groupBy' },
+    ].map((api) => ({ ...api, message: HERMES_MESSAGE })),
+  ],
+}
+
 function restrictImports(...patterns) {
   return { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] }
 }
@@ -63,6 +84,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  { files: ['src/**/*.{ts,tsx}'], ignores: TESTS, rules: HERMES_RULES },
   { files: ['src/platform/**/*.{ts,tsx}'], ignores: TESTS, rules: restrictImports(DEV_IMPORTS) },
   {
     files: ['src/**/*.{ts,tsx}'],
