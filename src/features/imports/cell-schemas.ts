@@ -17,6 +17,7 @@ const SCIENTIFIC_PATTERN = /^\d([.,]\d+e\+?|e\+)\d+$/i
 
 /** Accounting formats write −5 as `(5)` or `5-`, and zero as `-`. */
 export const numberTextSchema = z.string().transform((text, context) => {
+  if (SCIENTIFIC_PATTERN.test(text)) return rejectField(context, 'imports.faults.scientific')
   if (DECIMAL_COMMA_PATTERN.test(text)) return rejectField(context, 'imports.faults.ambiguous')
   if (/^(₹\s*)?-$/.test(text)) return '0'
   return unwrapText(text).replace(/^\((.+)\)$|^(.*\d)-$/, '-$1$2')

@@ -9,12 +9,7 @@ import type { PickedFile } from '@/platform/file-picker'
 import { createColumnDetector, type ColumnMapping, type ImportColumns } from './columns'
 import type { HeaderCounter } from './files/csv-reader'
 import { openSpreadsheet } from './files/open-spreadsheet'
-import {
-  HEADER_SEARCH_ROW_COUNT,
-  MAX_DATA_ROW_COUNT,
-  type SheetRow,
-  type Spreadsheet,
-} from './files/spreadsheet'
+import { HEADER_SEARCH_ROW_COUNT, type SheetRow, type Spreadsheet } from './files/spreadsheet'
 
 export const IMPORT_KINDS = ['items', 'parties'] as const
 export type ImportKind = (typeof IMPORT_KINDS)[number]
@@ -49,7 +44,6 @@ export async function readImportTable(
     const header = findHeader(sheetRows, countHeaders)
     if (!header) continue
     const rows = sheetRows.slice(sheetRows.indexOf(header) + 1)
-    if (rows.length > MAX_DATA_ROW_COUNT) throw new RuleError('imports.fileErrors.tooManyRows')
 
     const mapping = detectColumns(header.cells)
     const table = { format, sheetNames, sheetName, header, rows, mapping }

@@ -8,6 +8,7 @@ import type * as messages from '@/i18n/en'
 import type { TranslationKey } from '@/i18n/translate'
 import type { PeriodPreset } from '@/lib/date-ranges'
 import type { BusinessDate } from '@/lib/dates'
+import type { ProgressCallback } from '@/lib/progress'
 import type { SharedFile } from '@/platform/file-sharing'
 
 import type { ReportScope } from './sources/report-sql'
@@ -89,9 +90,6 @@ export interface ReportRequest {
   parameters: ReportParameters
   sort?: ReportSort | null
 }
-
-/** `fraction` runs from 0 to 1. Rejects once the user has cancelled. */
-export type ProgressCallback = (fraction: number) => Promise<void>
 
 export interface ShareAction {
   labelKey: TranslationKey

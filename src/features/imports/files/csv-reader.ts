@@ -6,7 +6,7 @@ import { RuleError } from '@/lib/rule-error'
 import {
   createSheetRow,
   HEADER_SEARCH_ROW_COUNT,
-  MAX_READ_ROW_COUNT,
+  requireRowCountWithinLimit,
   type Cell,
   type SheetRow,
 } from './spreadsheet'
@@ -24,13 +24,13 @@ export function readCsvRows(bytes: Uint8Array, countHeaders: HeaderCounter): She
   Papa.parse<string[]>(trimBeforeOpeningQuotes(text, delimiter), {
     delimiter,
     newline: '\n',
-    step({ data, errors }, parser) {
+    step({ data, errors }) {
       rowNumber++
       // An unbalanced quote merges the rows after it, so no part of the file can be trusted.
       if (errors.length > 0) throw new RuleError('imports.fileErrors.quote', { rowNumber })
       const row = createSheetRow(rowNumber, data)
       if (row) rows.push(row)
-      if (rows.length === MAX_READ_ROW_COUNT) parser.abort()
+      requireRowCountWithinLimit(rows.length)
     },
   })
   return rows

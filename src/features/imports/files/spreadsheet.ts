@@ -1,13 +1,12 @@
 import { sanitizeText } from '@/lib/field-schemas'
 import type { ProgressCallback } from '@/lib/progress'
+import { RuleError } from '@/lib/rule-error'
 
 export const MAX_FILE_BYTES = 20 * 1024 * 1024
 export const MAX_UNPACKED_BYTES = 200 * 1024 * 1024
 export const MAX_DATA_ROW_COUNT = 100_000
 /** The header is one of the first non-blank rows. */
 export const HEADER_SEARCH_ROW_COUNT = 30
-/** A reader stops here: wherever the header is, the data rows already exceed their limit. */
-export const MAX_READ_ROW_COUNT = HEADER_SEARCH_ROW_COUNT + MAX_DATA_ROW_COUNT + 1
 
 /** A blank cell is the empty string. */
 export type Cell = string | number | Date
@@ -21,8 +20,13 @@ export interface SheetRow {
 export interface Spreadsheet {
   format: 'csv' | 'xlsx'
   sheetNames: string[]
-  /** Returns at most `MAX_READ_ROW_COUNT` rows, none of them blank. */
+  /** Returns the rows that are not blank. */
   readRows(sheetName: string, reportProgress?: ProgressCallback): Promise<SheetRow[]>
+}
+
+/** `rowCount` includes the header. */
+export function requireRowCountWithinLimit(rowCount: number): void {
+  if (rowCount > MAX_DATA_ROW_COUNT + 1) throw new RuleError('imports.fileErrors.tooManyRows')
 }
 
 /** Returns null for a blank row. */

@@ -1,4 +1,5 @@
-import { unzipSync, zipSync, type Unzipped } from 'fflate'
+import { delay } from 'es-toolkit'
+import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate'
 import { streamXlsxRows } from 'hucre/xlsx'
 import { readXml } from 'hucre/xml'
 
@@ -7,8 +8,8 @@ import { RuleError } from '@/lib/rule-error'
 
 import {
   createSheetRow,
-  MAX_READ_ROW_COUNT,
   MAX_UNPACKED_BYTES,
+  requireRowCountWithinLimit,
   type SheetRow,
   type Spreadsheet,
 } from './spreadsheet'
@@ -16,7 +17,7 @@ import {
 const WORKBOOK_PATH = 'xl/workbook.xml'
 const RELATIONSHIPS_PATH = 'xl/_rels/workbook.xml.rels'
 const SHARED_PART_PATTERN = /(\.rels|^\[Content_Types\]\.xml|^xl\/[^/]+\.xml)$/i
-const CHUNK_BYTES = 256 * 1024
+const CHUNK_BYTES = 512 * 1024
 
 export function openXlsx(bytes: Uint8Array): Spreadsheet {
   try {
@@ -91,21 +92,32 @@ async function readSheetRows(
   sheetPath: string,
   reportProgress?: ProgressCallback,
 ): Promise<SheetRow[]> {
-  const archive = zipSync(
-    {
-      ...extractParts(bytes, (path) => SHARED_PART_PATTERN.test(path)),
-      ...extractParts(bytes, (path) => path === sheetPath),
-    },
-    { level: 0 },
-  )
+  const sheetParts = extractParts(bytes, (path) => path === sheetPath)
+  await checkRowCount(sheetParts[sheetPath]!)
+  const sharedParts = extractParts(bytes, (path) => SHARED_PART_PATTERN.test(path))
+  const archive = zipSync({ ...sharedParts, ...sheetParts }, { level: 0 })
   const stream = createChunkStream(archive, reportProgress)
   const rows: SheetRow[] = []
   for await (const { index, values } of streamXlsxRows(stream, { sheet: sheetName })) {
     const row = createSheetRow(index + 1, values)
     if (row) rows.push(row)
-    if (rows.length === MAX_READ_ROW_COUNT) break
+    requireRowCountWithinLimit(rows.length)
   }
   return rows
+}
+
+/** Counts the rows that hold a value by their closing tags, which is far quicker than parsing. */
+async function checkRowCount(sheetXml: Uint8Array): Promise<void> {
+  let rowCount = 0
+  let unfinishedRow = ''
+  for (let offset = 0; offset < sheetXml.length; offset += CHUNK_BYTES) {
+    const text = strFromU8(sheetXml.subarray(offset, offset + CHUNK_BYTES), true)
+    const rows = (unfinishedRow + text).split('</row>')
+    unfinishedRow = rows.pop()!.slice(-CHUNK_BYTES)
+    rowCount += rows.filter((row) => /<\/(v|is)>/.test(row)).length
+    requireRowCountWithinLimit(rowCount)
+    await delay(0)
+  }
 }
 
 function createChunkStream(
@@ -115,6 +127,8 @@ function createChunkStream(
   let offset = 0
   return new ReadableStream({
     async pull(controller) {
+      // hucre's row queue has no backpressure and slows as it grows. A timer lets it drain.
+      await delay(0)
       await reportProgress?.(offset / bytes.length)
       controller.enqueue(bytes.subarray(offset, offset + CHUNK_BYTES))
       offset += CHUNK_BYTES

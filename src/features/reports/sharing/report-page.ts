@@ -1,19 +1,13 @@
 import type { PrintPage } from '@/features/printing/print-page'
 import { html, type Html } from '@/lib/html'
 import { formatAmount, formatMoney, formatQuantity } from '@/lib/number-format'
+import { convertRows, type ProgressCallback } from '@/lib/progress'
 import { lightColors } from '@/theme/tokens'
 
 import { formatCell } from '../report-format'
 import { listStatementRows, type StatementRow } from '../report-statement'
-import type {
-  ProgressCallback,
-  Report,
-  ReportColumn,
-  ReportRow,
-  ShareAction,
-} from '../report-types'
+import type { Report, ReportColumn, ReportRow, ShareAction } from '../report-types'
 import { buildTotalRow, loadReportTable, type ReportTable, type RowLimit } from './report-table'
-import { convertRows } from './row-batches'
 
 /** The phone's web view lays out every page at once. */
 const PAGE_ROW_LIMIT: RowLimit = { maxRowCount: 5000, messageKey: 'reports.share.tooLongForPdf' }

@@ -1,4 +1,5 @@
 import { BPS_PER_WHOLE, MILLI_PER_UNIT, PAISE_PER_RUPEE } from '@/lib/money'
+import { convertRows, type ProgressCallback } from '@/lib/progress'
 import {
   createWorkbookFile,
   type WorkbookCell,
@@ -8,9 +9,8 @@ import {
 
 import { isMonth } from '../report-dates'
 import { formatCell } from '../report-format'
-import type { ProgressCallback, ReportColumn, ReportRow, ShareAction } from '../report-types'
+import type { ReportColumn, ReportRow, ShareAction } from '../report-types'
 import { buildTotalRow, loadReportTable, type ReportTable, type RowLimit } from './report-table'
-import { convertRows } from './row-batches'
 
 /** The whole workbook is built in the phone's memory. */
 export const SHEET_ROW_LIMIT: RowLimit = {

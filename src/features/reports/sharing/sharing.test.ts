@@ -2,6 +2,7 @@ import { readXlsx } from 'hucre/xlsx'
 import { beforeAll, expect, test } from 'vitest'
 
 import type { PrintPage } from '@/features/printing/print-page'
+import { convertRows } from '@/lib/progress'
 import type { SharedFile } from '@/platform/file-sharing'
 import { createTestItem } from '@dev/testing/factories'
 import { createReportLedger, type ReportLedger } from '@dev/testing/report-ledger'
@@ -12,7 +13,6 @@ import type { ReportId, ShareAction } from '../report-types'
 import { PDF_SHARE_ACTION } from './report-page'
 import { EXCEL_SHARE_ACTION, SHEET_ROW_LIMIT } from './report-sheet'
 import { loadReportTable } from './report-table'
-import { convertRows } from './row-batches'
 
 let ledger: ReportLedger
 beforeAll(async () => void (ledger = await createReportLedger()))
