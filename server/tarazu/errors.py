@@ -1,8 +1,14 @@
+import logging
+from traceback import format_tb
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import DBAPIError, OperationalError
 
 from tarazu.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ApiModel):
@@ -42,6 +48,11 @@ class ConflictError(ApiError):
     default_code = "conflict"
 
 
+class RequestTooLargeError(ApiError):
+    status_code = 413
+    default_code = "too_large"
+
+
 class InvalidRequestError(ApiError):
     status_code = 422
     default_code = "invalid_request"
@@ -54,6 +65,11 @@ class RateLimitError(ApiError):
     def __init__(self, retry_after_seconds: int) -> None:
         super().__init__(f"Rate limit exceeded; retry after {retry_after_seconds} s")
         self.headers = {"Retry-After": str(retry_after_seconds)}
+
+
+class InternalError(ApiError):
+    status_code = 500
+    default_code = "internal_error"
 
 
 class ServiceUnavailableError(ApiError):
@@ -79,3 +95,12 @@ def register_error_handlers(app: FastAPI) -> None:
         first_error = error.errors()[0]
         message = f"{first_error['loc']!a}: {first_error['type']}"
         return build_error_response(InvalidRequestError(message))
+
+    @app.exception_handler(DBAPIError)
+    async def handle_database_error(_request: Request, error: DBAPIError) -> JSONResponse:
+        # PostgreSQL's message can quote a row, so only the error's class and stack are logged.
+        stack = "".join(format_tb(error.__traceback__))
+        logger.error("Database error %s\n%s", type(error.orig).__name__, stack)
+        if isinstance(error, OperationalError):
+            return build_error_response(ServiceUnavailableError("The database is unavailable"))
+        return build_error_response(InternalError("A database statement failed"))

@@ -39,7 +39,13 @@ class SmtpMailer:
                     connection.login(settings.username, settings.password.get_secret_value())
                 connection.send_message(self._build_message(mail))
         except OSError as error:
-            logger.exception("SMTP delivery through %s:%d failed", settings.host, settings.port)
+            # An SMTP server's message can quote the recipient, so only the class is logged.
+            logger.error(
+                "SMTP delivery through %s:%d failed with %s",
+                settings.host,
+                settings.port,
+                type(error).__name__,
+            )
             raise ServiceUnavailableError("SMTP delivery failed", "mail_failed") from error
 
     def _open_connection(self) -> smtplib.SMTP:

@@ -17,6 +17,9 @@ from tarazu.settings import Settings, SmtpSettings
 from tarazu.staff.router import router as staff_router
 from tarazu.sync.router import router as sync_router
 
+# The routes for pushes and image uploads set their own limits.
+MAX_BODY_BYTES = 128 * 1024
+
 ROUTERS = (
     health.router,
     auth_router,
@@ -42,6 +45,7 @@ def create_app(
     app = FastAPI(
         title="Tarazu",
         version="1.0.0",
+        max_body_size=MAX_BODY_BYTES,
         lifespan=manage_lifespan,
         responses={"4XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,

@@ -1,9 +1,9 @@
 """The base model and the value types that API schemas and tables share."""
 
 import datetime
-from typing import Annotated
+from typing import Annotated, TypeVar
 
-from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic import BaseModel, ConfigDict, FailFast, StringConstraints
 from pydantic.alias_generators import to_camel
 from sqlalchemy import BigInteger
 from sqlmodel import Field
@@ -19,8 +19,18 @@ class ApiModel(BaseModel):
     Only tables add SQLModel, whose Python constructor slows the validation of nested models.
     """
 
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        # Keeps business data out of logged exceptions.
+        hide_input_in_errors=True,
+    )
 
+
+_Element = TypeVar("_Element")
+# Collecting an error for every element of a large invalid body takes many times its memory.
+FailFastList = Annotated[list[_Element], FailFast()]
 
 # PostgreSQL text columns cannot store NUL.
 _WITHOUT_NUL = r"^[^\x00]*$"

@@ -88,6 +88,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
         sa.Column("legal_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("gstin", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
@@ -116,6 +117,7 @@ def upgrade() -> None:
         "business_profiles",
         ["business_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
     )
     op.create_table(
         "change_log",
@@ -137,9 +139,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "change_id", "position"),
     )
     op.create_index(
-        "ix_change_log_record", "change_log", ["business_id", "record_id"], unique=False
+        "ix_change_log_record",
+        "change_log",
+        ["business_id", "record_id"],
+        unique=False,
+        postgresql_where=sa.text("record_id IS NOT NULL"),
     )
-    op.create_index("ix_change_log_version", "change_log", ["business_id", "version"], unique=False)
+    op.create_index(
+        "ix_change_log_version",
+        "change_log",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
+    )
     op.create_table(
         "devices",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -163,6 +175,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
         sa.Column("deleted_at", sa.BigInteger(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -176,6 +189,7 @@ def upgrade() -> None:
         "expense_categories",
         ["business_id", "version"],
         unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
     )
     op.create_table(
         "images",
@@ -199,6 +213,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
         sa.Column("sku", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("barcode", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
@@ -221,7 +236,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
-    op.create_index("ix_items_version", "items", ["business_id", "version"], unique=False)
+    op.create_index(
+        "ix_items_version",
+        "items",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
+    )
     op.create_table(
         "memberships",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -263,6 +284,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("type", sa.Text(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
         sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
@@ -279,7 +301,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
-    op.create_index("ix_parties_version", "parties", ["business_id", "version"], unique=False)
+    op.create_index(
+        "ix_parties_version",
+        "parties",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
+    )
     op.create_table(
         "party_groups",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -290,6 +318,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
         sa.Column("deleted_at", sa.BigInteger(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -299,7 +328,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
     op.create_index(
-        "ix_party_groups_version", "party_groups", ["business_id", "version"], unique=False
+        "ix_party_groups_version",
+        "party_groups",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
     )
     op.create_table(
         "staff_names",
@@ -311,6 +344,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
         sa.ForeignKeyConstraint(
@@ -320,7 +354,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
     op.create_index(
-        "ix_staff_names_version", "staff_names", ["business_id", "version"], unique=False
+        "ix_staff_names_version",
+        "staff_names",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
     )
     op.create_table(
         "stores",
@@ -332,6 +370,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
         sa.Column("address", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("is_active", sa.Boolean(), nullable=False),
@@ -342,7 +381,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
-    op.create_index("ix_stores_version", "stores", ["business_id", "version"], unique=False)
+    op.create_index(
+        "ix_stores_version",
+        "stores",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
+    )
     op.create_table(
         "allocations",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -353,6 +398,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("ledger_type", sa.Text(), nullable=False),
         sa.Column("credit_id", sa.Uuid(), nullable=False),
@@ -370,7 +416,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
     op.create_index(
-        "ix_allocations_version", "allocations", ["business_id", "version"], unique=False
+        "ix_allocations_version",
+        "allocations",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
     )
     op.create_table(
         "documents",
@@ -382,6 +432,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("taxable_paise", sa.BigInteger(), nullable=False),
         sa.Column("cgst_paise", sa.BigInteger(), nullable=False),
         sa.Column("sgst_paise", sa.BigInteger(), nullable=False),
@@ -428,9 +479,21 @@ def upgrade() -> None:
             ["businesses.id"],
         ),
         sa.PrimaryKeyConstraint("business_id", "id"),
-        sa.UniqueConstraint("business_id", "number"),
     )
-    op.create_index("ix_documents_version", "documents", ["business_id", "version"], unique=False)
+    op.create_index(
+        "ix_documents_number",
+        "documents",
+        ["business_id", "number"],
+        unique=True,
+        postgresql_where=sa.text("number IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_documents_version",
+        "documents",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
+    )
     op.create_table(
         "expenses",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -441,6 +504,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("taxable_paise", sa.BigInteger(), nullable=False),
         sa.Column("cgst_paise", sa.BigInteger(), nullable=False),
         sa.Column("sgst_paise", sa.BigInteger(), nullable=False),
@@ -467,7 +531,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
-    op.create_index("ix_expenses_version", "expenses", ["business_id", "version"], unique=False)
+    op.create_index(
+        "ix_expenses_version",
+        "expenses",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
+    )
     op.create_table(
         "number_series",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -478,6 +548,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("document_type", sa.Text(), nullable=False),
         sa.Column("prefix", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -495,7 +566,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("business_id", "store_id", "document_type"),
     )
     op.create_index(
-        "ix_number_series_version", "number_series", ["business_id", "version"], unique=False
+        "ix_number_series_version",
+        "number_series",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
     )
     op.create_table(
         "opening_balances",
@@ -507,6 +582,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("party_id", sa.Uuid(), nullable=False),
         sa.Column("ledger_type", sa.Text(), nullable=False),
@@ -523,7 +599,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
     op.create_index(
-        "ix_opening_balances_version", "opening_balances", ["business_id", "version"], unique=False
+        "ix_opening_balances_version",
+        "opening_balances",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
     )
     op.create_table(
         "payments",
@@ -535,6 +615,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("party_id", sa.Uuid(), nullable=True),
         sa.Column("ledger_type", sa.Text(), nullable=False),
@@ -556,7 +637,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
-    op.create_index("ix_payments_version", "payments", ["business_id", "version"], unique=False)
+    op.create_index(
+        "ix_payments_version",
+        "payments",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
+    )
     op.create_table(
         "reminders",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -567,6 +654,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("party_id", sa.Uuid(), nullable=False),
         sa.Column("document_id", sa.Uuid(), nullable=True),
@@ -583,7 +671,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
-    op.create_index("ix_reminders_version", "reminders", ["business_id", "version"], unique=False)
+    op.create_index(
+        "ix_reminders_version",
+        "reminders",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
+    )
     op.create_table(
         "stock_entries",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -594,6 +688,7 @@ def upgrade() -> None:
         sa.Column("synced_at", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("destination_store_id", sa.Uuid(), nullable=True),
         sa.Column("date", sa.Date(), nullable=False),
@@ -615,7 +710,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "id"),
     )
     op.create_index(
-        "ix_stock_entries_version", "stock_entries", ["business_id", "version"], unique=False
+        "ix_stock_entries_version",
+        "stock_entries",
+        ["business_id", "version"],
+        unique=False,
+        postgresql_where=sa.text("version IS NOT NULL"),
     )
     op.create_table(
         "document_charges",

@@ -1,11 +1,16 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, select
 
 from tarazu.access.models import Membership
 from tarazu.access.permissions import ROLE_PERMISSIONS, Permission
 from tarazu.errors import ForbiddenError
+
+_MEMBERSHIP_QUERY = select(Membership).where(
+    Membership.business_id == bindparam("business_id"), Membership.user_id == bindparam("user_id")
+)
 
 
 @dataclass(frozen=True)
@@ -51,11 +56,8 @@ def resolve_access(membership: Membership, user_id: UUID) -> Access:
 
 def load_access(session: Session, user_id: UUID, business_id: UUID) -> Access:
     """Return the access of a current or former member; raise for any other user."""
-    membership = session.exec(
-        select(Membership).where(
-            Membership.business_id == business_id, Membership.user_id == user_id
-        )
-    ).first()
+    parameters = {"business_id": business_id, "user_id": user_id}
+    membership = session.exec(_MEMBERSHIP_QUERY, params=parameters).first()
     if membership is None:
         raise ForbiddenError(f"The user has no membership in business_id {business_id}")
     return resolve_access(membership, user_id)

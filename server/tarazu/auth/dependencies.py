@@ -15,10 +15,17 @@ BearerCredentials = Annotated[
 ]
 
 
-def get_user_session(credentials: BearerCredentials, session: DatabaseSession) -> UserSession:
+async def get_bearer_token(credentials: BearerCredentials) -> str:
     if credentials is None:
         raise UnauthorizedError("The Authorization header has no bearer token")
-    return authenticate_token(session, credentials.credentials)
+    return credentials.credentials
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+
+
+def get_user_session(token: BearerToken, session: DatabaseSession) -> UserSession:
+    return authenticate_token(session, token)
 
 
 CurrentSession = Annotated[UserSession, Depends(get_user_session)]

@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Depends
 
 from tarazu.auth import account, email_codes, identities, sessions
-from tarazu.auth.dependencies import AppIdentityProviders, CurrentSession, CurrentUser
+from tarazu.auth.dependencies import AppIdentityProviders, BearerToken, CurrentSession, CurrentUser
 from tarazu.auth.schemas import (
     AppleSignInRequest,
     EmailCodeRequest,
@@ -65,8 +65,10 @@ def sign_in_with_apple(
 
 
 @router.post("/refresh")
-def refresh_session(user_session: CurrentSession, session: DatabaseSession) -> SessionResponse:
-    return sessions.refresh_session(session, user_session)
+def refresh_session(
+    token: BearerToken, session: DatabaseSession, settings: AppSettings
+) -> SessionResponse:
+    return sessions.refresh_session(session, settings, token)
 
 
 @router.post("/signout", status_code=204)

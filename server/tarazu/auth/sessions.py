@@ -1,14 +1,25 @@
 import hashlib
 import secrets
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, or_, select
 
+from tarazu.auth.code_hashes import hash_code
 from tarazu.auth.models import User, UserSession
 from tarazu.auth.schemas import SessionResponse, UserResponse
 from tarazu.clock import DAY_MS, get_time_ms
 from tarazu.errors import UnauthorizedError
+from tarazu.settings import Settings
 
 SESSION_LIFETIME_MS = 90 * DAY_MS
+
+_TOKEN_QUERY = select(UserSession).where(
+    or_(
+        UserSession.token_hash == bindparam("token_hash"),
+        UserSession.next_token_hash == bindparam("token_hash"),
+    ),
+    UserSession.expires_at > bindparam("now"),
+)
 
 
 def create_session(session: Session, user: User) -> SessionResponse:
@@ -21,12 +32,8 @@ def create_session(session: Session, user: User) -> SessionResponse:
 
 def authenticate_token(session: Session, token: str) -> UserSession:
     token_hash = _hash_token(token)
-    user_session = session.exec(
-        select(UserSession).where(
-            or_(UserSession.token_hash == token_hash, UserSession.next_token_hash == token_hash),
-            UserSession.expires_at > get_time_ms(),
-        )
-    ).first()
+    parameters = {"token_hash": token_hash, "now": get_time_ms()}
+    user_session = session.exec(_TOKEN_QUERY, params=parameters).first()
     if user_session is None:
         raise UnauthorizedError("The session token is unknown or expired")
     if user_session.next_token_hash == token_hash:
@@ -36,8 +43,10 @@ def authenticate_token(session: Session, token: str) -> UserSession:
     return user_session
 
 
-def refresh_session(session: Session, user_session: UserSession) -> SessionResponse:
-    token = secrets.token_urlsafe(32)
+def refresh_session(session: Session, settings: Settings, current_token: str) -> SessionResponse:
+    user_session = authenticate_token(session, current_token)
+    # A repeated request derives the same token, so it cannot invalidate the one the phone kept.
+    token = hash_code(settings, f"refresh:{current_token}")
     user_session.next_token_hash = _hash_token(token)
     user_session.expires_at = get_time_ms() + SESSION_LIFETIME_MS
     user = session.get_one(User, user_session.user_id)

@@ -6,11 +6,12 @@ Its table adds `RecordRow` to those fields, and its API response adds `RecordMet
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKeyConstraint, Index, PrimaryKeyConstraint
+from sqlalchemy import BigInteger, ForeignKeyConstraint, PrimaryKeyConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.schema import SchemaItem
 from sqlmodel import Field, SQLModel
 
+from tarazu.database import build_business_index
 from tarazu.schemas import ApiModel, Timestamp
 
 # A stored record by column name, with its child rows under their field names.
@@ -36,6 +37,8 @@ class RecordRow(RecordMetadata, TableModel):
     version: int = Field(sa_type=BigInteger)
     # The timestamp of the winning change per field. An absent field dates from created_at.
     field_timestamps: dict[str, int] = Field(sa_type=JSONB)
+    # This row plus its child rows. Sync requests are sized by it before they load the children.
+    row_count: int
 
 
 class ChildRow(TableModel):
@@ -62,7 +65,7 @@ def build_record_constraints(table_name: str, *store_columns: str) -> tuple[Sche
     return (
         PrimaryKeyConstraint("business_id", "id"),
         ForeignKeyConstraint(["business_id"], ["businesses.id"]),
-        Index(f"ix_{table_name}_version", "business_id", "version"),
+        build_business_index(f"ix_{table_name}_version", "version"),
         *(ForeignKeyConstraint(["business_id", column], store_key) for column in store_columns),
     )
 

@@ -2,9 +2,9 @@ from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import StringConstraints, model_validator
-from sqlalchemy import UniqueConstraint
 from sqlmodel import Field
 
+from tarazu.database import build_business_index
 from tarazu.records.base import (
     ChildRow,
     RecordMetadata,
@@ -17,6 +17,7 @@ from tarazu.schemas import (
     ApiModel,
     BasisPoints,
     BusinessDate,
+    FailFastList,
     Gstin,
     LongText,
     Name,
@@ -127,8 +128,8 @@ class DocumentColumns(DocumentContent):
 
 
 class DocumentFields(DocumentColumns):
-    lines: list[DocumentLineFields] = Field(min_length=1, max_length=MAX_LINE_COUNT)
-    charges: list[DocumentChargeFields] = Field(max_length=MAX_CHARGE_COUNT)
+    lines: FailFastList[DocumentLineFields] = Field(min_length=1, max_length=MAX_LINE_COUNT)
+    charges: FailFastList[DocumentChargeFields] = Field(max_length=MAX_CHARGE_COUNT)
 
     @model_validator(mode="after")
     def check_consistency(self) -> Self:
@@ -149,7 +150,7 @@ class Document(DocumentColumns, RecordRow, table=True):
     __tablename__ = "documents"
     __table_args__ = (
         *build_record_constraints("documents", "store_id"),
-        UniqueConstraint("business_id", "number"),
+        build_business_index("ix_documents_number", "number", unique=True),
     )
 
 

@@ -5,11 +5,12 @@ from uuid import UUID
 
 from sqlmodel import Session
 
+from tarazu.bulk import write_rows
 from tarazu.businesses.models import Business
 from tarazu.clock import get_time_ms
 from tarazu.records.base import RecordRow, build_creation_metadata
 from tarazu.records.definitions import RecordType
-from tarazu.records.repository import save_rows
+from tarazu.records.repository import build_table_rows
 from tarazu.schemas import ApiModel
 
 
@@ -37,7 +38,7 @@ def insert_record(
     now = get_time_ms()
     row = fields.model_dump() | build_creation_metadata(business.id, record_id, user_id, now)
     row |= {"version": allocate_version(business), "synced_at": now}
-    save_rows(session, business.id, record_type, [row])
+    write_rows(session, build_table_rows({record_type: [row]}))
 
 
 def update_record(business: Business, record: RecordRow, values: dict[str, Any]) -> None:

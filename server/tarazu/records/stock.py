@@ -16,6 +16,7 @@ from tarazu.records.enums import StockEntryType
 from tarazu.schemas import (
     ApiModel,
     BusinessDate,
+    FailFastList,
     LongText,
     OptionalPaise,
     OptionalTimestamp,
@@ -47,7 +48,7 @@ class StockEntryColumns(StockEntryHeader):
 
 
 class StockEntryFields(StockEntryColumns):
-    lines: list[StockEntryLineFields] = Field(min_length=1, max_length=MAX_LINE_COUNT)
+    lines: FailFastList[StockEntryLineFields] = Field(min_length=1, max_length=MAX_LINE_COUNT)
 
     @model_validator(mode="after")
     def check_consistency(self) -> Self:

@@ -1,11 +1,20 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from tarazu.sync.models import ChangeLogEntry
 
 CURSOR_PATTERN = r"^[0-9]{1,15}\.[0-9]{1,15}\.[0-9a-f]{1,8}$"
+
+_LATEST_CHANGE_QUERY = (
+    select(ChangeLogEntry.change_id)
+    .where(ChangeLogEntry.business_id == bindparam("business_id"))
+    .where(ChangeLogEntry.version <= bindparam("version"))
+    .order_by(col(ChangeLogEntry.version).desc())
+    .limit(1)
+)
 
 
 @dataclass(frozen=True)
@@ -27,10 +36,6 @@ def format_cursor(cursor: Cursor) -> str:
 
 def load_fingerprint(session: Session, business_id: UUID, version: int) -> str:
     """Return the random end of the id of the newest pushed change up to `version`."""
-    change_id = session.exec(
-        select(ChangeLogEntry.change_id)
-        .where(ChangeLogEntry.business_id == business_id, ChangeLogEntry.version <= version)
-        .order_by(col(ChangeLogEntry.version).desc())
-        .limit(1)
-    ).first()
+    parameters = {"business_id": business_id, "version": version}
+    change_id = session.exec(_LATEST_CHANGE_QUERY, params=parameters).first()
     return change_id.hex[-8:] if change_id else "0"

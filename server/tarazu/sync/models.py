@@ -1,10 +1,11 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, UniqueConstraint
+from sqlalchemy import BigInteger, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSON
 from sqlmodel import Field, SQLModel
 
+from tarazu.database import build_business_index
 from tarazu.schemas import Timestamp
 
 
@@ -13,8 +14,8 @@ class ChangeLogEntry(SQLModel, table=True):
 
     __tablename__ = "change_log"
     __table_args__ = (
-        Index("ix_change_log_record", "business_id", "record_id"),
-        Index("ix_change_log_version", "business_id", "version"),
+        build_business_index("ix_change_log_record", "record_id"),
+        build_business_index("ix_change_log_version", "version"),
     )
 
     business_id: UUID = Field(foreign_key="businesses.id", primary_key=True)

@@ -4,7 +4,7 @@ from functools import cache
 from uuid import UUID
 
 from sqlalchemy import Executable, bindparam, literal, select, union_all
-from sqlmodel import Session
+from sqlmodel import Session, col
 
 from tarazu.access.service import Access, require_access
 from tarazu.businesses.models import Business
@@ -12,21 +12,22 @@ from tarazu.clock import get_time_ms
 from tarazu.records.definitions import RECORD_DEFINITIONS
 from tarazu.records.repository import get_record_table, load_rows_by_version
 from tarazu.sync.cursors import Cursor, format_cursor, load_fingerprint, parse_cursor
+from tarazu.sync.limits import MAX_ROWS_PER_REQUEST
 from tarazu.sync.read_access import build_visible_record
 from tarazu.sync.schemas import PullResponse, SyncRecord
 
-MAX_PAGE_RECORD_COUNT = 500
+_VERSION_QUERY = select(col(Business.version)).where(col(Business.id) == bindparam("business_id"))
 
 
 def pull_page(
     session: Session, user_id: UUID, business_id: UUID, since: str | None, limit: int
 ) -> PullResponse:
-    """A page exceeds `limit` records only to complete its last change."""
+    """A page exceeds `limit` records or MAX_ROWS_PER_REQUEST only to complete its last change."""
     # End the authentication transaction, so that the membership and the page share one snapshot.
     session.commit()
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     access = require_access(session, user_id, business_id)
-    latest_version = session.get_one(Business, business_id).version
+    latest_version = session.scalars(_VERSION_QUERY, {"business_id": business_id}).one()
 
     version, reset, restored = 0, False, False
     if since is not None:
@@ -58,7 +59,13 @@ def _load_page(
     """Return the visible records of the page, and its last version."""
     parameters = {"business_id": access.business_id, "after_version": after_version, "limit": limit}
     candidates = session.connection().execute(_build_candidate_query(), parameters).all()
-    end_version = candidates[limit - 1].version if len(candidates) >= limit else latest_version
+    end_version = latest_version
+    row_count = 0
+    for record_count, candidate in enumerate(candidates, start=1):
+        row_count += candidate.row_count
+        if record_count >= limit or row_count >= MAX_ROWS_PER_REQUEST:
+            end_version = candidate.version
+            break
     record_types = {row.record_type for row in candidates if row.version <= end_version}
 
     records = []
@@ -74,12 +81,12 @@ def _load_page(
 
 @cache
 def _build_candidate_query() -> Executable:
-    """Select the type and version of each table's next `limit` records, in version order."""
+    """Select the type, version and size of each table's next `limit` records, in version order."""
     queries = []
     for record_type in RECORD_DEFINITIONS:
         table = get_record_table(record_type)
         queries.append(
-            select(literal(record_type).label("record_type"), table.c.version)
+            select(literal(record_type).label("record_type"), table.c.version, table.c.row_count)
             .where(table.c.business_id == bindparam("business_id"))
             .where(table.c.version > bindparam("after_version"))
             .order_by(table.c.version)

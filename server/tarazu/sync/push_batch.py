@@ -15,7 +15,7 @@ RecordKey = tuple[RecordType, UUID]
 
 
 def get_record_key(patch: RecordPatch) -> RecordKey | None:
-    if patch.record_type not in RECORD_DEFINITIONS:
+    if patch.record_type not in RECORD_DEFINITIONS or patch.id is None:
         return None
     return patch.record_type, patch.id
 
@@ -27,6 +27,7 @@ class PushBatch:
     server_time: int
     version: int
     rows: dict[RecordKey, Row]
+    stored_keys: frozenset[RecordKey]
     store_ids: set[UUID]
     used_numbers: set[str]
     accepted_change_ids: set[UUID]
@@ -35,19 +36,19 @@ class PushBatch:
 
     def apply_change(self, change: Change) -> None:
         """Apply every record of `change`, or raise ChangeRejectedError and apply none."""
+        if change.timestamp is None or not change.records:
+            raise ChangeRejectedError("invalid", "timestamp is invalid or records is empty")
         # The cap stops a phone whose clock is in the future from winning every later merge.
         timestamp = min(change.timestamp, self.server_time)
         version = self.version + 1
         rows: dict[RecordKey, Row] = {}
         numbers: set[str] = set()
         log_rows: list[Row] = []
-        if not change.records:
-            raise ChangeRejectedError("invalid", "records is empty")
 
         for position, patch in enumerate(change.records):
             key = get_record_key(patch)
             if key is None or key in rows:
-                raise ChangeRejectedError("invalid", f"records[{position}] is unknown or repeated")
+                raise ChangeRejectedError("invalid", f"records[{position}] is invalid or repeated")
             row, changed_fields = self._apply_patch(key, patch, timestamp)
             if patch.record_type == "document" and key not in self.rows:
                 if row["number"] in self.used_numbers or row["number"] in numbers:
@@ -79,7 +80,7 @@ class PushBatch:
 
     def _apply_patch(self, key: RecordKey, patch: RecordPatch, timestamp: int) -> tuple[Row, Row]:
         """Return the resulting row, and the patch's validated values as JSON for the log."""
-        record_type = key[0]
+        record_type, record_id = key
         definition = RECORD_DEFINITIONS[record_type]
         stored = self.rows.get(key)
         if stored is not None:
@@ -89,7 +90,7 @@ class PushBatch:
         fields = validate_fields(definition, (stored or {}) | values)
         if stored is None:
             row = fields.model_dump() | build_creation_metadata(
-                self.access.business_id, patch.id, self.access.user_id, timestamp
+                self.access.business_id, record_id, self.access.user_id, timestamp
             )
         else:
             row = merge_values(

@@ -1,14 +1,14 @@
-from typing import Any, Literal
+from typing import Annotated, Any, Literal, TypeVar
 from uuid import UUID
 
-from pydantic import SerializeAsAny
+from pydantic import SerializeAsAny, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
+from pydantic.json_schema import SkipJsonSchema
 from sqlmodel import Field
 
 from tarazu.access.permissions import Permission, Role
 from tarazu.records import businesses, documents, expenses, items, parties, payments, stock
-from tarazu.schemas import ApiModel, Timestamp
-
-MAX_CHANGES_PER_PUSH = 200
+from tarazu.schemas import ApiModel, FailFastList, Timestamp
+from tarazu.sync.limits import MAX_CHANGES_PER_PUSH
 
 SyncRecord = (
     documents.DocumentRecord
@@ -33,24 +33,36 @@ SyncRecord = (
 RejectionCode = Literal["forbidden", "invalid", "duplicate_number"]
 
 
+def _validate_or_discard(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    try:
+        return validate(value)
+    except ValidationError:
+        return None
+
+
+_Value = TypeVar("_Value")
+# An invalid value becomes None, which rejects its change instead of the whole request.
+NoneIfInvalid = Annotated[_Value | SkipJsonSchema[None], WrapValidator(_validate_or_discard)]
+
+
 class RecordPatch(ApiModel):
     """`record_type` and `values` are validated per change, so an invalid one is rejected alone."""
 
     record_type: str
-    id: UUID
+    id: NoneIfInvalid[UUID]
     values: dict[str, Any]
 
 
 class Change(ApiModel):
     id: UUID
-    timestamp: Timestamp
-    records: list[RecordPatch]
+    timestamp: NoneIfInvalid[Timestamp]
+    records: FailFastList[RecordPatch]
 
 
 class PushRequest(ApiModel):
     business_id: UUID
     device_id: UUID
-    changes: list[Change] = Field(max_length=MAX_CHANGES_PER_PUSH)
+    changes: FailFastList[Change] = Field(max_length=MAX_CHANGES_PER_PUSH)
 
 
 class Rejection(ApiModel):

@@ -41,6 +41,14 @@ def test_the_old_token_still_works_after_a_lost_refresh_response(user):
     assert is_authenticated(user)
 
 
+def test_a_repeated_refresh_request_keeps_the_first_refreshed_token_valid(user):
+    refreshed_user = refresh_session(user)
+
+    refresh_session(user)
+
+    assert is_authenticated(refreshed_user)
+
+
 def test_using_the_refreshed_token_invalidates_the_old_one(user):
     assert is_authenticated(refresh_session(user))
     assert not is_authenticated(user)
