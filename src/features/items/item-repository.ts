@@ -153,3 +153,18 @@ export async function listCategories(context: ServiceContext): Promise<string[]>
     .orderBy(sql`${items.category} COLLATE NOCASE`)
   return rows.map((row) => row.category!)
 }
+
+/** Whether most of the business's taxed items have GST inside their sale price. */
+export async function hasMostlyInclusivePrices(context: ServiceContext): Promise<boolean> {
+  const [counts] = await context.database
+    .select({ taxedCount: count(), inclusiveCount: sumIntegers(sql`${items.priceIncludesTax}`) })
+    .from(items)
+    .where(
+      and(
+        eq(items.businessId, context.businessId),
+        isNull(items.deletedAt),
+        ne(items.taxRateBps, 0),
+      ),
+    )
+  return counts!.inclusiveCount * 2 > counts!.taxedCount
+}

@@ -24,10 +24,12 @@ import {
 } from '../item-editing'
 import { buildItemFormInput, itemFormSchema } from '../item-form'
 import { findItemByBarcode } from '../item-repository'
+import type { ItemFields } from '../item-service'
 import { BarcodeField } from './barcode-field'
 import { ItemExtraFields } from './item-extra-fields'
 import { ItemMainFields } from './item-main-fields'
 import { ItemStockFields } from './item-stock-fields'
+import { useNewItemDefaults } from './use-new-item-defaults'
 
 /** The stores whose opening stock the member can set. */
 function useOpeningStoreIds(): string[] {
@@ -37,7 +39,13 @@ function useOpeningStoreIds(): string[] {
 }
 
 export function NewItemScreen({ barcode }: { barcode?: string }): ReactNode {
-  return <ItemEditor snapshot={createEmptySnapshot(useOpeningStoreIds())} barcode={barcode} />
+  const t = useTranslate()
+  const snapshot = createEmptySnapshot(useOpeningStoreIds())
+  return (
+    <QueryView query={useNewItemDefaults()} screenTitle={t('items.newItem')}>
+      {(defaults) => <ItemEditor snapshot={snapshot} newFields={{ ...defaults, barcode }} />}
+    </QueryView>
+  )
 }
 
 export function EditItemScreen({ itemId }: { itemId: string }): ReactNode {
@@ -53,7 +61,7 @@ export function EditItemScreen({ itemId }: { itemId: string }): ReactNode {
   )
 }
 
-function ItemEditor(props: { snapshot: ItemSnapshot; barcode?: string }): ReactNode {
+function ItemEditor(props: { snapshot: ItemSnapshot; newFields?: Partial<ItemFields> }): ReactNode {
   const t = useTranslate()
   const context = useServiceContext()
   const recoversTax = useWorkspace().business.registrationType === 'regular'
@@ -74,7 +82,7 @@ function ItemEditor(props: { snapshot: ItemSnapshot; barcode?: string }): ReactN
 
   const form = useSchemaForm({
     schema: itemFormSchema,
-    defaultValues: buildItemFormInput(item ?? { barcode: props.barcode }, openings),
+    defaultValues: buildItemFormInput(item ?? props.newFields ?? {}, openings),
     async onSubmit(values) {
       if (!(await confirmBarcode(values.barcode))) return false
       await saveItemForm(context, snapshot, values)

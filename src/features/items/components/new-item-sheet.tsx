@@ -9,8 +9,9 @@ import { requireRecord } from '@/features/sync/record-repository'
 import { useTranslate } from '@/i18n/use-translate'
 
 import { buildItemFormInput, itemFormSchema } from '../item-form'
-import { createItem } from '../item-service'
+import { createItem, type ItemFields } from '../item-service'
 import { ItemMainFields } from './item-main-fields'
+import { useNewItemDefaults } from './use-new-item-defaults'
 
 interface NewItemSheetProps {
   initialName?: string
@@ -21,17 +22,23 @@ interface NewItemSheetProps {
 }
 
 /** Adds an item without leaving the bill. */
-export function NewItemSheet({
+export function NewItemSheet(props: NewItemSheetProps): ReactNode {
+  const { data: defaults, error } = useNewItemDefaults()
+  return (defaults || error) && <NewItemForm {...props} defaults={defaults} />
+}
+
+function NewItemForm({
+  defaults,
   initialName,
   initialBarcode,
   onCreate,
   onClose,
-}: NewItemSheetProps): ReactNode {
+}: NewItemSheetProps & { defaults?: Partial<ItemFields> }): ReactNode {
   const t = useTranslate()
   const context = useServiceContext()
   const form = useSchemaForm({
     schema: itemFormSchema,
-    defaultValues: buildItemFormInput({ name: initialName, barcode: initialBarcode }),
+    defaultValues: buildItemFormInput({ ...defaults, name: initialName, barcode: initialBarcode }),
     async onSubmit({ openings: _openings, ...fields }) {
       const itemId = await createItem(context, fields)
       const item = await requireRecord(context.database, 'item', itemId)
