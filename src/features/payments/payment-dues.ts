@@ -1,12 +1,14 @@
+import { and, desc, eq } from 'drizzle-orm'
 import { sumBy } from 'es-toolkit'
 
-import type { Payment } from '@/db/schema'
+import { ledgerEntries, type Payment } from '@/db/schema'
+import { isOneOf } from '@/db/sql-helpers'
 import type { ServiceContext } from '@/features/businesses/service-context'
 
 import { prioritizeEntry } from './allocations'
 import { getUsableCredit } from './credit-service'
 import { getOppositeRole, getPaymentRole } from './ledger-entries'
-import { listOpenEntries } from './ledger-repository'
+import { IS_OPEN_ENTRY, listOpenEntries } from './ledger-repository'
 import type { LedgerRow } from './ledger-rows'
 
 interface DuesFilter extends Pick<Payment, 'storeId' | 'ledgerType' | 'direction'> {
@@ -32,4 +34,31 @@ export async function loadDues(context: ServiceContext, filter: DuesFilter): Pro
     openEntries: prioritizeEntry(entries, filter.firstEntryId),
     netPaise: sumBy(entries, (entry) => entry.remainingPaise) - offsetPaise,
   }
+}
+
+/**
+ * A payment settles only its own store's bills. Returns the context's store, unless it has nothing
+ * to settle and another of `storeIds` has.
+ */
+export async function choosePaymentStore(
+  context: ServiceContext,
+  { partyId, ledgerType, direction }: Omit<DuesFilter, 'storeId'>,
+  storeIds: readonly string[],
+): Promise<string> {
+  const [entry] = await context.database
+    .select({ storeId: ledgerEntries.storeId })
+    .from(ledgerEntries)
+    .where(
+      and(
+        IS_OPEN_ENTRY,
+        eq(ledgerEntries.businessId, context.businessId),
+        eq(ledgerEntries.partyId, partyId),
+        eq(ledgerEntries.role, getOppositeRole(getPaymentRole(ledgerType, direction))),
+        eq(ledgerEntries.ledgerType, ledgerType),
+        isOneOf(ledgerEntries.storeId, storeIds),
+      ),
+    )
+    .orderBy(desc(eq(ledgerEntries.storeId, context.storeId)), ledgerEntries.date)
+    .limit(1)
+  return entry?.storeId ?? context.storeId
 }

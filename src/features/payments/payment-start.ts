@@ -7,6 +7,7 @@ import { RuleError } from '@/lib/rule-error'
 
 import { getSettlingDirection } from './ledger-entries'
 import { findLedgerEntry } from './ledger-repository'
+import { choosePaymentStore } from './payment-dues'
 import { chooseLedgerType, type PaymentFormValues } from './payment-form'
 
 /** The route's parameters. A `documentId` decides the party, store and direction. */
@@ -19,10 +20,11 @@ export interface PaymentStart {
 export async function loadPaymentFormValues(
   context: ServiceContext,
   start: PaymentStart,
+  storeIds: readonly string[] = [context.storeId],
 ): Promise<PaymentFormValues> {
   const subject = start.documentId
     ? await loadDocumentSubject(context, start.documentId)
-    : await loadPartySubject(context, start)
+    : await loadPartySubject(context, start, storeIds)
   return { ...subject, mode: 'cash', date: getToday(context), reference: '', allocations: null }
 }
 
@@ -49,11 +51,15 @@ async function loadDocumentSubject(
 async function loadPartySubject(
   context: ServiceContext,
   start: PaymentStart,
+  storeIds: readonly string[],
 ): Promise<PaymentSubject> {
   const party = start.partyId ? await loadParty(context, start.partyId) : null
   const direction = start.direction ?? (party?.type === 'supplier' ? 'out' : 'in')
   const ledgerType = chooseLedgerType(context.membership, party, direction)
-  return { storeId: context.storeId, direction, ledgerType, party, amount: '' }
+  const storeId = party
+    ? await choosePaymentStore(context, { partyId: party.id, ledgerType, direction }, storeIds)
+    : context.storeId
+  return { storeId, direction, ledgerType, party, amount: '' }
 }
 
 async function loadParty(context: ServiceContext, partyId: string): Promise<Party> {

@@ -7,14 +7,16 @@ import type { SchemaForm } from '@/components/form/use-schema-form'
 import { Row } from '@/components/layout/flex'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { useWorkspace } from '@/features/businesses/components/use-workspace'
+import { useServiceContext, useWorkspace } from '@/features/businesses/components/use-workspace'
 import { canSeeSuppliers } from '@/features/parties/party-visibility'
+import { useAction } from '@/hooks/use-action'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatDecimalInput } from '@/lib/number-format'
 import { MONEY_DECIMALS } from '@/lib/number-parsing'
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
 
 import { isRefund } from '../ledger-entries'
+import { choosePaymentStore } from '../payment-dues'
 import { chooseLedgerType, parseTypedAmount, type PaymentFormValues } from '../payment-form'
 import { listDirectionOptions, listModeOptions } from './payment-options'
 import { PaymentPartyField } from './payment-party-field'
@@ -27,7 +29,8 @@ interface PaymentFieldsProps {
 
 export function PaymentFields({ form, fullAmountPaise }: PaymentFieldsProps): ReactNode {
   const t = useTranslate()
-  const { membership, stores, showsAllStores } = useWorkspace()
+  const context = useServiceContext()
+  const { membership, stores, storeIds, showsAllStores } = useWorkspace()
   const values = useStore(form.store, (state) => state.values)
 
   function resetAllocations(): void {
@@ -39,6 +42,17 @@ export function PaymentFields({ form, fullAmountPaise }: PaymentFieldsProps): Re
     form.setFieldValue('ledgerType', chooseLedgerType(membership, party, direction))
     resetAllocations()
   }
+
+  const partyChange = useAction(async () => {
+    resetLedgerType()
+    const { party, storeId, ledgerType, direction } = form.state.values
+    if (!party || !showsAllStores) return
+    const filter = { partyId: party.id, ledgerType, direction }
+    form.setFieldValue(
+      'storeId',
+      await choosePaymentStore({ ...context, storeId }, filter, storeIds),
+    )
+  })
 
   function toggleRefund(): void {
     form.setFieldValue('ledgerType', values.ledgerType === 'sales' ? 'purchase' : 'sales')
@@ -72,7 +86,7 @@ export function PaymentFields({ form, fullAmountPaise }: PaymentFieldsProps): Re
             )}
           </form.AppField>
         )}
-        <form.AppField name="party" listeners={{ onChange: resetLedgerType }}>
+        <form.AppField name="party" listeners={{ onChange: () => void partyChange.run() }}>
           {() => <PaymentPartyField storeId={values.storeId} ledgerType={values.ledgerType} />}
         </form.AppField>
         {values.party?.type === 'both' && canSeeSuppliers(membership) && (

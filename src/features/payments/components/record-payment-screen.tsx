@@ -30,8 +30,9 @@ import { useDues } from './use-dues'
 
 export function RecordPaymentScreen(start: PaymentStart): ReactNode {
   const t = useTranslate()
+  const { storeIds } = useWorkspace()
   const query = useLocalQuery(['paymentFormValues', start], (context) =>
-    loadPaymentFormValues(context, start),
+    loadPaymentFormValues(context, start, storeIds),
   )
   return (
     <QueryView query={query} screenTitle={t('payments.record')}>

@@ -8,7 +8,10 @@ export function useDues(
   firstEntryId: string | undefined,
 ): QueryState<Dues> {
   const filter = party && { partyId: party.id, storeId, ledgerType, direction, firstEntryId }
-  return useLocalQuery(['dues', filter], async (context) =>
-    filter ? loadDues(context, filter) : NO_DUES,
+  const { data, error, refetch, isPlaceholderData } = useLocalQuery(
+    ['dues', filter],
+    async (context) => (filter ? loadDues(context, filter) : NO_DUES),
   )
+  // Placeholder data holds the previous party's or store's bills.
+  return { data: isPlaceholderData ? undefined : data, error, refetch }
 }
