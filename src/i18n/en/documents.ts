@@ -90,6 +90,7 @@ export const documents = {
     progress: '{{amount}} settled of {{total}}',
     linked: 'Linked bills',
     outOf: 'of {{quantity}}',
+    exchange: 'Exchange for other items',
     recordRefund: 'Record Refund',
     useAdvance: 'Use {{amount}} of advance',
     advanceUsed: 'Advance used on this bill',

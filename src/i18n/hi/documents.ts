@@ -92,6 +92,7 @@ export const documents: typeof en.documents = {
     progress: '{{total}} में से {{amount}} का हिसाब हुआ',
     linked: 'जुड़े हुए बिल',
     outOf: '{{quantity}} में से',
+    exchange: 'बदले में दूसरा सामान दें',
     recordRefund: 'रिफ़ंड लिखें',
     useAdvance: '{{amount}} एडवांस से काटें',
     advanceUsed: 'एडवांस इस बिल में लग गया',

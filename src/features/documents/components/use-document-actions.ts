@@ -40,9 +40,14 @@ export function useDocumentActions(
     showSuccess(t('documents.view.advanceUsed'))
   })
   const isInvoice = detail.type === 'invoice'
+  const { partyId, storeId } = detail.document
+  const isSalesReturn = DOCUMENT_RULES.invoice.returnTypes.includes(detail.type)
+  const isCounterBill = isInvoice || (isSalesReturn && partyId === null)
+  // A return's credit can settle only a bill of the same store.
+  const canExchange = isSalesReturn && detail.balancePaise > 0 && storeId === context.storeId
 
   const [mainAction, ...displacedActions] = compact<MenuAction | false | null>([
-    isInvoice &&
+    isCounterBill &&
       isJustSaved && {
         label: t('documents.new.invoice'),
         icon: 'add',
@@ -59,6 +64,12 @@ export function useDocumentActions(
   ])
   const otherActions = compact<MenuAction | false | null>([
     ...displacedActions,
+    canExchange && {
+      label: t('documents.view.exchange'),
+      icon: 'swap-horizontal',
+      onPress: () =>
+        router.push({ pathname: '/documents/new', params: { type: 'invoice', partyId } }),
+    },
     detail.advancePaise > 0 && {
       label: t('documents.view.useAdvance', { amount: formatMoneyShort(detail.advancePaise) }),
       icon: 'cash-outline',

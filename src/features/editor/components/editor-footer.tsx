@@ -13,7 +13,7 @@ import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatMoneyShort } from '@/lib/number-format'
 
-import { getPaymentDirection } from '../editor-rules'
+import { canChangeParty, getPaymentDirection } from '../editor-rules'
 import { BuyerSheet } from './buyer-sheet'
 import { NumberNotice } from './number-notice'
 import { TenderSheet } from './tender-sheet'
@@ -40,7 +40,8 @@ function useAdvance(): number {
 export function EditorFooter(): ReactNode {
   const t = useTranslate()
   const { upiId } = useWorkspace().business
-  const { savedDocument, walkInPayments } = useEditor().session
+  const { session } = useEditor()
+  const { savedDocument, walkInPayments } = session
   const { type, partyId } = useDraftFields('type', 'partyId')
   const totalPaise = useEditorState(({ content }) => content.grandTotalPaise)
   const isDisabled = useEditorState(({ draft, isClosing }) => isClosing || draft.lines.length === 0)
@@ -68,7 +69,10 @@ export function EditorFooter(): ReactNode {
     const wasPaidAsWalkIn = walkInPayments.length > 0
     if (direction !== null && partyId === null && !wasPaidAsWalkIn) {
       return [
-        { label: t('editor.payment.split'), onPress: openTenderSheet },
+        {
+          label: t(canChangeParty(session) ? 'editor.payment.split' : 'editor.payment.splitOnly'),
+          onPress: openTenderSheet,
+        },
         {
           label: t('common.paymentMode.upi'),
           icon: 'qr-code-outline',

@@ -95,6 +95,11 @@ function LineDetails({
   return (
     <View style={styles.details}>
       <Text variant="caption">{formatLinePrice(line, isGst)}</Text>
+      {line.ratePaise === 0 && (
+        <Text variant="caption" color="warning">
+          {t('editor.line.zeroRate')}
+        </Text>
+      )}
       {sourceLine && (
         <Text variant="caption" color="outflow">
           {t('editor.line.limit', { quantity: formatQuantity(sourceLine.limitMilli) })}

@@ -1,10 +1,11 @@
 import { useStore } from '@tanstack/react-form'
-import type { ReactNode } from 'react'
+import { useRef, type ReactNode } from 'react'
 
 import { DetailRow } from '@/components/data/detail-row'
 import { FormSheet } from '@/components/form/form-sheet'
 import { useSchemaForm, type SchemaForm } from '@/components/form/use-schema-form'
 import { Row } from '@/components/layout/flex'
+import { Button } from '@/components/ui/button'
 import { Chip, ChipRow } from '@/components/ui/chip'
 import { toDraftLine, type DraftLine } from '@/features/documents/document-draft'
 import { canAdjustPrice } from '@/features/documents/return-totals'
@@ -44,14 +45,25 @@ export function LineSheet({ line, isNew = false, lastRate, onClose }: LineSheetP
   const isGst = useEditorState(({ content }) => content.isGst)
   const canEditTerms = !isLinkedReturn(session)
   const canEditRate = useEditorState(({ draft }) => canEditTerms || canAdjustPrice(draft))
+  const hasOtherLines = useEditorState(({ draft }) => draft.lines.length > 1)
+  const removesOtherLinesRef = useRef(false)
   const form = useSchemaForm({
     schema: createLineFormSchema(getQuantityLimit(line, session.source)),
     defaultValues: { ...formatLineValues(line), ...(isNew && { ratePaise: '' }) },
     onSubmit(values) {
-      updateDraft((draft) => upsertLine(draft, toDraftLine({ ...line, ...values })))
+      const editedLine = toDraftLine({ ...line, ...values })
+      if (removesOtherLinesRef.current) updateDraft({ lines: [editedLine] })
+      else updateDraft((draft) => upsertLine(draft, editedLine))
       onClose()
     },
   })
+
+  /** A return or conversion starts with every line of its source, and often needs just one. */
+  async function submitAsOnlyLine(): Promise<void> {
+    removesOtherLinesRef.current = true
+    await form.handleSubmit()
+    removesOtherLinesRef.current = false
+  }
 
   function applyTargetAmount(): void {
     const quantityText = deriveQuantityText(form.state.values, isGst)
@@ -126,6 +138,9 @@ export function LineSheet({ line, isNew = false, lastRate, onClose }: LineSheetP
       )}
       {canEditTerms && isGst && <TaxFields form={form} onChange={applyTargetAmount} />}
       <LineAmount form={form} isGst={isGst} />
+      {line.sourceLineId !== null && hasOtherLines && !session.savedDocument && (
+        <Button variant="outline" label={t('editor.line.keepOnly')} onPress={submitAsOnlyLine} />
+      )}
     </FormSheet>
   )
 }

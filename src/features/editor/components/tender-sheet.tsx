@@ -22,6 +22,7 @@ import { MONEY_DECIMALS } from '@/lib/number-parsing'
 import { fontFamilies, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens'
 
 import { formatTenderValues, tenderFormSchema, type TenderFormValues } from '../editor-forms'
+import { canChangeParty } from '../editor-rules'
 import { settleTenders } from '../tenders'
 import { DraftPartyPicker } from './draft-party-picker'
 import { RowAction } from './row-action'
@@ -57,7 +58,8 @@ export function TenderSheet({
   onClose,
 }: TenderSheetProps): ReactNode {
   const t = useTranslate()
-  const { walkInPayments } = useEditor().session
+  const { session } = useEditor()
+  const { walkInPayments } = session
   const hasParty = useEditorState(({ draft }) => draft.partyId !== null)
   const [modes, setModes] = useState(
     union(
@@ -112,14 +114,14 @@ export function TenderSheet({
         </ChipRow>
         {showsQr && upiPayment && <UpiQr amountPaise={upiPayment.amountPaise} />}
         <TenderOutcome result={result} direction={direction} hasParty={hasParty} />
-        {needsParty ? (
+        {needsParty && canChangeParty(session) ? (
           <Button
             icon="person-outline"
             label={t('editor.payment.chooseCreditParty')}
             onPress={() => setIsChoosingParty(true)}
           />
         ) : (
-          <SaveButtons isDisabled={result.excessPaise > 0} onSave={submitTenders} />
+          <SaveButtons isDisabled={needsParty || result.excessPaise > 0} onSave={submitTenders} />
         )}
       </Sheet>
       {isChoosingParty && <DraftPartyPicker onClose={() => setIsChoosingParty(false)} />}
