@@ -11,7 +11,7 @@ import { normalizePhone } from '@/lib/phone'
 
 import { buildPartyFormValues, partyFormSchema } from '../party-form'
 import { createParty } from '../party-service'
-import { PartyIdentityFields } from './party-identity-fields'
+import { CreditDaysField, PartyIdentityFields } from './party-identity-fields'
 
 interface NewPartySheetProps {
   type: 'customer' | 'supplier'
@@ -49,6 +49,7 @@ export function NewPartySheet({
       onClose={onClose}
     >
       <PartyIdentityFields form={form} />
+      <CreditDaysField form={form} />
     </FormSheet>
   )
 }

@@ -27,7 +27,7 @@ import { loadPartySnapshot, savePartyEdits, type PartySnapshot } from '../party-
 import { buildPartyFormValues, PARTY_TYPES, partyFormSchema } from '../party-form'
 import { createParty } from '../party-service'
 import { OpeningBalanceCard } from './opening-balance-card'
-import { PartyIdentityFields } from './party-identity-fields'
+import { CreditDaysField, PartyIdentityFields } from './party-identity-fields'
 
 export function NewPartyScreen(): ReactNode {
   return <PartyEditor snapshot={null} />
@@ -113,11 +113,7 @@ function PartyEditor(props: { snapshot: PartySnapshot | null }): ReactNode {
         <form.AppField name="groupId">
           {() => <ListEntryField isOptional listType="party_group" />}
         </form.AppField>
-        <form.AppField name="creditDays">
-          {(field) => (
-            <field.TextField kind="integer" label={t('parties.creditDays')} placeholder="0" />
-          )}
-        </form.AppField>
+        <CreditDaysField form={form} />
       </CollapsibleSection>
     </FormScreen>
   )

@@ -56,3 +56,14 @@ export function PartyIdentityFields({ form, partyId }: PartyIdentityFieldsProps)
     </>
   )
 }
+
+export function CreditDaysField({ form }: Pick<PartyIdentityFieldsProps, 'form'>): ReactNode {
+  const t = useTranslate()
+  return (
+    <form.AppField name="creditDays">
+      {(field) => (
+        <field.TextField kind="integer" label={t('parties.creditDays')} placeholder="0" />
+      )}
+    </form.AppField>
+  )
+}
