@@ -5,7 +5,6 @@ import {
   openAnotherDevice,
   openOwnerDevice,
   openStaffDevice,
-  syncDevices,
   type TestDevice,
 } from '@dev/testing/test-devices'
 import { dropRequest } from '@dev/testing/test-network'
@@ -43,7 +42,7 @@ test('another phone replaces its block once it has pulled a raised start', async
   await cashier.syncNow()
 
   await updateInvoiceSeries(owner, { startNumber: 451 })
-  await syncDevices(cashier, cashier)
+  await cashier.syncNow()
 
   expect((await loadInvoiceSeries(cashier)).nextSequence).toBe(471)
 })

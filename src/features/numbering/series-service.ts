@@ -16,6 +16,4 @@ export async function updateSeries(
     },
   })
   await context.syncNow()
-  // Pulling a raised start queues a request for a new block, which only the next sync sends.
-  await context.syncNow()
 }

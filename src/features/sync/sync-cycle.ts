@@ -49,6 +49,7 @@ async function syncBusiness(
   await sendNumberRequests(context, businessId)
   await pushOutbox(context, businessId, observer)
   await pullBusiness(context, businessId, observer)
-  // A pull queues the records that a restored server has lost.
+  // A pull can queue a block for a raised start, and records that a restored server has lost.
+  await sendNumberRequests(context, businessId)
   await pushOutbox(context, businessId, observer)
 }
