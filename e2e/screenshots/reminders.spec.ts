@@ -91,6 +91,7 @@ test.describe('on a small phone in Hindi', () => {
     await captureScreen(page, 'reminders/small-sheet')
     await tapButton(page, t('reminders.sheet.sms'))
     await getButton(page, t('reminders.send')).waitFor()
+    await page.getByText(t('reminders.remindedToday')).waitFor()
     await captureScreen(page, 'reminders/small-party')
     await tapButton(page, t('common.back'))
     await openTab(page, t('shell.tabs.more'))
