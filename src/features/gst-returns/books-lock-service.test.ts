@@ -1,8 +1,8 @@
 import { beforeEach, expect, test } from 'vitest'
 
 import { getToday } from '@/features/businesses/service-context'
-import { createListEntry } from '@/features/managed-lists/managed-list-service'
 import { createExpense, deleteExpense } from '@/features/expenses/expense-service'
+import { createListEntry } from '@/features/managed-lists/managed-list-service'
 import { addDaysToDate } from '@/lib/dates'
 import { runReport } from '@dev/testing/report-runner'
 import {

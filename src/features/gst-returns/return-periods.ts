@@ -1,5 +1,5 @@
-import { isEqual, range as listIndexes, uniqBy } from 'es-toolkit'
 import { subMonths } from 'date-fns/subMonths'
+import { isEqual, range as listIndexes, uniqBy } from 'es-toolkit'
 
 import { formatDate } from '@/i18n/date-format'
 import { resolvePeriod, type DateRange } from '@/lib/date-ranges'

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm'
 import { NEWEST_FIRST } from '@/features/reports/definitions/shared-definitions'
 import type { Report } from '@/features/reports/report-types'
 
-import { GST_REPORT_FILTERS, listUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
+import { GST_REPORT_FILTERS, defineUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
 import { NUMBER_RUN_ORDER, selectNumberRuns } from '../sources/gstr1-rows'
 import { HSN_ORDER, selectHsnTotals } from '../sources/hsn-rows'
 import { buildProblemQuery } from '../sources/problem-rows'
@@ -56,13 +56,7 @@ export const documentsIssued: Report = {
 export const gstDataErrors: Report = {
   ...GST_REPORT_FILTERS,
   id: 'gst-data-errors',
-  columns: [
-    'number',
-    'date',
-    'party',
-    'filingProblem',
-    () => listUnsummedColumns(['taxablePaise']),
-  ],
+  columns: ['number', 'date', 'party', 'filingProblem', defineUnsummedColumns(['taxablePaise'])],
   headline: ['problemCount'],
   layout: {
     section: 'filingProblem',

@@ -25,7 +25,7 @@ export const gstr1Summary: Report = {
   id: 'gstr1-summary',
   columns: ['returnSection', 'documentCount', ...TAX_AMOUNT_KEYS],
   headline: ['taxablePaise', ...TAX_HEAD_KEYS],
-  layout: { title: 'returnSection', value: 'taxablePaise' },
+  layout: { title: 'returnSection', value: 'taxablePaise', valueDetail: 'documentCount' },
   extraShareActions: [PORTAL_JSON_ACTION, PORTAL_WORKBOOK_ACTION],
   order: sql`sectionIndex`,
   buildQuery: (scope) =>
@@ -114,7 +114,7 @@ export const gstr1B2cSmall: Report = {
   id: 'gstr1-b2c-small',
   columns: ['placeOfSupply', 'taxRateBps', ...TAX_AMOUNT_KEYS],
   headline: ['taxablePaise', 'taxPaise'],
-  layout: { title: 'placeOfSupply', value: 'taxablePaise' },
+  layout: { section: 'placeOfSupply', title: 'taxRateBps', value: 'taxablePaise' },
   order: sql`isInterState, placeOfSupply, taxRateBps`,
   buildQuery: (scope) =>
     addTaxTotal(sql`SELECT * FROM (${selectSupplyTotals(scope)}) WHERE taxRateBps > 0`),

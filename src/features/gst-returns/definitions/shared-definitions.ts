@@ -7,6 +7,6 @@ export const GST_REPORT_FILTERS = { period: 'month', storeFilter: 'allStores' } 
 export const TAX_HEAD_KEYS = ['igstPaise', 'cgstPaise', 'sgstPaise'] as const
 
 /** For rows that overlap, whose total would count an amount twice. */
-export function listUnsummedColumns(keys: readonly ColumnKey[]): ReportColumn[] {
-  return keys.map((key) => ({ ...getColumn(key), isSummed: false }))
+export function defineUnsummedColumns(keys: readonly ColumnKey[]): () => ReportColumn[] {
+  return () => keys.map((key) => ({ ...getColumn(key), isSummed: false }))
 }

@@ -4,7 +4,7 @@ import { sumIntegers } from '@/db/sql-helpers'
 import { NEWEST_FIRST } from '@/features/reports/definitions/shared-definitions'
 import type { Report } from '@/features/reports/report-types'
 
-import { GST_REPORT_FILTERS, listUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
+import { GST_REPORT_FILTERS, defineUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
 import { loadGstr3bRows } from '../gstr3b'
 import { selectGstPurchases, selectGstSales } from '../sources/gst-documents'
 import { selectGstExpenses, selectInputRecords } from '../sources/input-rows'
@@ -13,12 +13,7 @@ import { addTaxTotal, selectSupplies, TAX_AMOUNT_KEYS, TAX_PAISE } from '../sour
 export const gstr3bSummary: Report = {
   ...GST_REPORT_FILTERS,
   id: 'gstr3b-summary',
-  columns: [
-    'returnSection',
-    'returnLine',
-    'placeOfSupply',
-    () => listUnsummedColumns(TAX_AMOUNT_KEYS),
-  ],
+  columns: ['returnSection', 'returnLine', 'placeOfSupply', defineUnsummedColumns(TAX_AMOUNT_KEYS)],
   headline: ['cashTaxPaise'],
   layout: {
     section: 'returnSection',

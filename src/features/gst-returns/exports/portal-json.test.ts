@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from 'vitest'
 
 import type { Item } from '@/db/schema'
+import { getToday } from '@/features/businesses/service-context'
 import { cancelDocument } from '@/features/documents/document-service'
 import { commitChange } from '@/features/sync/change-service'
-import { getToday } from '@/features/businesses/service-context'
 import { resolvePeriod, type Period } from '@/lib/date-ranges'
 import {
   createTestDocument,

@@ -77,21 +77,29 @@ describe("the portal's JSON", () => {
       createFile(PORTAL_JSON_ACTION, await createTestContext({ business })),
     ).rejects.toThrow(expectedError)
   })
+})
 
-  test('includes the sales of a deleted store', async () => {
-    const main = await createTestContext()
+describe('the sale of a deleted store', () => {
+  let main: TestContext
+  beforeAll(async () => {
+    main = await createTestContext()
     const branch = await addTestStore(main, 'Branch')
     await createTestInvoice(branch)
-    await storeServerRecord(main, 'store', branch.storeId, {
-      name: 'Branch',
-      address: null,
-      isActive: false,
-      deletedAt: main.getTime(),
-    })
+    const fields = { name: 'Branch', address: null, isActive: false, deletedAt: main.getTime() }
+    await storeServerRecord(main, 'store', branch.storeId, fields)
+  })
 
+  test("is in the portal's JSON", async () => {
     const { bytes } = await createFile(PORTAL_JSON_ACTION, main, { storeIds: [main.storeId] })
 
     expect(JSON.parse(new TextDecoder().decode(bytes)).b2cs).toMatchObject([{ txval: 1000 }])
+  })
+
+  test("is in the accountant's sales register", async () => {
+    const file = await createFile(ACCOUNTANT_WORKBOOK_ACTION, main, { storeIds: [main.storeId] })
+    const { sheets } = await readXlsx(file.bytes)
+
+    expect(sheets.find(({ name }) => name === 'Sales')?.rows.flat()).toContain('IN2/26-27/0001')
   })
 })
 

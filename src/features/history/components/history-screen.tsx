@@ -7,7 +7,6 @@ import { Screen } from '@/components/layout/screen'
 import { Notice } from '@/components/ui/notice'
 import { requireBusinessRecord } from '@/features/businesses/business-record'
 import { useServiceContext } from '@/features/businesses/components/use-workspace'
-import { useSyncStatus } from '@/features/sync/components/use-sync-status'
 import { useLocalQuery, usePagedQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 
@@ -17,10 +16,9 @@ import { HistoryRow } from './history-row'
 export function HistoryScreen({ documentId }: { documentId: string }): ReactNode {
   const t = useTranslate()
   const context = useServiceContext()
-  const isOffline = useSyncStatus() === 'offline'
-  // It refetches after each stored change, which can add an entry, and when the connection returns.
+  // It refetches like a local query, because each synced change can add an entry.
   const entries = usePagedQuery<HistoryEntry, number>(
-    ['documentHistory', documentId, isOffline],
+    ['documentHistory', documentId],
     (_, cursor) => listHistoryPage(context, documentId, cursor),
   )
   const { data: document } = useLocalQuery(
