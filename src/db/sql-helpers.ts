@@ -33,7 +33,9 @@ export async function replaceRows<Table extends SQLiteTable>(
   )
   const names = columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', ')
   const extractions = columns.map((_, index) => `value ->> ${index}`).join(', ')
+  // Without MATERIALIZED, json_each serializes a row again for each column that is read from it.
   await executor.run(sql`
     INSERT OR REPLACE INTO ${table} (${sql.raw(names)})
-    SELECT ${sql.raw(extractions)} FROM json_each(${JSON.stringify(values)})`)
+    WITH new_rows AS MATERIALIZED (SELECT value FROM json_each(${JSON.stringify(values)}))
+    SELECT ${sql.raw(extractions)} FROM new_rows`)
 }

@@ -142,7 +142,7 @@ CREATE TABLE `documents` (
 	`template_id` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `documents_by_date` ON `documents` (`business_id`,`date`,`id`);--> statement-breakpoint
+CREATE INDEX `documents_by_date` ON `documents` (`business_id`,`date`,`id`,`store_id`,`type`,`cancelled_at`,`grand_total_paise`,`number`,`party_name`,`supplier_bill_number`);--> statement-breakpoint
 CREATE INDEX `documents_by_number` ON `documents` (`number`);--> statement-breakpoint
 CREATE INDEX `documents_by_party` ON `documents` (`party_id`,`date`,`id`) WHERE party_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `documents_by_source` ON `documents` (`source_document_id`) WHERE source_document_id IS NOT NULL;--> statement-breakpoint
@@ -251,7 +251,7 @@ CREATE TABLE `ledger_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `ledger_entries_by_party` ON `ledger_entries` (`party_id`,`date`,`id`) WHERE party_id IS NOT NULL;--> statement-breakpoint
-CREATE INDEX `open_ledger_entries` ON `ledger_entries` (`business_id`,`party_id`,`role`,`date`,`id`) WHERE remaining_paise > 0;--> statement-breakpoint
+CREATE INDEX `open_ledger_entries` ON `ledger_entries` (`business_id`,`party_id`,`role`,`date`,`id`,`store_id`,`source_type`,`due_date`,`remaining_paise`) WHERE remaining_paise > 0;--> statement-breakpoint
 CREATE INDEX `unpaid_invoices_by_due_date` ON `ledger_entries` (`business_id`,`due_date`,`id`) WHERE remaining_paise > 0 AND source_type = 'invoice';--> statement-breakpoint
 CREATE TABLE `party_balances` (
 	`party_id` text NOT NULL,
@@ -408,6 +408,15 @@ CREATE TABLE `preferences` (
 	`value` text
 );
 --> statement-breakpoint
+CREATE TABLE `low_stock_items` (
+	`store_id` text NOT NULL,
+	`item_id` text NOT NULL,
+	`business_id` text NOT NULL,
+	`low_stock_level_milli` integer NOT NULL,
+	PRIMARY KEY(`store_id`, `item_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `low_stock_items_by_item` ON `low_stock_items` (`item_id`);--> statement-breakpoint
 CREATE TABLE `stock_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,
@@ -465,7 +474,7 @@ CREATE TABLE `stock_movements` (
 );
 --> statement-breakpoint
 CREATE INDEX `stock_movements_by_item` ON `stock_movements` (`item_id`,`store_id`,`date`,`day_index`);--> statement-breakpoint
-CREATE INDEX `stock_movements_by_source` ON `stock_movements` (`source_id`);--> statement-breakpoint
+CREATE INDEX `stock_movements_by_source` ON `stock_movements` (`source_id`,`line_id`);--> statement-breakpoint
 CREATE INDEX `stock_movements_by_date` ON `stock_movements` (`business_id`,`date`);--> statement-breakpoint
 CREATE TABLE `outbox_changes` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,

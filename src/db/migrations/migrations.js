@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 4d07f523075add6edbc2cef61664788d  -
+  // be007639601d3cc7720ee32a90a856be  -

@@ -48,7 +48,19 @@ export const documents = sqliteTable(
     templateId: text().$type<TemplateId>().notNull(),
   },
   (table) => [
-    index('documents_by_date').on(table.businessId, table.date, table.id),
+    // The columns after `id` let a list filter, search and total without reading the wide rows.
+    index('documents_by_date').on(
+      table.businessId,
+      table.date,
+      table.id,
+      table.storeId,
+      table.type,
+      table.cancelledAt,
+      table.grandTotalPaise,
+      table.number,
+      table.partyName,
+      table.supplierBillNumber,
+    ),
     // Not unique: a local duplicate must stay stored until the server rejects it.
     index('documents_by_number').on(table.number),
     index('documents_by_party')

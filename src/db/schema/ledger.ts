@@ -29,8 +29,19 @@ export const ledgerEntries = sqliteTable(
     index('ledger_entries_by_party')
       .on(table.partyId, table.date, table.id)
       .where(sql`party_id IS NOT NULL`),
+    // The columns after `id` give the dues without reading rows from all over the table.
     index('open_ledger_entries')
-      .on(table.businessId, table.partyId, table.role, table.date, table.id)
+      .on(
+        table.businessId,
+        table.partyId,
+        table.role,
+        table.date,
+        table.id,
+        table.storeId,
+        table.sourceType,
+        table.dueDate,
+        table.remainingPaise,
+      )
       .where(sql`remaining_paise > 0`),
     index('unpaid_invoices_by_due_date')
       .on(table.businessId, table.dueDate, table.id)

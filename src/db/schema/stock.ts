@@ -65,7 +65,7 @@ export const stockMovements = sqliteTable(
   },
   (table) => [
     index('stock_movements_by_item').on(table.itemId, table.storeId, table.date, table.dayIndex),
-    index('stock_movements_by_source').on(table.sourceId),
+    index('stock_movements_by_source').on(table.sourceId, table.lineId),
     index('stock_movements_by_date').on(table.businessId, table.date),
   ],
 )
@@ -81,6 +81,21 @@ export const stockLevels = sqliteTable(
     valuePaise: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.itemId, table.storeId] })],
+)
+
+/** Derived: the items at or below their low-stock level in a store, including those with no stock. */
+export const lowStockItems = sqliteTable(
+  'low_stock_items',
+  {
+    storeId: text().notNull(),
+    itemId: text().notNull(),
+    businessId: text().notNull(),
+    lowStockLevelMilli: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.storeId, table.itemId] }),
+    index('low_stock_items_by_item').on(table.itemId),
+  ],
 )
 
 export type StockEntryLine = Omit<typeof stockEntryLines.$inferSelect, 'stockEntryId' | 'position'>

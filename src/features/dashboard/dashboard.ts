@@ -1,7 +1,7 @@
 /** Each figure comes from the query of the list or report that it opens, so the two agree. */
 import { hasPermission } from '@/features/businesses/permissions'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
-import { getDocumentTotals } from '@/features/documents/document-list-repository'
+import { getDocumentSums } from '@/features/documents/document-list-repository'
 import { getExpenseTotals } from '@/features/expenses/expense-repository'
 import { getLowStockSummary } from '@/features/items/item-repository'
 import { getBalanceTotals, type BalanceTotals } from '@/features/parties/party-repository'
@@ -60,8 +60,8 @@ async function getPeriodTotals(
   period: DashboardPeriod,
 ): Promise<PeriodTotals> {
   const filter = { storeIds, range: resolvePeriod(period, getToday(context)) }
-  const sales = await getDocumentTotals(context, { ...filter, ledgerType: 'sales' })
-  const purchases = await getDocumentTotals(context, { ...filter, ledgerType: 'purchase' })
+  const sales = await getDocumentSums(context, { ...filter, ledgerType: 'sales' })
+  const purchases = await getDocumentSums(context, { ...filter, ledgerType: 'purchase' })
   const expenses = await getExpenseTotals(context, filter)
   return {
     billCount: sales.documentCount,

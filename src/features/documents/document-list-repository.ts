@@ -56,11 +56,14 @@ export interface DocumentSummary extends Pick<
   returnedPaise: number
 }
 
-export interface DocumentListTotals {
+export interface DocumentSums {
   /** The documents that add to `totalPaise`. */
   documentCount: number
   /** With tax: bills less returns and notes, or the plain sum when the filter excludes bills. */
   totalPaise: number
+}
+
+export interface DocumentListTotals extends DocumentSums {
   /** What is unsettled on the documents that `documentCount` counts. */
   balancePaise: number
   overduePaise: number
@@ -95,23 +98,32 @@ export async function listDocumentPage(
   return createPage(rows, ({ date, id }) => ({ date, id }))
 }
 
+/** The part of `getDocumentTotals` that needs no ledger entry, at a third of its cost. */
+export async function getDocumentSums(
+  context: ServiceContext,
+  filter: DocumentFilter,
+): Promise<DocumentSums> {
+  const [sums] = await context.reportDatabase
+    .select(selectSums(filter))
+    .from(documents)
+    .where(matchesTotals(context, filter))
+  return sums!
+}
+
 export async function getDocumentTotals(
   context: ServiceContext,
   filter: DocumentFilter,
 ): Promise<DocumentListTotals> {
-  const sign = filter.type || !hasBalances(filter) ? sql`1` : LEDGER_SIGN
-  const isAdded = sql`${sign} > 0`
   const { remainingPaise, dueDate } = ledgerEntries
   const [totals] = await context.reportDatabase
     .select({
-      documentCount: sumIntegers(isAdded),
-      totalPaise: sumIntegers(sql`${sign} * ${documents.grandTotalPaise}`),
-      balancePaise: sumIntegers(remainingPaise, isAdded),
+      ...selectSums(filter),
+      balancePaise: sumIntegers(remainingPaise, sql`${getTotalSign(filter)} > 0`),
       overduePaise: sumIntegers(remainingPaise, lt(dueDate, getToday(context))),
     })
     .from(documents)
     .leftJoin(ledgerEntries, eq(ledgerEntries.id, documents.id))
-    .where(and(matchesFilter(context, filter, null), isNull(documents.cancelledAt)))
+    .where(matchesTotals(context, filter))
   return totals!
 }
 
@@ -137,6 +149,23 @@ export function isUnsettledStatus(status: StatusFilter | undefined): boolean {
   return status === 'unpaid' || status === 'overdue' || status === 'partial'
 }
 
+function getTotalSign(filter: DocumentFilter): SQL {
+  return filter.type || !hasBalances(filter) ? sql`1` : LEDGER_SIGN
+}
+
+function selectSums(filter: DocumentFilter): Record<keyof DocumentSums, SQL<number>> {
+  const sign = getTotalSign(filter)
+  return {
+    documentCount: sumIntegers(sql`${sign} > 0`),
+    totalPaise: sumIntegers(sql`${sign} * ${documents.grandTotalPaise}`),
+  }
+}
+
+function matchesTotals(context: ServiceContext, filter: DocumentFilter): SQL | undefined {
+  return and(matchesFilter(context, filter, null), isNull(documents.cancelledAt))
+}
+
+/** SQLite tests the conditions in order, so the search, which rejects most rows, comes early. */
 function matchesFilter(
   context: ServiceContext,
   filter: DocumentFilter,
@@ -147,10 +176,10 @@ function matchesFilter(
   return and(
     matchesBusiness(context.businessId, status),
     matchesDatePage(documents, range, cursor),
+    searchText ? matchesSearch(searchText) : undefined,
     isOneOf(documents.storeId, storeIds),
     isOneOf(documents.type, type ? [type] : listDocumentTypes(ledgerType)),
     partyId ? eq(documents.partyId, partyId) : undefined,
-    searchText ? matchesSearch(searchText) : undefined,
     status && matchesStatus(context, status),
   )
 }

@@ -35,16 +35,24 @@ export interface ItemListRow extends Item {
 
 export type ItemCursor = Pick<Item, 'name' | 'id'>
 
-function selectQuantity(storeIds: readonly string[]): SQL<number> {
+function selectQuantity(storeIds: readonly string[], itemId = sql`items.id`): SQL<number> {
   return sql<number>`(
     SELECT coalesce(sum(quantity_milli), 0) FROM stock_levels
-    WHERE item_id = items.id AND ${isOneOf(sql`store_id`, storeIds)})`
+    WHERE item_id = ${itemId} AND ${isOneOf(sql`store_id`, storeIds)})`
 }
 
-/** The SQL form of `isLowStock`. */
-export function buildLowStockCondition(storeIds: readonly string[]): SQL {
-  return sql`(NOT ${items.isService} AND ${items.lowStockLevelMilli} IS NOT NULL
-    AND ${selectQuantity(storeIds)} <= ${items.lowStockLevelMilli})`
+/** Stock that is low over several stores is low in one of them, so no other item is read. */
+function selectLowItemIds(businessId: string, storeIds: readonly string[]): SQL {
+  const isSumLow = sql`AND ${selectQuantity(storeIds, sql`low.item_id`)} <= low.low_stock_level_milli`
+  return sql`(
+    SELECT DISTINCT low.item_id FROM low_stock_items low
+    WHERE low.business_id = ${businessId} AND ${isOneOf(sql`low.store_id`, storeIds)}
+      ${isSumLow.if(storeIds.length > 1)})`
+}
+
+/** Matches the items, other than deleted ones, whose stock summed over `storeIds` is low. */
+export function buildLowStockCondition(businessId: string, storeIds: readonly string[]): SQL {
+  return sql`items.id IN ${selectLowItemIds(businessId, storeIds)}`
 }
 
 export function isLowStock(item: Item, quantityMilli: number): boolean {
@@ -71,7 +79,7 @@ function buildCondition(context: ServiceContext, filter: ItemFilter = {}): SQL |
     category ? eq(items.category, category) : undefined,
     searchText ? buildSearchCondition(searchText) : undefined,
     kind ? eq(items.isService, kind === 'services') : undefined,
-    kind === 'low' ? buildLowStockCondition(storeIds) : undefined,
+    kind === 'low' ? buildLowStockCondition(context.businessId, storeIds) : undefined,
   )
 }
 
@@ -99,8 +107,8 @@ export async function getItemCounts(
   context: ServiceContext,
   filter: Omit<ItemFilter, 'kind'>,
 ): Promise<{ itemCount: number; lowStockCount: number }> {
-  const isLow = buildLowStockCondition(filter.storeIds ?? [context.storeId])
-  const [counts] = await context.database
+  const isLow = buildLowStockCondition(context.businessId, filter.storeIds ?? [context.storeId])
+  const [counts] = await context.reportDatabase
     .select({ itemCount: count(), lowStockCount: sumIntegers(sql`1`, isLow) })
     .from(items)
     .where(buildCondition(context, filter))
@@ -111,8 +119,10 @@ export async function getLowStockSummary(
   context: ServiceContext,
   storeIds: readonly string[],
 ): Promise<{ itemCount: number; firstNames: string[] }> {
-  const rows = await context.database
-    .select({ name: items.name, itemCount: sql<number>`count(*) OVER ()` })
+  const itemCount = sql<number>`(
+    SELECT count(*) FROM ${selectLowItemIds(context.businessId, storeIds)})`
+  const rows = await context.reportDatabase
+    .select({ name: items.name, itemCount })
     .from(items)
     .where(buildCondition(context, { storeIds, kind: 'low' }))
     .orderBy(SORT_NAME)

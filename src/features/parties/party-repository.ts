@@ -81,17 +81,21 @@ export async function getBalanceTotals(
   criteria: PartyCriteria = {},
 ): Promise<BalanceTotals> {
   const { database, businessId, membership } = context
-  const net = database
+  const partyCondition = and(isVisibleParty(membership), matchesCriteria(criteria))
+  const balances = database
     .select({ paise: sumIntegers(partyBalances.balancePaise).as('paise') })
     .from(partyBalances)
-    .leftJoin(parties, eq(parties.id, partyBalances.partyId))
+    .$dynamic()
+  // SQLite does not drop an unused join from an aggregate query.
+  const net = (
+    partyCondition ? balances.leftJoin(parties, eq(parties.id, partyBalances.partyId)) : balances
+  )
     .where(
       and(
         eq(partyBalances.businessId, businessId),
         isOneOf(partyBalances.storeId, storeIds),
         isVisibleLedger(membership, partyBalances.ledgerType),
-        isVisibleParty(membership),
-        matchesCriteria(criteria),
+        partyCondition,
       ),
     )
     .groupBy(partyBalances.partyId)

@@ -36,7 +36,11 @@ export async function findRepricedItemIds(
   return batch.ids.filter((id) => (oldPrices.get(id) ?? null) !== (newPrices.get(id) ?? null))
 }
 
-export async function refreshStock(transaction: Executor, changes: StockChanges): Promise<void> {
+/** Returns the ids of the items whose stock levels were recalculated. */
+export async function refreshStock(
+  transaction: Executor,
+  changes: StockChanges,
+): Promise<string[]> {
   const addedMovements = [
     ...changes.documents.records.flatMap(buildDocumentMovements),
     ...changes.stockEntries.records.flatMap(buildStockEntryMovements),
@@ -48,6 +52,7 @@ export async function refreshStock(transaction: Executor, changes: StockChanges)
     ...addedMovements,
   ])
   if (ranges.length > 0) await recostRanges(transaction, ranges, addedMovements)
+  return ranges.map((range) => range.itemId)
 }
 
 /** Recalculates each item and store from its range's date on; earlier movements are not read. */

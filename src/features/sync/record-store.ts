@@ -4,11 +4,13 @@ import type { Executor } from '@/db/database'
 import {
   appliedAllocations,
   ledgerEntries,
+  lowStockItems,
   partyBalances,
   stockLevels,
   stockMovements,
 } from '@/db/schema'
 import { refreshLedger } from '@/features/payments/ledger-derivation'
+import { refreshLowStock } from '@/features/stock/low-stock-derivation'
 import { findRepricedItemIds, refreshStock } from '@/features/stock/stock-derivation'
 
 import { deleteRecordRows, loadRecords, writeRecordRows } from './record-repository'
@@ -20,6 +22,7 @@ export const DERIVED_TABLES = [
   partyBalances,
   stockMovements,
   stockLevels,
+  lowStockItems,
 ]
 
 /**
@@ -31,9 +34,10 @@ export async function storeRecords(
   states: readonly RecordState[],
 ): Promise<void> {
   const documents = selectBatch(states, 'document')
+  const items = selectBatch(states, 'item')
   const allocations = selectBatch(states, 'allocation')
   const previousAllocations = await loadRecords(transaction, 'allocation', allocations.ids)
-  const repricedItemIds = await findRepricedItemIds(transaction, selectBatch(states, 'item'))
+  const repricedItemIds = await findRepricedItemIds(transaction, items)
 
   for (const recordType of RECORD_TYPES) {
     await writeRecordRows(transaction, recordType, selectBatch(states, recordType))
@@ -45,11 +49,13 @@ export async function storeRecords(
     openingBalances: selectBatch(states, 'opening_balance'),
     allocations: [...previousAllocations, ...allocations.records],
   })
-  await refreshStock(transaction, {
+  const movedItemIds = await refreshStock(transaction, {
     documents,
     stockEntries: selectBatch(states, 'stock_entry'),
     repricedItemIds,
   })
+  await refreshLowStock(transaction, 'item_id', [...items.ids, ...movedItemIds])
+  await refreshLowStock(transaction, 'store_id', selectBatch(states, 'store').ids)
 }
 
 export async function deleteBusinessRecords(

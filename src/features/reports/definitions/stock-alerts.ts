@@ -42,8 +42,7 @@ export const lowStock: Report = {
     WITH low_items AS (
       SELECT items.id AS itemId, store.value AS storeId
       FROM items CROSS JOIN json_each(${JSON.stringify(scope.storeIds)}) store
-      WHERE business_id = ${scope.businessId} AND deleted_at IS NULL
-        AND ${buildLowStockCondition(scope.storeIds)}
+      WHERE ${buildLowStockCondition(scope.businessId, scope.storeIds)}
     ), activity AS (
       SELECT itemId,
         sum((
