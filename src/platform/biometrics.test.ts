@@ -11,11 +11,11 @@ jest.mock('expo-local-authentication', () => ({
 
 const labels = { promptMessage: 'Unlock Tarazu', cancelLabel: 'Use PIN' }
 
-test.each([
+test.each<[keyof typeof SecurityLevel, boolean]>([
   ['SECRET', false],
   ['BIOMETRIC_WEAK', false],
   ['BIOMETRIC_STRONG', true],
-] as const)('security level %s counts as enrolled: %s', async (level, expected) => {
+])('security level %s counts as enrolled: %s', async (level, expected) => {
   jest.mocked(getEnrolledLevelAsync).mockResolvedValue(SecurityLevel[level])
 
   expect(await biometrics.isEnrolled()).toBe(expected)

@@ -7,10 +7,7 @@ export const settings = {
   noPrinter: 'No printer chosen',
   reminders: 'Payment reminders',
   remindersDetail: 'Messages and due-date alerts',
-  lockBooks: 'Lock books',
-  lockedThrough: 'Locked through {{date}}',
   notLocked: 'Not locked',
-  export: 'Export data',
   exportDetail: 'A copy of all your records',
   theme: {
     title: 'Theme',

@@ -9,10 +9,7 @@ export const settings: typeof en.settings = {
   noPrinter: 'कोई प्रिंटर नहीं चुना',
   reminders: 'पेमेंट रिमाइंडर',
   remindersDetail: 'मैसेज और तारीख के अलर्ट',
-  lockBooks: 'हिसाब लॉक करें',
-  lockedThrough: '{{date}} तक लॉक है',
   notLocked: 'लॉक नहीं है',
-  export: 'डेटा एक्सपोर्ट करें',
   exportDetail: 'आपके पूरे हिसाब की कॉपी',
   theme: {
     title: 'थीम',

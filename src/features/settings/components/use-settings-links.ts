@@ -70,16 +70,16 @@ export function useBooksLinks(): SettingsLink[] {
     {
       href: '/settings/lock-books',
       icon: 'calendar-outline',
-      title: t('settings.lockBooks'),
+      title: t('gstReports.lock.title'),
       detail: business.booksLockedThrough
-        ? t('settings.lockedThrough', { date: formatDate(business.booksLockedThrough) })
+        ? t('gstReports.lock.lockedThrough', { date: formatDate(business.booksLockedThrough) })
         : t('settings.notLocked'),
       permission: 'manage_business',
     },
     {
       href: '/settings/export',
       icon: 'share-outline',
-      title: t('settings.export'),
+      title: t('exports.title'),
       detail: t('settings.exportDetail'),
       permission: 'manage_business',
     },
