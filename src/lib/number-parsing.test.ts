@@ -17,7 +17,7 @@ test.each([
   expect(parseDecimal(text, 2)).toBe(expected)
 })
 
-test.each(['', '.', 'abc', '12,50', '1.2.3', '1e3', '1 2', '1.005'])(
+test.each(['', '.', 'abc', '12,50', '1.2.3', '1e3', '1 2', '1.005', '10 Rs 50', '9%9%'])(
   '"%s" is not an amount',
   (text) => {
     expect(parseDecimal(text, 2)).toBeNull()

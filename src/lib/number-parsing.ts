@@ -17,8 +17,9 @@ export function normalizeDigits(text: string): string {
 export function parseDecimal(text: string, decimals: number): number | null {
   const normalized = normalizeDigits(text)
     .replace('−', '-')
-    .replace(/\s*(₹|rs\.?|inr|%|\/-)\s*/gi, '')
     .trim()
+    .replace(/^([+-]?)\s*(?:₹|rs\.?|inr)\s*/i, '$1')
+    .replace(/(?:\s*(?:₹|rs\.?|inr|%|\/-)){1,2}$/i, '')
   const [, sign, whole = '', fraction = ''] = DECIMAL_PATTERN.exec(normalized) ?? []
   if (whole === '' && fraction === '') return null
 

@@ -69,6 +69,8 @@ export function buildDocumentContent(
   return {
     ...pick(draft, DRAFT_HEADER_FIELDS),
     ...pick(business, BUSINESS_COPY_FIELDS),
+    // The registration decides whether tax was a cost or a credit, which the return must reverse.
+    ...(isReturn && pick(source.document, ['businessRegistrationType'])),
     ...totals,
     lines: draft.lines.map((line, index) => ({
       ...toDraftLine(line),

@@ -17,7 +17,7 @@ import { getTotalPaise } from '@/features/gst/tax-amounts'
 import { addDaysToDate, type BusinessDate } from '@/lib/dates'
 import { MILLI_PER_UNIT } from '@/lib/money'
 
-import { DOCUMENT_RULES, isNoteType } from './document-rules'
+import { DOCUMENT_RULES, getLinkKind, isNoteType } from './document-rules'
 
 export type DraftLine = Omit<DocumentLine, keyof LineTotals | 'stockChangeMilli'>
 
@@ -107,6 +107,10 @@ export function createDraft(
     roundOffOverridePaise: null,
     movesStock: true,
   }
+}
+
+export function isReturnFromBill({ type, sourceDocumentId }: DocumentDraft): boolean {
+  return sourceDocumentId !== null && getLinkKind(type) === 'return'
 }
 
 /** Copies `party` (null for a walk-in) and resets the place of supply and due date to match. */

@@ -170,3 +170,13 @@ test('a cashier cannot edit', async () => {
     'forbidden',
   )
 })
+
+test('an edit of the notes keeps lines that changed while the editor was open', async () => {
+  const { context, document } = await createTradeScenario('invoice')
+  const draft = await loadEditDraft(context, document.id)
+  await editTestDocument(context, document, { quantitiesMilli: [4000] })
+
+  const edited = await updateDocument(context, { ...draft, notes: 'Fragile' }, {}, document)
+
+  expect(edited).toMatchObject({ notes: 'Fragile', lines: [{ quantityMilli: 4000 }] })
+})

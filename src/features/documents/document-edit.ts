@@ -4,6 +4,7 @@ import { isEqual, omit, pick, sumBy } from 'es-toolkit'
 import type { TradeDocument } from '@/db/schema'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import type { ChangeWriter } from '@/features/sync/change-service'
+import { pickChangedFields } from '@/features/sync/patches'
 
 import { cancelWalkInPayments, listWalkInPayments, resizePayments } from './counter-payments'
 import { buildDocumentContent, type DocumentContent } from './document-content'
@@ -23,12 +24,18 @@ const ANNOTATION_FIELDS = [
   'supplierBillDate',
 ] as const
 
+interface DocumentEdit {
+  stored: TradeDocument
+  /** The document as the editor first showed it. */
+  snapshot: TradeDocument
+  draft: DocumentDraft
+  settlement: Settlement
+}
+
 export async function writeDocumentEdit(
   context: ServiceContext,
   change: ChangeWriter,
-  stored: TradeDocument,
-  draft: DocumentDraft,
-  settlement: Settlement,
+  { stored, snapshot, draft, settlement }: DocumentEdit,
 ): Promise<void> {
   const { transaction } = change
   const source = await loadDraftSource(transaction, draft)
@@ -38,14 +45,15 @@ export async function writeDocumentEdit(
     (payment) => payment.amountPaise > 0,
   )
 
-  // A new revision would override another phone's offline edit of the lines.
-  const uneditedContent = buildDocumentContent(toDraft(stored), stored, source)
+  // A new revision would override another phone's edit of the lines.
+  const uneditedContent = buildDocumentContent(toDraft(snapshot), stored, source)
   const isSameRevision =
     isEqual(omit(content, ANNOTATION_FIELDS), omit(uneditedContent, ANNOTATION_FIELDS)) &&
-    isEqual(payments, walkInPayments) &&
+    (settlement.payments === undefined || isEqual(payments, walkInPayments)) &&
     !settlement.creditPaise
   if (isSameRevision) {
-    change.updateRecord('document', stored.id, pick(content, ANNOTATION_FIELDS))
+    const annotations = pickChangedFields('document', snapshot, pick(content, ANNOTATION_FIELDS))
+    change.updateRecord('document', stored.id, annotations)
     return
   }
 

@@ -1,16 +1,18 @@
 import { sumBy } from 'es-toolkit'
 import { expect, test } from 'vitest'
 
+import { updateBusiness } from '@/features/businesses/business-service'
 import { sumTaxAmounts } from '@/features/gst/tax-amounts'
 import { updateParty } from '@/features/parties/party-service'
 import { getPartyBalance } from '@/features/payments/ledger-repository'
-import { getStockQuantity } from '@/features/stock/stock-repository'
+import { getStockQuantity, getUnitCost } from '@/features/stock/stock-repository'
 import { createTestInvoice, createTestItem, recordTestPayment } from '@dev/testing/factories'
 import { createLinkedDocument, editTestDocument } from '@dev/testing/linked-documents'
 import { createTestContext } from '@dev/testing/test-context'
 import { createTradeScenario } from '@dev/testing/trade-scenario'
 
 import { loadDocumentDetail } from './document-detail'
+import { toDraftCharge } from './document-draft'
 import { cancelDocument, createDocument } from './document-service'
 import { loadLinkedDraft } from './draft-loaders'
 
@@ -236,4 +238,24 @@ test('cancelling a return makes its invoice due and returnable again', async () 
     status: 'open',
     isReturnable: true,
   })
+})
+
+test('a return cannot refund more freight than its bill charged', async () => {
+  const { context, document } = await createTradeScenario('invoice', {
+    charges: [{ label: 'Freight', amountPaise: 10_000, taxRateBps: 1800 }],
+  })
+  const charges = [{ ...toDraftCharge(document.charges[0]!), amountPaise: 100_000 }]
+
+  await expect(
+    createLinkedDocument(context, document, 'sales_return', { quantitiesMilli: [1000], charges }),
+  ).rejects.toThrow('documents.errors.lineAmountExceeded')
+})
+
+test("a purchase return keeps its bill's cost after the registration changes", async () => {
+  const { context, item, document } = await createTradeScenario('purchase_bill')
+  await updateBusiness(context, { registrationType: 'composition' })
+
+  await createLinkedDocument(context, document, 'purchase_return')
+
+  expect(await getUnitCost(context.database, item.id, context.storeId)).toBe(60_000)
 })

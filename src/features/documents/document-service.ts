@@ -67,12 +67,14 @@ export async function createDocument(
 
 /**
  * `settlement.payments` are added to a party's payments, and replace a walk-in's. When they are
- * omitted, a walk-in's payments keep their modes and follow the new total.
+ * omitted, a walk-in's payments keep their modes and follow the new total. `snapshot` is the document
+ * as the editor first showed it, so that an edit of the notes keeps lines that synced in meanwhile.
  */
 export async function updateDocument(
   context: ServiceContext,
   draft: DocumentDraft,
   settlement: Settlement = {},
+  snapshot?: TradeDocument,
 ): Promise<TradeDocument> {
   await commitChange(context, async (change) => {
     const stored = await loadDocument(context, draft.id, change.transaction)
@@ -84,7 +86,12 @@ export async function updateDocument(
       })
     }
     await requireUnlockedDates(change.transaction, context.businessId, [stored.date, draft.date])
-    await writeDocumentEdit(context, change, stored, draft, settlement)
+    await writeDocumentEdit(context, change, {
+      stored,
+      snapshot: snapshot ?? stored,
+      draft,
+      settlement,
+    })
     await change.transaction.delete(drafts).where(eq(drafts.id, draft.id))
   })
   return requireRecord(context.database, 'document', draft.id)

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit'
+import { intersectionBy, sumBy } from 'es-toolkit'
 
 import type { DocumentType } from '@/db/schema'
 import { getTotalPaise } from '@/features/gst/tax-amounts'
@@ -8,8 +8,8 @@ import { formatMoneyShort, formatQuantity } from '@/lib/number-format'
 import { RuleError } from '@/lib/rule-error'
 
 import { calculateBillDiscount, type DocumentContent } from './document-content'
-import type { DocumentDraft } from './document-draft'
-import { canLinkTypes, getLinkKind, MAX_CHARGE_COUNT, MAX_LINE_COUNT } from './document-rules'
+import { type DocumentDraft, isReturnFromBill } from './document-draft'
+import { canLinkTypes, MAX_CHARGE_COUNT, MAX_LINE_COUNT } from './document-rules'
 import { findSourceLine, type DraftSource } from './draft-source'
 
 /** Refuses on the phone what the server would reject after the bill is printed. */
@@ -25,8 +25,7 @@ export function requireValidContent(draft: DocumentDraft, content: DocumentConte
   if (lines.some((line) => line.quantityMilli > MAX_QUANTITY_MILLI))
     throw new RuleError('validation.quantity.tooLarge')
   // A return from a bill takes that bill's discount and ignores the draft's.
-  const isLinkedReturn = draft.sourceDocumentId !== null && getLinkKind(draft.type) === 'return'
-  if (!isLinkedReturn && calculateBillDiscount(draft) > content.billDiscountPaise)
+  if (!isReturnFromBill(draft) && calculateBillDiscount(draft) > content.billDiscountPaise)
     throw new RuleError('documents.errors.discountTooLarge')
   if (content.grandTotalPaise < 0) throw new RuleError('documents.errors.negativeTotal')
 
@@ -93,5 +92,12 @@ function requireReturnWithinBill(content: DocumentContent, source: DraftSource):
   if (getTotalPaise(content) > source.remainingTotalPaise) {
     const amount = formatMoneyShort(source.remainingGrandTotalPaise)
     throw new RuleError('documents.errors.amountExceeded', { number, amount })
+  }
+  for (const charge of intersectionBy(content.charges, source.document.charges, ({ id }) => id)) {
+    const limitPaise = source.remainingCharges.find(({ id }) => id === charge.id)?.taxablePaise ?? 0
+    if (charge.taxablePaise > limitPaise) {
+      const values = { number, item: charge.label, amount: formatMoneyShort(limitPaise) }
+      throw new RuleError('documents.errors.lineAmountExceeded', values)
+    }
   }
 }

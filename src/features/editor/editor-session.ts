@@ -4,10 +4,11 @@ import { requireBusinessRecord } from '@/features/businesses/business-record'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
 import { listWalkInPayments } from '@/features/documents/counter-payments'
 import {
-  createDraft,
-  setDraftParty,
   type CounterPayment,
+  createDraft,
   type DocumentDraft,
+  isReturnFromBill,
+  setDraftParty,
 } from '@/features/documents/document-draft'
 import { listLockedLineIds } from '@/features/documents/document-links'
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
@@ -17,7 +18,7 @@ import {
   loadLinkedDraft,
 } from '@/features/documents/draft-loaders'
 import { loadDraftSource, type DraftSource } from '@/features/documents/draft-source'
-import { requireRecord } from '@/features/sync/record-repository'
+import { findRecord, requireRecord } from '@/features/sync/record-repository'
 import { getBusinessDate } from '@/lib/dates'
 
 import { advanceDraftDate } from './draft-edits'
@@ -53,7 +54,11 @@ export async function loadNewSession(
   const stored = await findRouteDraft(context, routeKey)
   if (!stored) return buildSession(context, routeKey, await loadRequestedDraft(context, request))
 
-  const draft = advanceDraftDate(stored.draft, getBusinessDate(stored.updatedAt), getToday(context))
+  const draft = advanceDraftDate(
+    await refreshPartyTaxDetails(context, stored.draft),
+    getBusinessDate(stored.updatedAt),
+    getToday(context),
+  )
   const session = await buildSession({ ...context, storeId: stored.storeId }, routeKey, draft)
   return { ...session, isRestored: true }
 }
@@ -74,6 +79,19 @@ export async function loadEditSession(
     lockedLineIds: await listLockedLineIds(context.database, documentId),
     walkInPayments: await listWalkInPayments(context.database, documentId),
   }
+}
+
+/** A bill can be held while its party's GSTIN is added. A return keeps the details of its bill. */
+async function refreshPartyTaxDetails(
+  { database, businessId }: ServiceContext,
+  draft: DocumentDraft,
+): Promise<DocumentDraft> {
+  if (draft.partyId === null || isReturnFromBill(draft)) return draft
+  const party = await findRecord(database, 'party', draft.partyId)
+  const isCurrent = party?.gstin === draft.partyGstin && party.stateCode === draft.partyStateCode
+  if (party === null || isCurrent) return draft
+  const business = await requireRecord(database, 'business', businessId)
+  return { ...setDraftParty(draft, party, business), dueDate: draft.dueDate }
 }
 
 async function loadRequestedDraft(

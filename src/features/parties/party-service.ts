@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit'
+
 import type { Permission } from '@/db/schema'
 import { requirePermission } from '@/features/businesses/permissions'
 import type { ServiceContext } from '@/features/businesses/service-context'
@@ -9,6 +11,9 @@ import { writeOpeningBalances } from './opening-balance-service'
 
 export type PartyFields = RecordFields<'party'>
 export type NewParty = Pick<PartyFields, 'name'> & Partial<PartyFields>
+
+/** Keeps a change with the longest names below the server's limit of 2 MB for one push. */
+export const MAX_PARTIES_PER_CHANGE = 1000
 
 export const DEFAULT_PARTY_FIELDS: Omit<PartyFields, 'name'> = {
   type: 'customer',
@@ -38,14 +43,17 @@ export function createParty(
   })
 }
 
-/** Creates all of `inputs` or none. */
-export function createParties(
+export async function createParties(
   context: ServiceContext,
   inputs: readonly NewParty[],
 ): Promise<string[]> {
-  return commitChange(context, (change) =>
-    inputs.map((input) => writeParty(context, change, input)),
-  )
+  const partyIds: string[] = []
+  for (const batch of chunk(inputs, MAX_PARTIES_PER_CHANGE)) {
+    await commitChange(context, (change) => {
+      for (const input of batch) partyIds.push(writeParty(context, change, input))
+    })
+  }
+  return partyIds
 }
 
 /** Without `openingBalancePaise`, the opening balance in the context's store stays as it is. */

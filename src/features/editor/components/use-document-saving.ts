@@ -59,7 +59,7 @@ export function useDocumentSaving(onSaved: () => void): DocumentSaving {
   }
 
   async function saveDraft(draft: DocumentDraft, settlement: Settlement): Promise<TradeDocument> {
-    if (savedDocument) return updateDocument(context, draft, settlement)
+    if (savedDocument) return updateDocument(context, draft, settlement, savedDocument)
     if (scheduler.state.getState().failure === null) await waitForReservation(context, draft)
     return createDocument(context, draft, settlement)
   }
