@@ -19,6 +19,7 @@ export function useProgressTask(): ProgressTask {
 
   function cancel(): void {
     controllerRef.current?.abort()
+    setFraction(null)
   }
 
   const run: ProgressTask['run'] = async (task) => {
@@ -26,7 +27,7 @@ export function useProgressTask(): ProgressTask {
     const controller = new AbortController()
     controllerRef.current = controller
     const reportProgress: ProgressCallback = (newFraction) => {
-      setFraction(Math.floor(newFraction * 100) / 100)
+      if (!controller.signal.aborted) setFraction(Math.floor(newFraction * 100) / 100)
       return delay(0, { signal: controller.signal })
     }
     try {
@@ -36,6 +37,8 @@ export function useProgressTask(): ProgressTask {
       if (controller.signal.aborted) return null
       throw error
     } finally {
+      // A stream that reads ahead can still report progress after the task has ended.
+      controller.abort()
       if (controllerRef.current === controller) setFraction(null)
     }
   }

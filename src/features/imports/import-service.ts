@@ -13,8 +13,8 @@ import type { ImportDefaults, Importer, RowPlan } from './importer'
 import { matchRecords, type Identity } from './record-matching'
 import type { ParsedRow, ParsedRows, RowFault } from './row-parser'
 
-/** An item with opening stock is about 850 bytes of JSON, so 200 changes fit a 2 MiB push. */
-const ROWS_PER_CHANGE = 10
+/** An item with stock is 3 server rows and 800 bytes; a 200-change push allows 5,000 and 2 MiB. */
+const ROWS_PER_CHANGE = 8
 const PLAN_BATCH_SIZE = 500
 
 export interface ImportRequest<Values extends RowValues, Plan extends RowPlan> {

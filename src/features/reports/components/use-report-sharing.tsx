@@ -1,5 +1,4 @@
-import { delay } from 'es-toolkit'
-import { useRef, useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 
 import { confirmAction } from '@/components/overlay/dialog'
 import { Sheet } from '@/components/overlay/sheet'
@@ -8,14 +7,16 @@ import { ProgressBar } from '@/components/ui/progress-bar'
 import { useServiceContext } from '@/features/businesses/components/use-workspace'
 import { usePdfSharing } from '@/features/printing/components/use-pdf-sharing'
 import { useAction, type Action } from '@/hooks/use-action'
+import { useProgressTask } from '@/hooks/use-progress-task'
 import { useServices } from '@/hooks/use-services'
 import { useTranslate } from '@/i18n/use-translate'
+import { scaleProgress } from '@/lib/progress'
 
 import type { ReportRequest, ShareAction } from '../report-types'
 
 /** Reading the rows comes before the progress that an action reports, and writing the file after. */
-const INITIAL_PROGRESS = 0.1
-const REPORTED_PROGRESS_SHARE = 0.75
+const ROWS_START_FRACTION = 0.1
+const ROWS_END_FRACTION = 0.85
 
 interface ReportSharing {
   sharing: Action<[ShareAction]>
@@ -27,8 +28,7 @@ export function useReportSharing(request: ReportRequest): ReportSharing {
   const context = useServiceContext()
   const { fileSharing } = useServices()
   const { sharePdf } = usePdfSharing()
-  const [progress, setProgress] = useState<number | null>(null)
-  const controllerRef = useRef<AbortController>(null)
+  const task = useProgressTask()
 
   async function confirmWarnings(action: ShareAction): Promise<boolean> {
     const warnings = (await action.listWarnings?.(context, request)) ?? []
@@ -42,33 +42,23 @@ export function useReportSharing(request: ReportRequest): ReportSharing {
 
   const sharing = useAction(async (action: ShareAction) => {
     if (!(await confirmWarnings(action))) return
-    controllerRef.current = new AbortController()
-    const { signal } = controllerRef.current
-    setProgress(INITIAL_PROGRESS)
-    try {
-      const content = await action.createContent(context, request, async (fraction) => {
-        // The timer lets the screen draw, and rejects after a cancel.
-        await delay(0, { signal })
-        setProgress(INITIAL_PROGRESS + fraction * REPORTED_PROGRESS_SHARE)
-      })
-      await delay(0, { signal })
+    await task.run(async (reportProgress) => {
+      const reportRowProgress = scaleProgress(
+        reportProgress,
+        ROWS_START_FRACTION,
+        ROWS_END_FRACTION,
+      )
+      await reportRowProgress(0)
+      const content = await action.createContent(context, request, reportRowProgress)
+      await reportRowProgress(1)
       await ('bytes' in content ? fileSharing.shareFile(content) : sharePdf(content))
-    } catch (error) {
-      if (!signal.aborted) throw error
-    } finally {
-      setProgress(null)
-    }
+    })
   })
 
-  function cancelSharing(): void {
-    controllerRef.current?.abort()
-    setProgress(null)
-  }
-
-  const progressSheet = progress !== null && (
-    <Sheet title={t('reports.share.preparing')} onClose={cancelSharing}>
-      <ProgressBar fraction={progress} label={t('reports.share.preparing')} />
-      <Button variant="outline" label={t('common.cancel')} onPress={cancelSharing} />
+  const progressSheet = task.fraction !== null && (
+    <Sheet title={t('reports.share.preparing')} onClose={task.cancel}>
+      <ProgressBar fraction={task.fraction} label={t('reports.share.preparing')} />
+      <Button variant="outline" label={t('common.cancel')} onPress={task.cancel} />
     </Sheet>
   )
   return { sharing, progressSheet }
