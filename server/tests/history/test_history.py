@@ -1,49 +1,15 @@
 import pytest
-from pydantic.alias_generators import to_camel
 
-from tarazu.records.documents import DocumentFields, DocumentLineFields
+from dev.sample_records import build_change, build_record
 from tests.support.members import create_owner, create_store
 from tests.support.staff import add_staff_member, revoke_staff
-from tests.support.users import generate_id
 
 CREATION_TIME = 1_000
 
 
-def build_blank_fields(model):
-    names = map(to_camel, model.model_fields)
-    return {name: 0 if name.endswith(("Paise", "Milli", "Bps")) else None for name in names}
-
-
-def build_invoice(store_id):
-    line = build_blank_fields(DocumentLineFields) | {
-        "id": generate_id(),
-        "description": "Sample",
-        "unit": "PCS",
-        "isService": False,
-        "priceIncludesTax": False,
-        "zeroRateType": "exempt",
-    }
-    return build_blank_fields(DocumentFields) | {
-        "storeId": store_id,
-        "type": "invoice",
-        "number": "INV/26-27/0001",
-        "date": "2027-01-08",
-        "revisionId": generate_id(),
-        "businessName": "Gupta General Store",
-        "businessStateCode": "27",
-        "businessRegistrationType": "regular",
-        "placeOfSupply": "27",
-        "isGst": True,
-        "templateId": "modern",
-        "lines": [line],
-        "charges": [],
-    }
-
-
 def push_values(member, document_id, timestamp, values):
     record = {"recordType": "document", "id": document_id, "values": values}
-    change = {"id": generate_id(), "timestamp": timestamp, "records": [record]}
-    return member.push_changes(change)[0]["status"]
+    return member.push_changes(build_change(record, timestamp=timestamp))[0]["status"]
 
 
 def request_history(member, document_id, **params):
@@ -57,10 +23,9 @@ def list_field_values(member, document_id, name):
 
 @pytest.fixture
 def invoice_id(owner):
-    document_id = generate_id()
-    status = push_values(owner, document_id, CREATION_TIME, build_invoice(owner.store_id))
-    assert status == "accepted"
-    return document_id
+    invoice = build_record("document", owner.store_id)
+    owner.push_changes(build_change(invoice, timestamp=CREATION_TIME))
+    return invoice["id"]
 
 
 def test_each_revision_has_the_whole_document(owner, invoice_id):
