@@ -1,4 +1,4 @@
-import { createFormHook, revalidateLogic } from '@tanstack/react-form'
+import { createFormHook, revalidateLogic, type AnyFormApi } from '@tanstack/react-form'
 import { useState } from 'react'
 import type { z } from 'zod'
 
@@ -34,14 +34,17 @@ export function useSchemaForm<Input, Output>({
   onSubmit,
 }: SchemaFormOptions<Input, Output>) {
   const [savedValues, setSavedValues] = useState<Input>(defaultValues)
-  const submission = useAction(async (values: Input) => {
-    if ((await onSubmit(schema.parse(values))) !== false) setSavedValues(values)
+  const submission = useAction(async (values: Input, form: AnyFormApi) => {
+    if ((await onSubmit(schema.parse(values))) === false) return
+    setSavedValues(values)
+    // The form derives `isDefaultValue` when the submission ends, which is before the next render.
+    form.update({ ...form.options, defaultValues: values })
   })
   return useAppForm({
     defaultValues: savedValues,
     canSubmitWhenInvalid: true,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema as z.ZodType<unknown, Input> },
-    onSubmit: ({ value }) => submission.run(value),
+    onSubmit: ({ value, formApi }) => submission.run(value, formApi),
   })
 }
