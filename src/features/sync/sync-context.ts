@@ -7,6 +7,8 @@ export interface SyncContext extends DeviceContext {
 }
 
 export interface SyncObserver {
+  /** Runs when the cycle's first request has succeeded. */
+  onServerReached?(): void
   /** `fraction` runs from 0 to 1 over a pull of several pages. */
   onPullProgress?(fraction: number): void
   onChangesRejected?(changeCount: number): void

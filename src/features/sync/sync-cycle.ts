@@ -20,6 +20,7 @@ export async function runSyncCycle(
   observer: SyncObserver = {},
 ): Promise<void> {
   const memberBusinessIds = (await refreshMemberships(context)).map(({ businessId }) => businessId)
+  observer.onServerReached?.()
   // A former member still pushes, to learn which changes were saved and list the rest as not saved.
   const businessIds = union(memberBusinessIds, await listQueuedBusinessIds(context.database))
   const selection = await activeSelection.read(context.database)

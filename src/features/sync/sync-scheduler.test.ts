@@ -98,6 +98,20 @@ test('reconnecting does not wait for the retry delay', async () => {
   expect(runCycle).toHaveBeenCalledTimes(2)
 })
 
+test('the offline state ends at the first response, before the cycle does', async () => {
+  const { scheduler, runCycle } = createScheduler()
+  scheduler.setConnected(false)
+  runCycle.mockImplementationOnce(async (observer) => {
+    observer.onServerReached?.()
+    await delay(1000)
+  })
+
+  scheduler.setForeground(true)
+  await vi.advanceTimersByTimeAsync(0)
+
+  expect(scheduler.state.getState()).toMatchObject({ isSyncing: true, failure: null })
+})
+
 test('a defect is reported, and an API error is not', async () => {
   const { scheduler, runCycle, reportError } = createScheduler()
   const defect = new TypeError('record is undefined')

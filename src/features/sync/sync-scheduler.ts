@@ -51,6 +51,10 @@ export function createSyncScheduler({ runCycle, reportError }: SchedulerOptions)
     rejectionCount: 0,
   }))
   const observer: SyncObserver = {
+    // The cycle after days offline is long, and must not show as offline while it runs.
+    onServerReached() {
+      if (state.getState().failure === 'offline') state.setState({ failure: null })
+    },
     onPullProgress: (pullProgress) => state.setState({ pullProgress }),
     onChangesRejected: (changeCount) =>
       state.setState(({ rejectionCount }) => ({ rejectionCount: rejectionCount + changeCount })),
