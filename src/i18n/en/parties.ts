@@ -64,6 +64,8 @@ export const parties = {
     deletedNotice: 'This party is deleted.',
     restore: 'Restore',
     restored: 'Party restored',
+    pendingDocuments: 'Pending quotations, orders or challans',
+    viewPending: 'View',
     newBill: 'New bill',
   },
 }

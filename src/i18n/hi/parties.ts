@@ -65,6 +65,8 @@ export const parties: typeof en.parties = {
     deletedNotice: 'यह पार्टी हटाई जा चुकी है।',
     restore: 'वापस लाएँ',
     restored: 'पार्टी वापस आ गई',
+    pendingDocuments: 'कोटेशन, ऑर्डर या चालान बाकी हैं',
+    viewPending: 'देखें',
     newBill: 'नया बिल',
   },
 }

@@ -18,6 +18,7 @@ import { formatBalance } from '../party-labels'
 import type { PartySummary } from '../party-repository'
 import { listPartyLedgerPage, type StatementRow } from '../party-statement'
 import { getVisibleType } from '../party-visibility'
+import { PendingDocumentsNotice } from './pending-documents-notice'
 
 interface PartyLedgerTabProps {
   summary: PartySummary
@@ -45,10 +46,13 @@ export function PartyLedgerTab({
     <DataList
       query={query}
       header={
-        <Row justify="space-between" style={styles.toolbar}>
-          <PeriodChip value={period} onChange={onChangePeriod} />
-          <ShareStatementButton partyId={filter.partyId} range={filter.range} />
-        </Row>
+        <>
+          <PendingDocumentsNotice partyId={filter.partyId} />
+          <Row justify="space-between" style={styles.toolbar}>
+            <PeriodChip value={period} onChange={onChangePeriod} />
+            <ShareStatementButton partyId={filter.partyId} range={filter.range} />
+          </Row>
+        </>
       }
       getKey={(row) => row.id}
       renderRow={(row) => <StatementEntryRow row={row} summary={summary} />}
