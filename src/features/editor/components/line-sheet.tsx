@@ -11,7 +11,7 @@ import { toDraftLine, type DraftLine } from '@/features/documents/document-draft
 import { canAdjustPrice } from '@/features/documents/return-totals'
 import { TaxRateField } from '@/features/gst/components/tax-rate-field'
 import { calculateLineAmount } from '@/features/gst/document-totals'
-import { getUnitLabel, listUnitOptions } from '@/features/items/units'
+import { getPluralUnitLabel, listUnitOptions } from '@/features/items/units'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatMoney } from '@/lib/number-format'
 
@@ -105,7 +105,7 @@ export function LineSheet({ line, isNew = false, lastRate, onClose }: LineSheetP
               flex={1}
               kind="decimal"
               label={t('editor.line.quantity')}
-              suffix={line.itemId === null ? undefined : getUnitLabel(line.unit)}
+              suffix={line.itemId === null ? undefined : getPluralUnitLabel(line.unit)}
             />
           )}
         </form.AppField>
