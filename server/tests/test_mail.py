@@ -1,34 +1,20 @@
-import email
-import email.policy
-import socket
-
 import pytest
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
+from dev.server_process import HOST, find_free_port
 from tarazu.errors import ServiceUnavailableError
 from tarazu.mail import Mail, SmtpMailer
 from tarazu.settings import SmtpSettings
 from tests.support.certificates import create_server_tls_context
+from tests.support.smtp import Inbox
 
-HOST = "127.0.0.1"
 MAIL = Mail("ravi@example.com", "Join गुप्ता स्टोर on Tarazu", "Total: ₹1,180\n")
-
-
-class Inbox:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
-        content = envelope.content.replace(b"\r\n", b"\n")
-        self.messages.append(email.message_from_bytes(content, policy=email.policy.default))
-        return "250 OK"
 
 
 @pytest.fixture
 def port():
-    with socket.create_server((HOST, 0)) as listener:
-        return listener.getsockname()[1]
+    return find_free_port()
 
 
 @pytest.fixture

@@ -1,10 +1,13 @@
+import json
 from dataclasses import dataclass, field
 
 from pydantic.alias_generators import to_camel
 
+from dev.sample_records import FISCAL_YEAR, build_change, build_record
 from tarazu.records.businesses import BusinessFields
 from tests.support.users import SignedInUser, generate_id, sign_in
 
+JSON_HEADERS = {"Content-Type": "application/json"}
 BUSINESS_PROFILE = dict.fromkeys(map(to_camel, BusinessFields.model_fields)) | {
     "name": "Gupta General Store",
     "stateCode": "27",
@@ -25,18 +28,63 @@ class Member:
     def send_business_request(self, method, path="", **options):
         return self.user.send_request(method, f"/businesses/{self.business_id}{path}", **options)
 
-    def push_changes(self, *changes):
+    def send_push(self, *changes):
         body = {"businessId": self.business_id, "deviceId": self.device_id, "changes": changes}
-        response = self.user.send_request("POST", "/sync/push", json=body)
-        return response.raise_for_status().json()["results"]
+        # The client's own encoder refuses lone surrogates, which JavaScript escapes and sends.
+        return self.user.send_request(
+            "POST", "/sync/push", content=json.dumps(body), headers=JSON_HEADERS
+        )
 
-    def pull_page(self, since=None):
-        params = {"businessId": self.business_id} | ({"since": since} if since else {})
+    def push_changes(self, *changes):
+        return self.send_push(*changes).raise_for_status().json()["results"]
+
+    def push_record(self, record, timestamp=None):
+        return self.push_changes(build_change(record, timestamp=timestamp))[0]
+
+    def create_record(self, record_type, **values):
+        """Create a record at timestamp 0, so that any edit is later, and return its patch."""
+        record = build_record(record_type, self.store_id, **values)
+        assert get_outcome(self.push_record(record, timestamp=0)) == "accepted"
+        return record
+
+    def reserve_numbers(self, **fields):
+        body = {
+            "requestId": generate_id(),
+            "businessId": self.business_id,
+            "deviceId": self.device_id,
+            "storeId": self.store_id,
+            "documentType": "invoice",
+            "fiscalYear": FISCAL_YEAR,
+        }
+        return self.user.send_request("POST", "/numbers/reserve", json=body | fields)
+
+    def pull_page(self, since=None, **params):
+        params |= {"businessId": self.business_id} | ({"since": since} if since else {})
         return self.user.send_request("GET", "/sync/pull", params=params).raise_for_status().json()
 
+    def pull_pages(self, since=None, **params):
+        pages = [self.pull_page(since, **params)]
+        while pages[-1]["version"] < pages[-1]["latestVersion"]:
+            pages.append(self.pull_page(pages[-1]["cursor"], **params))
+        return pages
+
     def pull_records(self, record_type):
-        records = self.pull_page()["records"]
+        records = list_records(self.pull_pages())
         return [record for record in records if record["recordType"] == record_type]
+
+    def pull_record(self, patch):
+        """Return the record that `patch` wrote, or None if this member does not receive it."""
+        records = list_records(self.pull_pages())
+        return next((record for record in records if record["id"] == patch["id"]), None)
+
+
+def list_records(pages):
+    return [record for page in pages for record in page["records"]]
+
+
+def get_outcome(result):
+    """Return a push result's rejection code, or its status if it has none."""
+    return result["rejection"]["code"] if result["rejection"] else result["status"]
 
 
 def create_owner(client, user=None):

@@ -38,8 +38,9 @@ def add_staff_member(owner, role="cashier", store_ids=None, can_edit_documents=F
     return Member(user, owner.business_id, store_ids[0])
 
 
-def list_memberships(user):
-    response = user.send_request("POST", "/sync/memberships", json={"deviceId": generate_id()})
+def list_memberships(user, device_id=None):
+    body = {"deviceId": device_id or generate_id()}
+    response = user.send_request("POST", "/sync/memberships", json=body)
     return response.raise_for_status().json()["memberships"]
 
 

@@ -1,8 +1,9 @@
 import re
 from dataclasses import dataclass
-from uuid import uuid4
 
 from fastapi.testclient import TestClient
+
+from dev.sample_records import generate_id
 
 
 @dataclass
@@ -17,12 +18,8 @@ class SignedInUser:
         return self.client.request(method, path, headers=headers, **options)
 
 
-def generate_id():
-    return str(uuid4())
-
-
 def generate_email():
-    return f"user-{uuid4().hex}@example.com"
+    return f"user-{generate_id()}@example.com"
 
 
 def request_code(client, email):
