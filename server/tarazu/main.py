@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -39,6 +40,8 @@ def create_app(
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Large sync requests trigger full collections, which would rescan every imported module.
+        gc.freeze()
         yield
         engine.dispose()
 
