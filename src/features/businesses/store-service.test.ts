@@ -9,6 +9,7 @@ import {
 } from '@dev/testing/test-devices'
 import { setUpTestServer } from '@dev/testing/test-server'
 
+import { selectWorkspace } from './active-selection'
 import { createStore, deleteStore, updateStore } from './store-service'
 import { loadWorkspaceState } from './workspace'
 
@@ -55,4 +56,30 @@ test('a manager cannot edit a store', async () => {
   const manager = await openStaffDevice(server, await openOwnerDevice(server), 'manager')
 
   await expect(updateStore(manager, manager.storeId, { name: 'Mine' })).rejects.toThrow('forbidden')
+})
+
+test('All stores still covers a deleted store', async () => {
+  const owner = await openOwnerDevice(server)
+  const { businessId, storeId } = owner
+  const godownId = await addGodown(owner)
+  await deleteStore(owner, godownId)
+
+  await selectWorkspace(owner, { businessId, storeId, showsAllStores: true })
+
+  expect((await loadWorkspaceState(owner.database)).workspace).toMatchObject({
+    stores: [{ name: 'Main' }],
+    storeIds: [storeId, godownId],
+  })
+})
+
+test('retrying a creation with a corrected name renames the store', async () => {
+  const owner = await openOwnerDevice(server)
+  const id = await addGodown(owner)
+
+  await createStore(owner, owner.businessId, { id, name: 'Warehouse', address: null })
+
+  expect((await loadWorkspaceState(owner.database)).workspace?.stores).toMatchObject([
+    { name: 'Main' },
+    { name: 'Warehouse' },
+  ])
 })

@@ -22,6 +22,11 @@ export async function createStore(
     body: store,
   })
   await context.syncNow()
+  // The server ignores a retry, whose fields the user may have corrected.
+  const { id, ...fields } = store
+  await commitChange({ ...context, businessId }, (change) =>
+    change.updateRecord('store', id, fields),
+  )
 }
 
 export async function updateStore(

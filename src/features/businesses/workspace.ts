@@ -1,4 +1,4 @@
-import { eq, isNull } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import type { Executor } from '@/db/database'
 import {
@@ -22,6 +22,8 @@ export interface AccessibleBusiness {
   membership: Membership
   /** The membership's stores, oldest first, including inactive but not deleted ones. */
   stores: Store[]
+  /** What "All stores" covers. It includes deleted stores, whose sales, tax and dues still count. */
+  reportingStores: Store[]
 }
 
 export interface Workspace extends AccessibleBusiness {
@@ -58,19 +60,16 @@ export async function loadWorkspaceState(executor: Executor): Promise<WorkspaceS
     .leftJoin(businesses, eq(businesses.id, memberships.businessId))
     .leftJoin(syncCursors, eq(syncCursors.businessId, memberships.businessId))
     .orderBy(businesses.createdAt)
-  const allStores = await executor
-    .select()
-    .from(stores)
-    .where(isNull(stores.deletedAt))
-    .orderBy(stores.createdAt)
+  const allStores = await executor.select().from(stores).orderBy(stores.createdAt)
   const selection = await activeSelection.read(executor)
 
   const accessible = rows.flatMap(({ membership, business, isComplete }): AccessibleBusiness[] => {
     if (!business || !isComplete) return []
-    const memberStores = allStores.filter(
+    const reportingStores = allStores.filter(
       (store) => store.businessId === business.id && hasStoreAccess(membership, store.id),
     )
-    return [{ business, membership, stores: memberStores }]
+    const liveStores = reportingStores.filter((store) => store.deletedAt === null)
+    return [{ business, membership, stores: liveStores, reportingStores }]
   })
 
   const incompleteIds = rows
@@ -99,7 +98,7 @@ function resolveWorkspace(
     candidates[0]
   if (!active) return null
 
-  const showsAllStores = selection?.showsAllStores === true && active.stores.length > 1
-  const storeIds = showsAllStores ? active.stores.map((store) => store.id) : [active.store.id]
-  return { ...active, showsAllStores, storeIds }
+  const showsAllStores = selection?.showsAllStores === true && active.reportingStores.length > 1
+  const coveredStores = showsAllStores ? active.reportingStores : [active.store]
+  return { ...active, showsAllStores, storeIds: coveredStores.map((store) => store.id) }
 }

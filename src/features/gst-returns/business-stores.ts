@@ -5,7 +5,10 @@ import { hasStoreAccess } from '@/features/businesses/permissions'
 import type { ServiceContext } from '@/features/businesses/service-context'
 
 /** Includes deleted stores, whose bills a return must still report. */
-export function listBusinessStores({ database, businessId }: ServiceContext): Promise<Store[]> {
+export function listStoresIncludingDeleted({
+  database,
+  businessId,
+}: ServiceContext): Promise<Store[]> {
   return database
     .select()
     .from(stores)
@@ -18,8 +21,7 @@ export async function coversWholeBusiness(
   context: ServiceContext,
   storeIds: readonly string[],
 ): Promise<boolean> {
-  return (await listBusinessStores(context)).every(
-    ({ id, deletedAt }) =>
-      hasStoreAccess(context.membership, id) && (deletedAt !== null || storeIds.includes(id)),
+  return (await listStoresIncludingDeleted(context)).every(
+    ({ id }) => hasStoreAccess(context.membership, id) && storeIds.includes(id),
   )
 }

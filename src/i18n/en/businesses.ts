@@ -54,7 +54,7 @@ export const businesses = {
     deactivated: 'Store deactivated',
     delete: 'Delete store',
     deleteMessage:
-      'Its bills, stock and dues leave your lists and totals. To keep them, deactivate the store instead.',
+      'Nobody can open it again, so transfer its stock first. Its bills and dues stay under All stores.',
     deleted: 'Store deleted',
   },
   noStore: {

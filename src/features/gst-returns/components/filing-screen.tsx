@@ -43,7 +43,7 @@ export function FilingScreen(): ReactNode {
   const t = useTranslate()
   const context = useServiceContext()
   const today = useToday()
-  const { stores } = useWorkspace()
+  const { reportingStores: stores } = useWorkspace()
   const [frequency, setFrequency] = useState<FilingFrequency>('month')
   const [date, setDate] = useState(resolvePeriod('lastMonth', today).from)
   const period = resolvePeriod(frequency, date)

@@ -7,7 +7,7 @@ import { requireRecord } from '@/features/sync/record-repository'
 import { translate } from '@/i18n/translate'
 import { createWorkbookFile, type WorkbookSheet } from '@/lib/workbook'
 
-import { listBusinessStores } from '../business-stores'
+import { listStoresIncludingDeleted } from '../business-stores'
 import { formatReturnPeriod } from '../return-periods'
 import { listExportWarnings } from './export-warnings'
 
@@ -37,7 +37,7 @@ export const ACCOUNTANT_WORKBOOK_ACTION: ShareAction = {
   icon: 'share-social-outline',
   listWarnings: listExportWarnings,
   async createContent(context, request, reportProgress) {
-    const stores = (await listBusinessStores(context)).filter(({ id }) =>
+    const stores = (await listStoresIncludingDeleted(context)).filter(({ id }) =>
       hasStoreAccess(context.membership, id),
     )
     const parameters = { ...request.parameters, stores, storeIds: stores.map(({ id }) => id) }

@@ -90,9 +90,15 @@ describe('the sale of a deleted store', () => {
   })
 
   test("is in the portal's JSON", async () => {
-    const { bytes } = await createFile(PORTAL_JSON_ACTION, main, { storeIds: [main.storeId] })
+    const { bytes } = await createFile(PORTAL_JSON_ACTION, main)
 
     expect(JSON.parse(new TextDecoder().decode(bytes)).b2cs).toMatchObject([{ txval: 1000 }])
+  })
+
+  test("cannot be left out of the portal's JSON", async () => {
+    await expect(
+      createFile(PORTAL_JSON_ACTION, main, { storeIds: [main.storeId] }),
+    ).rejects.toThrow('allStores')
   })
 
   test("is in the accountant's sales register", async () => {

@@ -4,7 +4,7 @@ import type { DocumentType } from '@/db/schema'
 import { isOneOf } from '@/db/sql-helpers'
 import { LEDGER_SIGN } from '@/features/documents/document-sql'
 import { PURCHASE_TYPES, SALES_TYPES } from '@/features/reports/sources/document-rows'
-import type { ReportScope } from '@/features/reports/sources/report-sql'
+import { isInScope, type ReportScope } from '@/features/reports/sources/report-sql'
 
 /** GSTR-1 table 5 lists invoices above ₹1,00,000. */
 const B2C_LARGE_LIMIT_PAISE = 10_000_000
@@ -12,18 +12,6 @@ const B2C_LARGE_LIMIT_PAISE = 10_000_000
 /** The GSTR-1 sections that list each document, by their keys in the portal's file. */
 export const DOCUMENT_SECTIONS = ['b2b', 'b2cl', 'cdnr', 'cdnur'] as const
 export type DocumentSection = (typeof DOCUMENT_SECTIONS)[number]
-
-/** Unlike `isInScope`, "All stores" includes deleted ones: their bills belong to the GSTIN too. */
-export function isInReturnScope(table: string, { businessId, storeIds, range }: ReportScope): SQL {
-  const alias = sql.identifier(table)
-  const coversAllStores = sql`NOT EXISTS (
-    SELECT 1 FROM stores
-    WHERE stores.business_id = ${businessId} AND stores.deleted_at IS NULL
-      AND NOT ${isOneOf(sql`stores.id`, storeIds)})`
-  return sql`
-    ${alias}.business_id = ${businessId} AND ${alias}.date BETWEEN ${range.from} AND ${range.to}
-    AND (${coversAllStores} OR ${isOneOf(sql`${alias}.store_id`, storeIds)})`
-}
 
 function selectLiveDocuments(
   scope: ReportScope,
@@ -42,7 +30,7 @@ function selectLiveDocuments(
       igst_paise AS documentIgstPaise, cgst_paise AS documentCgstPaise,
       sgst_paise AS documentSgstPaise
     FROM documents
-    WHERE ${isInReturnScope('documents', scope)} AND ${isOneOf(sql`type`, types)}
+    WHERE ${isInScope('documents', scope)} AND ${isOneOf(sql`type`, types)}
       AND cancelled_at IS NULL`
 }
 

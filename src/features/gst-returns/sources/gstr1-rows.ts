@@ -3,9 +3,9 @@ import { sql, type SQL } from 'drizzle-orm'
 
 import { isOneOf } from '@/db/sql-helpers'
 import { SALES_TYPES } from '@/features/reports/sources/document-rows'
-import type { ReportScope } from '@/features/reports/sources/report-sql'
+import { isInScope, type ReportScope } from '@/features/reports/sources/report-sql'
 
-import { isInReturnScope, selectGstSales, type DocumentSection } from './gst-documents'
+import { selectGstSales, type DocumentSection } from './gst-documents'
 import { mapTaxAmounts, NET_TAX_SUMS, selectSupplies } from './supply-rows'
 
 /** Tables 4, 5 and 9B: one row per document and rate above 0. A note's amounts are positive. */
@@ -49,7 +49,7 @@ export function selectNumberRuns(scope: ReportScope): SQL {
         FROM (
           SELECT type, number, rtrim(number, '0123456789') AS prefix, cancelled_at AS cancelledAt
           FROM documents
-          WHERE ${isInReturnScope('documents', scope)} AND is_gst
+          WHERE ${isInScope('documents', scope)} AND is_gst
             AND ${isOneOf(sql`type`, [...SALES_TYPES, 'delivery_challan'])})))
     GROUP BY type, prefix, run`
 }

@@ -1,8 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm'
 
-import { selectName, type ReportScope } from '@/features/reports/sources/report-sql'
+import { isInScope, selectName, type ReportScope } from '@/features/reports/sources/report-sql'
 
-import { isInReturnScope, selectGstPurchases } from './gst-documents'
+import { selectGstPurchases } from './gst-documents'
 import { STORED_TAX_AMOUNTS } from './supply-rows'
 
 export function selectGstExpenses(scope: ReportScope): SQL {
@@ -11,7 +11,7 @@ export function selectGstExpenses(scope: ReportScope): SQL {
       supplier_gstin AS gstin, bill_number AS supplierBillNumber, tax_rate_bps AS taxRateBps,
       has_input_credit AS hasInputCredit, ${STORED_TAX_AMOUNTS}
     FROM expenses
-    WHERE ${isInReturnScope('expenses', scope)} AND is_gst AND cancelled_at IS NULL`
+    WHERE ${isInScope('expenses', scope)} AND is_gst AND cancelled_at IS NULL`
 }
 
 /** One row per GST purchase, purchase credit or expense. A credit's amounts are negative. */

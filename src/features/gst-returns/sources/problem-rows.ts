@@ -7,10 +7,10 @@ import { checkGstin } from '@/features/gst/gstin'
 import unitCodes from '@/features/items/unit-codes.json'
 import { MAX_NUMBER_LENGTH } from '@/features/numbering/document-numbers'
 import { PURCHASE_TYPES, SALES_TYPES } from '@/features/reports/sources/document-rows'
-import { selectName, type ReportScope } from '@/features/reports/sources/report-sql'
+import { isInScope, selectName, type ReportScope } from '@/features/reports/sources/report-sql'
 import type * as messages from '@/i18n/en'
 
-import { isInReturnScope, selectGstPurchases, selectGstSales } from './gst-documents'
+import { selectGstPurchases, selectGstSales } from './gst-documents'
 import { selectHsnSupplies } from './hsn-rows'
 import { selectInputRecords } from './input-rows'
 import { TAX_PAISE } from './supply-rows'
@@ -84,7 +84,7 @@ function selectInputProblems(scope: ReportScope, hasInvalidGstin: SQL): SQL {
 /** A change that is still in the outbox will also reach the server after the lock. */
 function isChangedAfterLock(table: 'documents' | 'expenses', scope: ReportScope): SQL {
   const alias = sql.identifier(table)
-  return sql`${isInReturnScope(table, scope)} AND EXISTS (
+  return sql`${isInScope(table, scope)} AND EXISTS (
     SELECT 1 FROM businesses
     WHERE businesses.id = ${scope.businessId} AND ${alias}.date <= books_locked_through
       AND (${alias}.synced_at IS NULL OR ${alias}.synced_at > books_locked_at))`

@@ -30,7 +30,7 @@ interface PaymentFieldsProps {
 export function PaymentFields({ form, fullAmountPaise }: PaymentFieldsProps): ReactNode {
   const t = useTranslate()
   const context = useServiceContext()
-  const { membership, stores, storeIds, showsAllStores } = useWorkspace()
+  const { membership, reportingStores, storeIds, showsAllStores } = useWorkspace()
   const values = useStore(form.store, (state) => state.values)
 
   function resetAllocations(): void {
@@ -81,7 +81,7 @@ export function PaymentFields({ form, fullAmountPaise }: PaymentFieldsProps): Re
             {(field) => (
               <field.SelectField
                 label={t('payments.store')}
-                options={stores.map(({ id, name }) => ({ value: id, label: name }))}
+                options={reportingStores.map(({ id, name }) => ({ value: id, label: name }))}
               />
             )}
           </form.AppField>

@@ -21,7 +21,7 @@ interface ReportFilterChipsProps {
 
 export function ReportFilterChips(props: ReportFilterChipsProps): ReactNode {
   const t = useTranslate()
-  const { stores } = useWorkspace()
+  const { reportingStores: stores } = useWorkspace()
   const { request, filters, updateChoices } = props.state
   const { report } = request
   const DateChip = report.period === 'asOf' ? AsOfChip : PeriodChip

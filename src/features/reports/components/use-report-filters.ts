@@ -24,7 +24,7 @@ export interface ReportState {
 }
 
 function selectStores(
-  { stores, storeIds }: Workspace,
+  { reportingStores: stores, storeIds }: Workspace,
   report: Report,
   storeId: string | undefined,
 ): ReportFilters['stores'] {

@@ -26,7 +26,7 @@ export function WorkspaceSwitcher({ onSwitch }: { onSwitch(): void }): ReactNode
     onSwitch()
   })
 
-  return businesses.map(({ business, membership, stores }) => (
+  return businesses.map(({ business, membership, stores, reportingStores }) => (
     <View key={business.id} role="radiogroup" aria-label={business.name}>
       <Row gap="md" style={styles.business}>
         <IconTile name={business.name} />
@@ -52,7 +52,7 @@ export function WorkspaceSwitcher({ onSwitch }: { onSwitch(): void }): ReactNode
             }
           />
         ))}
-      {business.id === active.business.id && stores.length > 1 && (
+      {business.id === active.business.id && reportingStores.length > 1 && (
         <DrawerRow
           icon="albums-outline"
           label={t('common.allStores')}

@@ -22,10 +22,15 @@ import { StockMovementRow } from './stock-movement-row'
 /** An item's cost, its stock in each store, and the ledger of the selected store. */
 export function ItemStockTab({ stock }: { stock: ItemStock }): ReactNode {
   const t = useTranslate()
-  const { store: activeStore, stores } = useWorkspace()
+  const { store: activeStore, reportingStores } = useWorkspace()
   const canViewCosts = usePermission('view_costs')
   const [ledgerStore, setLedgerStore] = useState(activeStore)
   const { item, levels } = stock
+  const stores = reportingStores.filter(
+    ({ id, deletedAt }) =>
+      deletedAt === null ||
+      levels.some(({ storeId, quantityMilli }) => storeId === id && quantityMilli !== 0),
+  )
   const hasSeveralStores = stores.length > 1
   const scope = { itemId: item.id, storeId: ledgerStore.id }
   const query = usePagedQuery(['stockLedger', scope], (context, cursor: StockLedgerCursor | null) =>
