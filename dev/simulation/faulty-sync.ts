@@ -14,8 +14,6 @@ const FAULT_PROBABILITY = 0.35
 const SMALL_PAGE_LIMIT = 15
 
 const sendTwice: Interceptor = async (request, send) => {
-  // Only the newest token of two refreshes is valid, and the app never runs two at once.
-  if (request.url === '/auth/refresh') return send(request)
   const [response] = await Promise.all([send(request), send(request)])
   return response
 }
