@@ -37,7 +37,7 @@ export type Period = PeriodPreset | DateRange
 
 export const ALL_TIME: DateRange = { from: '1900-01-01', to: '9999-12-31' }
 
-export function getFiscalYearRange(startYear: number): DateRange {
+function getFiscalYearRange(startYear: number): DateRange {
   return { from: `${startYear}-04-01`, to: `${startYear + 1}-03-31` }
 }
 

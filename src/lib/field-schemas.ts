@@ -8,7 +8,7 @@ import { MONEY_DECIMALS, parseDecimal, PERCENT_DECIMALS, QUANTITY_DECIMALS } fro
 import { normalizePhone } from './phone'
 
 export const MAX_SHORT_TEXT_LENGTH = 200
-export const MAX_LONG_TEXT_LENGTH = 2000
+const MAX_LONG_TEXT_LENGTH = 2000
 const MAX_DAY_COUNT = 3650
 
 export function rejectField(

@@ -12,7 +12,7 @@ import { radius, spacing } from '@/theme/tokens'
 
 import { Backdrop } from './backdrop'
 
-interface Confirmation {
+export interface Confirmation {
   title: string
   /** Says what will happen. */
   message: string

@@ -41,4 +41,3 @@ export const overflowCounters = sqliteTable(
 )
 
 export type NumberSeries = typeof numberSeries.$inferSelect
-export type NumberBlock = typeof numberBlocks.$inferSelect

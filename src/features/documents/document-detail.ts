@@ -1,12 +1,12 @@
 /** Everything that the screen of one document shows. */
 import { eq, or } from 'drizzle-orm'
-import { compact, sumBy } from 'es-toolkit'
+import { compact } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
 import { documents, type DocumentLine, type TradeDocument } from '@/db/schema'
 import { isOneOf } from '@/db/sql-helpers'
 import type { ServiceContext } from '@/features/businesses/service-context'
-import { listOpenEntries } from '@/features/payments/ledger-repository'
+import { getPartyAdvance } from '@/features/payments/ledger-repository'
 import { listSettledRows, type SettledRow } from '@/features/payments/payment-repository'
 
 import { SUMMARY_COLUMNS, type DocumentSummary } from './document-list-repository'
@@ -55,7 +55,7 @@ export async function loadDocumentDetail(
     links: summaries.filter(({ id }) => id !== documentId),
     pendingLines: isLive ? await listPendingLines(database, document) : [],
     isReturnable: isLive && (await hasReturnableLine(database, document)),
-    advancePaise: Math.min(summary.balancePaise, await getPartyAdvance(database, document)),
+    advancePaise: Math.min(summary.balancePaise, await getUsableAdvance(database, document)),
   }
 }
 
@@ -76,16 +76,9 @@ async function hasReturnableLine(executor: Executor, document: TradeDocument): P
   return [...quantities.values()].some((quantityMilli) => quantityMilli > 0)
 }
 
-async function getPartyAdvance(executor: Executor, document: TradeDocument): Promise<number> {
+async function getUsableAdvance(executor: Executor, document: TradeDocument): Promise<number> {
   const { businessId, storeId, partyId } = document
   const { ledgerType, ledgerRole } = DOCUMENT_RULES[document.type]
   if (partyId === null || ledgerRole !== 'debit') return 0
-  const credits = await listOpenEntries(executor, {
-    businessId,
-    storeId,
-    partyId,
-    ledgerType,
-    role: 'credit',
-  })
-  return sumBy(credits, (credit) => credit.remainingPaise)
+  return getPartyAdvance(executor, { businessId, storeId, partyId, ledgerType })
 }

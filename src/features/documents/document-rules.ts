@@ -56,6 +56,8 @@ export const DOCUMENT_RULES: Record<DocumentType, DocumentRules> = {
 
 export const DOCUMENT_TYPES = Object.keys(DOCUMENT_RULES) as DocumentType[]
 
+export const LEDGER_TYPES: readonly LedgerType[] = ['sales', 'purchase']
+
 /** The type that records a sale or a purchase. */
 export const BILL_TYPE_BY_LEDGER: Record<LedgerType, DocumentType> = {
   sales: 'invoice',

@@ -8,21 +8,7 @@ import {
 } from '@dev/testing/factories'
 import { createTestContext } from '@dev/testing/test-context'
 
-import {
-  calculateReleasedAmount,
-  findInsufficientStock,
-  lacksBuyerDetails,
-  listTaxHeads,
-} from './editor-rules'
-
-test('a sale within Chandigarh has UTGST', async () => {
-  const context = await createTestContext({ business: { stateCode: '04', gstin: null } })
-
-  expect(listTaxHeads(await createTestInvoice(context))).toEqual([
-    { name: 'CGST', amountPaise: 9_000 },
-    { name: 'UTGST', amountPaise: 9_000 },
-  ])
-})
+import { calculateReleasedAmount, findInsufficientStock, lacksBuyerDetails } from './editor-rules'
 
 test.each([
   ['a walk-in below ₹50,000', { taxablePaise: 4_999_999 }, false],

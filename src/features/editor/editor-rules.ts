@@ -4,7 +4,6 @@ import { sumBy } from 'es-toolkit'
 import type { DocumentLine, DocumentType, PaymentDirection } from '@/db/schema'
 import type { DocumentContent } from '@/features/documents/document-content'
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
-import { getLocalTaxName } from '@/features/gst/states'
 import { getSettlingDirection } from '@/features/payments/ledger-entries'
 
 import type { LineLimits } from './draft-edits'
@@ -23,7 +22,7 @@ export function canChangeParty({ source, lockedLineIds }: LineLimits): boolean {
 }
 
 /** Returns null for a type that takes no payment. */
-export function getPaymentDirection(type: DocumentType): PaymentDirection | null {
+export function getTenderDirection(type: DocumentType): PaymentDirection | null {
   const { ledgerType, ledgerRole } = DOCUMENT_RULES[type]
   return ledgerRole && getSettlingDirection(ledgerType, ledgerRole)
 }
@@ -47,20 +46,6 @@ export function calculateReleasedAmount(
   if (saved.partyId === null) return 0
   if (saved.partyId !== edited.partyId) return settledPaise
   return Math.max(0, settledPaise - edited.grandTotalPaise)
-}
-
-export interface TaxHead {
-  name: string
-  amountPaise: number
-}
-
-/** The heads that have an amount. */
-export function listTaxHeads(content: DocumentContent): TaxHead[] {
-  return [
-    { name: 'CGST', amountPaise: content.cgstPaise },
-    { name: getLocalTaxName(content.placeOfSupply), amountPaise: content.sgstPaise },
-    { name: 'IGST', amountPaise: content.igstPaise },
-  ].filter((head) => head.amountPaise !== 0)
 }
 
 /**

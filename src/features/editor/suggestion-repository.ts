@@ -1,26 +1,25 @@
 /** What the editor shows from past trade. Each query reads a bounded number of recent bills. */
 import { and, count, desc, eq, gte, isNotNull, isNull, not, sql } from 'drizzle-orm'
 
+import { orderByName } from '@/db/name-paging'
 import {
   documentLines,
   documents,
   items,
   stockLevels,
   type DocumentLine,
-  type DocumentType,
   type Item,
   type LedgerType,
 } from '@/db/schema'
 import { isOneOf } from '@/db/sql-helpers'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
+import { BILL_TYPE_BY_LEDGER } from '@/features/documents/document-rules'
 import { loadRecords } from '@/features/sync/record-repository'
 import { addDaysToDate } from '@/lib/dates'
 
 const SUGGESTED_ITEM_COUNT = 12
 const RECENT_BILL_COUNT = 200
 const RECENT_DAY_COUNT = 30
-
-const BILL_TYPES: Record<LedgerType, DocumentType> = { sales: 'invoice', purchase: 'purchase_bill' }
 
 /** The items on most of the store's recent bills, most frequent first. */
 export async function listFrequentItemIds(
@@ -35,7 +34,7 @@ export async function listFrequentItemIds(
         eq(documents.businessId, context.businessId),
         gte(documents.date, addDaysToDate(getToday(context), -RECENT_DAY_COUNT)),
         eq(documents.storeId, context.storeId),
-        eq(documents.type, BILL_TYPES[ledgerType]),
+        eq(documents.type, BILL_TYPE_BY_LEDGER[ledgerType]),
         isNull(documents.cancelledAt),
       ),
     )
@@ -72,7 +71,7 @@ export async function listSuggestedItems(
         not(isOneOf(items.id, frequentItemIds)),
       ),
     )
-    .orderBy(sql`${items.name} COLLATE NOCASE`)
+    .orderBy(...orderByName(items))
     .limit(SUGGESTED_ITEM_COUNT - frequentItems.length)
   return [...frequentItems, ...otherItems]
 }
@@ -91,7 +90,7 @@ export async function loadLastRates(
     .where(
       and(
         eq(documents.partyId, partyId),
-        eq(documents.type, BILL_TYPES[ledgerType]),
+        eq(documents.type, BILL_TYPE_BY_LEDGER[ledgerType]),
         isNull(documents.cancelledAt),
       ),
     )

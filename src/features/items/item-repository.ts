@@ -11,6 +11,7 @@ import {
   type SQL,
 } from 'drizzle-orm'
 
+import { matchesNamePage, orderByName } from '@/db/name-paging'
 import { items, type Item } from '@/db/schema'
 import { containsText, isOneOf, sumIntegers } from '@/db/sql-helpers'
 import { requireBusinessRecord } from '@/features/businesses/business-record'
@@ -19,7 +20,6 @@ import { listBarcodeVariants } from '@/features/scanner/barcodes'
 import { createPage, PAGE_SIZE, type Page } from '@/lib/paging'
 
 const SUMMARY_NAME_COUNT = 2
-const SORT_NAME = sql`${items.name} COLLATE NOCASE`
 
 export interface ItemFilter {
   /** The stores whose stock is summed. The default is the context's store. */
@@ -88,17 +88,14 @@ export async function listItemPage(
   filter: ItemFilter,
   cursor: ItemCursor | null,
 ): Promise<Page<ItemListRow, ItemCursor>> {
-  const isAfterCursor = cursor
-    ? sql`${SORT_NAME} >= ${cursor.name} AND (${SORT_NAME} > ${cursor.name} OR ${items.id} > ${cursor.id})`
-    : undefined
   const rows = await context.database
     .select({
       ...getTableColumns(items),
       quantityMilli: selectQuantity(filter.storeIds ?? [context.storeId]),
     })
     .from(items)
-    .where(and(buildCondition(context, filter), isAfterCursor))
-    .orderBy(SORT_NAME, items.id)
+    .where(and(buildCondition(context, filter), matchesNamePage(items, cursor)))
+    .orderBy(...orderByName(items))
     .limit(PAGE_SIZE)
   return createPage(rows, ({ name, id }) => ({ name, id }))
 }
@@ -125,7 +122,7 @@ export async function getLowStockSummary(
     .select({ name: items.name, itemCount })
     .from(items)
     .where(buildCondition(context, { storeIds, kind: 'low' }))
-    .orderBy(SORT_NAME)
+    .orderBy(...orderByName(items))
     .limit(SUMMARY_NAME_COUNT)
   return { itemCount: rows[0]?.itemCount ?? 0, firstNames: rows.map((row) => row.name) }
 }

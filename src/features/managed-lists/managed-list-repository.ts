@@ -1,5 +1,6 @@
-import { and, count, eq, isNull, or, sql } from 'drizzle-orm'
+import { and, count, eq, isNull, or } from 'drizzle-orm'
 
+import { orderByName } from '@/db/name-paging'
 import { expenses, parties } from '@/db/schema'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { RECORD_TABLES } from '@/features/sync/records'
@@ -41,7 +42,7 @@ export function loadListEntries(
         or(isNull(table.deletedAt), selectedId ? eq(table.id, selectedId) : undefined),
       ),
     )
-    .orderBy(sql`${table.name} COLLATE NOCASE`)
+    .orderBy(...orderByName(table))
 }
 
 export async function loadCountedListEntries(

@@ -5,12 +5,11 @@ import { sumIntegers } from '@/db/sql-helpers'
 import { requireUnlockedDates } from '@/features/businesses/books-lock'
 import { requirePermission } from '@/features/businesses/permissions'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
+import { LEDGER_TYPES } from '@/features/documents/document-rules'
 import type { ChangeWriter } from '@/features/sync/change-service'
 import { loadRecords } from '@/features/sync/record-repository'
 import type { BusinessDate } from '@/lib/dates'
 import { deriveId } from '@/lib/ids'
-
-const LEDGER_TYPES: readonly LedgerType[] = ['sales', 'purchase']
 
 export interface OpeningBalanceInput {
   partyId: string

@@ -1,5 +1,6 @@
 import { and, eq, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm'
 
+import { matchesNamePage, orderByName } from '@/db/name-paging'
 import { ledgerEntries, parties, partyBalances, type LedgerType, type Party } from '@/db/schema'
 import { containsText, isOneOf, sumIntegers } from '@/db/sql-helpers'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
@@ -10,8 +11,6 @@ import { RuleError } from '@/lib/rule-error'
 import type { BalanceSide } from './balance-side'
 import { normalizePhoneSearch } from './party-phones'
 import { canSeeSuppliers, isVisibleLedger, isVisibleParty } from './party-visibility'
-
-const SORT_NAME = sql`${parties.name} COLLATE NOCASE`
 
 export interface PartyCriteria {
   /** Matches the name, phone or GSTIN. */
@@ -57,7 +56,7 @@ export async function listPartyPage(
       or(isNull(parties.deletedAt), filter.excludesDeleted ? undefined : sql`${balance} <> 0`),
       filter.balanceSide === 'toCollect' ? sql`${balance} > 0` : undefined,
       filter.balanceSide === 'toPay' ? sql`${balance} < 0` : undefined,
-      cursor ? isAfterCursor(cursor) : undefined,
+      matchesNamePage(parties, cursor),
     ),
   )
   return createPage(rows, ({ party }) => ({ name: party.name, id: party.id }))
@@ -130,7 +129,7 @@ function selectSummaries(
         condition,
       ),
     )
-    .orderBy(SORT_NAME, parties.id)
+    .orderBy(...orderByName(parties))
     .limit(PAGE_SIZE)
 }
 
@@ -171,8 +170,4 @@ function matchesSearch(searchText: string): SQL | undefined {
     // A GSTIN starts with digits; letters alone would match parts of unrelated ones.
     /^\d\d[a-z]/i.test(searchText) ? containsText(parties.gstin, searchText) : undefined,
   )
-}
-
-function isAfterCursor({ name, id }: PartyCursor): SQL {
-  return sql`${SORT_NAME} >= ${name} AND (${SORT_NAME} > ${name} OR ${parties.id} > ${id})`
 }

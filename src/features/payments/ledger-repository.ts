@@ -1,5 +1,6 @@
 import { and, asc, eq, sql, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
+import { sumBy } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
 import type { DateCursor } from '@/db/date-paging'
@@ -41,6 +42,15 @@ export function listOpenEntries(executor: Executor, filter: OpenEntryFilter): Pr
     ),
     orderBy: OLDEST_FIRST,
   })
+}
+
+/** What the party has paid or returned that no bill has used. */
+export async function getPartyAdvance(
+  executor: Executor,
+  filter: Omit<OpenEntryFilter, 'role'>,
+): Promise<number> {
+  const credits = await listOpenEntries(executor, { ...filter, role: 'credit' })
+  return sumBy(credits, (credit) => credit.remainingPaise)
 }
 
 /** A party's unsettled bills on either ledger, oldest first. */

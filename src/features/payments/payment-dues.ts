@@ -2,13 +2,12 @@ import { and, desc, eq } from 'drizzle-orm'
 import { sumBy } from 'es-toolkit'
 
 import { ledgerEntries, type Payment } from '@/db/schema'
-import { isOneOf } from '@/db/sql-helpers'
 import type { ServiceContext } from '@/features/businesses/service-context'
 
 import { prioritizeEntry } from './allocations'
 import { getUsableCredit } from './credit-service'
 import { getOppositeRole, getPaymentRole } from './ledger-entries'
-import { IS_OPEN_ENTRY, listOpenEntries } from './ledger-repository'
+import { isOpenPartyEntry, listOpenEntries } from './ledger-repository'
 import type { LedgerRow } from './ledger-rows'
 
 interface DuesFilter extends Pick<Payment, 'storeId' | 'ledgerType' | 'direction'> {
@@ -50,12 +49,9 @@ export async function choosePaymentStore(
     .from(ledgerEntries)
     .where(
       and(
-        IS_OPEN_ENTRY,
-        eq(ledgerEntries.businessId, context.businessId),
-        eq(ledgerEntries.partyId, partyId),
+        isOpenPartyEntry(context.businessId, partyId, storeIds),
         eq(ledgerEntries.role, getOppositeRole(getPaymentRole(ledgerType, direction))),
         eq(ledgerEntries.ledgerType, ledgerType),
-        isOneOf(ledgerEntries.storeId, storeIds),
       ),
     )
     .orderBy(desc(eq(ledgerEntries.storeId, context.storeId)), ledgerEntries.date)

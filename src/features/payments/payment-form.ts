@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit'
 import { z } from 'zod'
 
 import type { LedgerEntry, LedgerType, Membership, Party, PaymentDirection } from '@/db/schema'
+import { LEDGER_TYPES } from '@/features/documents/document-rules'
 import { canSeeSuppliers } from '@/features/parties/party-visibility'
 import type { TranslationKey, TranslationValues } from '@/i18n/translate'
 import {
@@ -26,7 +27,7 @@ export const paymentFormSchema = z
   .object({
     storeId: z.string(),
     direction: z.enum(PAYMENT_DIRECTIONS),
-    ledgerType: z.enum(['sales', 'purchase']),
+    ledgerType: z.enum(LEDGER_TYPES),
     party: z
       .custom<Party | null>()
       .transform(

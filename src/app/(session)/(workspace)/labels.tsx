@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { z } from 'zod'
 
 import { LabelsScreen } from '@/features/printing/components/labels-screen'
+import { textParameterSchema } from '@/lib/route-schemas'
 
 export default function LabelsRoute(): ReactNode {
-  const itemId = z.string().safeParse(useLocalSearchParams().itemId).data
+  const itemId = textParameterSchema.parse(useLocalSearchParams().itemId)
   return <LabelsScreen itemId={itemId} />
 }

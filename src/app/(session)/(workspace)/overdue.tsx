@@ -4,8 +4,9 @@ import { z } from 'zod'
 
 import { DueDateScreen } from '@/features/reminders/components/due-date-screen'
 import { OverdueScreen } from '@/features/reminders/components/overdue-screen'
+import { ignoreInvalid } from '@/lib/route-schemas'
 
-const parametersSchema = z.object({ dueDate: z.iso.date().optional().catch(undefined) })
+const parametersSchema = z.object({ dueDate: ignoreInvalid(z.iso.date()) })
 
 export default function OverdueRoute(): ReactNode {
   const { dueDate } = parametersSchema.parse(useLocalSearchParams())

@@ -4,18 +4,14 @@ import { FilterChip } from '@/components/data/filter-chip'
 import { PeriodChip } from '@/components/data/period-chip'
 import { Chip, ChipRow } from '@/components/ui/chip'
 import { SegmentedControl } from '@/components/ui/segmented-control'
-import type { LedgerType } from '@/db/schema'
 import { usePermission } from '@/features/businesses/components/use-workspace'
 import { PartyPickerSheet } from '@/features/parties/components/party-picker-sheet'
-import { findRecord } from '@/features/sync/record-repository'
-import { useLocalQuery } from '@/hooks/use-local-query'
+import { useParty } from '@/features/parties/components/use-party'
 import { useTranslate } from '@/i18n/use-translate'
 
-import { STATUS_FILTERS } from '../document-list-repository'
-import { listDocumentTypes } from '../document-rules'
+import { STATUS_FILTERS } from '../document-filter'
+import { LEDGER_TYPES, listDocumentTypes } from '../document-rules'
 import type { BillFilters } from './use-bill-filters'
-
-const LEDGER_TYPES: readonly LedgerType[] = ['sales', 'purchase']
 
 interface FilterProps {
   filters: BillFilters
@@ -69,9 +65,7 @@ function PartyChip({ filters }: FilterProps): ReactNode {
   const t = useTranslate()
   const [isOpen, setIsOpen] = useState(false)
   const { partyId, ledgerType } = filters.filter
-  const { data: party } = useLocalQuery(['billFilterParty', partyId], async ({ database }) =>
-    partyId ? findRecord(database, 'party', partyId) : null,
-  )
+  const party = useParty(partyId ?? null)
   const label = t('documents.list.party')
   return (
     <>

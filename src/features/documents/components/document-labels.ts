@@ -48,19 +48,21 @@ function getBillBadge(summary: DocumentSummary, today: BusinessDate): BadgeProps
     return { label: translate('documents.badge.returned'), tone: 'neutral' }
   if (summary.status === 'paid')
     return { label: translate('documents.status.paid'), tone: 'inflow' }
-  const daysUntilDue = countDaysBetween(today, summary.dueDate ?? summary.date)
-  if (daysUntilDue < 0) {
-    return {
-      label: translate('documents.badge.overdue', { count: -daysUntilDue }),
-      tone: 'destructive',
-    }
-  }
-  if (summary.status === 'partial') {
+  const dueDate = summary.dueDate ?? summary.date
+  if (summary.status === 'partial' && dueDate >= today) {
     const amount = formatMoneyShort(summary.balancePaise)
     return { label: translate('documents.badge.left', { amount }), tone: 'warning' }
   }
+  return getDueBadge(dueDate, today)
+}
+
+export function getDueBadge(dueDate: BusinessDate, today: BusinessDate): BadgeProps {
+  const daysUntilDue = countDaysBetween(today, dueDate)
+  const count = Math.abs(daysUntilDue)
+  if (daysUntilDue < 0)
+    return { label: translate('documents.badge.overdue', { count }), tone: 'destructive' }
   const labelKey = daysUntilDue === 0 ? 'documents.badge.dueToday' : 'documents.badge.dueIn'
-  return { label: translate(labelKey, { count: daysUntilDue }), tone: 'outflow' }
+  return { label: translate(labelKey, { count }), tone: 'outflow' }
 }
 
 function getReturnBadge({ balancePaise }: DocumentSummary): BadgeProps {

@@ -3,6 +3,7 @@ import { router } from 'expo-router'
 import type { DocumentType } from '@/db/schema'
 
 interface NewDocumentOptions {
+  partyId?: string
   sourceId?: string
   duplicateId?: string
 }

@@ -8,23 +8,20 @@ import {
   useWorkspace,
 } from '@/features/businesses/components/use-workspace'
 import { PERIOD_PRESETS, resolvePeriod, type Period } from '@/lib/date-ranges'
+import { ignoreInvalid, textParameterSchema } from '@/lib/route-schemas'
 
-import { isUnsettledStatus, STATUS_FILTERS, type DocumentFilter } from '../document-list-repository'
-import { DOCUMENT_TYPES, listDocumentTypes } from '../document-rules'
-
-function ignoreInvalid<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
-  return schema.optional().catch(undefined)
-}
+import { isUnsettledStatus, STATUS_FILTERS, type DocumentFilter } from '../document-filter'
+import { DOCUMENT_TYPES, LEDGER_TYPES, listDocumentTypes } from '../document-rules'
 
 const parametersSchema = z.object({
-  ledgerType: ignoreInvalid(z.enum(['sales', 'purchase'])),
+  ledgerType: ignoreInvalid(z.enum(LEDGER_TYPES)),
   period: ignoreInvalid(z.enum(PERIOD_PRESETS)),
   from: ignoreInvalid(z.iso.date()),
   to: ignoreInvalid(z.iso.date()),
   type: ignoreInvalid(z.enum(DOCUMENT_TYPES)),
   status: ignoreInvalid(z.enum(STATUS_FILTERS)),
   partyId: ignoreInvalid(z.uuid()),
-  search: ignoreInvalid(z.string()),
+  search: textParameterSchema,
 })
 
 type BillParameters = Partial<z.infer<typeof parametersSchema>>

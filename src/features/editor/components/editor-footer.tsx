@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit'
 import { useState, type ReactNode } from 'react'
 
 import { SwitchField } from '@/components/form/switch-field'
@@ -8,12 +7,12 @@ import type { PaymentMode } from '@/db/schema'
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
 import type { CounterPayment } from '@/features/documents/document-draft'
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
-import { listOpenEntries } from '@/features/payments/ledger-repository'
+import { getPartyAdvance } from '@/features/payments/ledger-repository'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatMoneyShort } from '@/lib/number-format'
 
-import { canChangeParty, getPaymentDirection } from '../editor-rules'
+import { canChangeParty, getTenderDirection } from '../editor-rules'
 import { BuyerSheet } from './buyer-sheet'
 import { NumberNotice } from './number-notice'
 import { TenderSheet } from './tender-sheet'
@@ -22,19 +21,22 @@ import { UpiSheet } from './upi-sheet'
 import { useDocumentSaving, type AfterSave } from './use-document-saving'
 import { useDraftFields, useEditor, useEditorState } from './use-editor'
 
-/** What the party has paid or returned that no bill has used. Only a new bill is offered it. */
-function useAdvance(): number {
+/** Only a new bill is offered the party's advance. Returns null while it loads. */
+function useAdvance(): number | null {
   const { storeId, savedDocument } = useEditor().session
   const { type, partyId } = useDraftFields('type', 'partyId')
   const { ledgerType, ledgerRole } = DOCUMENT_RULES[type]
   const isOffered = partyId !== null && ledgerRole === 'debit' && savedDocument === null
-  const filter = isOffered ? ({ storeId, partyId, ledgerType, role: 'credit' } as const) : null
-  const { data = [], isPlaceholderData } = useLocalQuery(
-    ['openCredits', filter],
-    async ({ database, businessId }) =>
-      filter ? listOpenEntries(database, { ...filter, businessId }) : [],
+  const filter = isOffered ? { storeId, partyId, ledgerType } : null
+  const {
+    data: advancePaise = 0,
+    isPending,
+    isPlaceholderData,
+  } = useLocalQuery(['partyAdvance', filter], async ({ database, businessId }) =>
+    filter ? getPartyAdvance(database, { ...filter, businessId }) : 0,
   )
-  return isPlaceholderData ? 0 : sumBy(data, (entry) => entry.remainingPaise)
+  if (!isOffered) return 0
+  return isPending || isPlaceholderData ? null : advancePaise
 }
 
 export function EditorFooter(): ReactNode {
@@ -44,15 +46,18 @@ export function EditorFooter(): ReactNode {
   const { savedDocument, walkInPayments } = session
   const { type, partyId } = useDraftFields('type', 'partyId')
   const totalPaise = useEditorState(({ content }) => content.grandTotalPaise)
-  const isDisabled = useEditorState(({ draft, isClosing }) => isClosing || draft.lines.length === 0)
+  const availableAdvancePaise = useAdvance()
+  const isDisabled =
+    useEditorState(({ draft, isClosing }) => isClosing || draft.lines.length === 0) ||
+    availableAdvancePaise === null
   const [openSheet, setOpenSheet] = useState<'tender' | 'upi' | null>(null)
   const [usesAdvance, setUsesAdvance] = useState(true)
   const closeSheet = (): void => setOpenSheet(null)
   const { requestSave, buyerPrompt } = useDocumentSaving(closeSheet)
 
-  const advancePaise = Math.min(useAdvance(), totalPaise)
+  const advancePaise = Math.min(availableAdvancePaise ?? 0, totalPaise)
   const creditPaise = usesAdvance ? advancePaise : 0
-  const direction = getPaymentDirection(type)
+  const direction = getTenderDirection(type)
   const hasQr = direction === 'in' && upiId !== null
 
   function saveDocument(afterSave: AfterSave, payments?: CounterPayment[]): Promise<void> {

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react'
 
 import { ListRow } from '@/components/data/list-row'
 import { Column, Row } from '@/components/layout/flex'
-import { confirmAction } from '@/components/overlay/dialog'
 import { Sheet } from '@/components/overlay/sheet'
 import { SheetRows } from '@/components/overlay/sheet-rows'
 import { IconButton } from '@/components/ui/icon-button'
@@ -10,7 +9,7 @@ import { useServiceContext, useWorkspace } from '@/features/businesses/component
 import { buildDocumentContent, copyBusiness } from '@/features/documents/document-content'
 import type { DocumentDraft } from '@/features/documents/document-draft'
 import { loadDraftSource } from '@/features/documents/draft-source'
-import { useAction } from '@/hooks/use-action'
+import { useConfirmedAction } from '@/hooks/use-confirmed-action'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { formatDateTime } from '@/i18n/date-format'
 import { useTranslate } from '@/i18n/use-translate'
@@ -60,17 +59,18 @@ function HeldBillRow({ draft, updatedAt, name, onPress }: HeldBillRowProps): Rea
       buildDocumentContent(draft, copyBusiness(business), source).grandTotalPaise,
     )
   })
-  const deletion = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const deletion = useConfirmedAction(
+    {
       title: t('editor.hold.deleteTitle'),
       message: t('editor.hold.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    })
-    if (!isConfirmed) return
-    await deleteDraft(context, draft.id)
-    context.notifyChange('data')
-  })
+    },
+    async () => {
+      await deleteDraft(context, draft.id)
+      context.notifyChange('data')
+    },
+  )
 
   return (
     <Row style={{ gap: 0, paddingRight: spacing.xs }}>

@@ -8,9 +8,8 @@ import { IconButton } from '@/components/ui/icon-button'
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
 import { DOCUMENT_RULES, listDocumentTypes } from '@/features/documents/document-rules'
 import { STATE_OPTIONS } from '@/features/gst/components/state-options'
+import { useParty } from '@/features/parties/components/use-party'
 import { TemplateField } from '@/features/printing/components/template-field'
-import { findRecord } from '@/features/sync/record-repository'
-import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 import { addDaysToDate } from '@/lib/dates'
 
@@ -49,9 +48,7 @@ function OptionsSheet({ onClose }: { onClose(): void }): ReactNode {
   const options = useDraftFields(...OPTION_FIELDS)
   const { partyId } = useDraftFields('partyId')
   const isRegular = useEditorState(({ content }) => content.businessRegistrationType === 'regular')
-  const { data: party } = useLocalQuery(['draftParty', partyId], async ({ database }) =>
-    partyId === null ? null : findRecord(database, 'party', partyId),
-  )
+  const party = useParty(partyId)
   const form = useSchemaForm({
     schema: createOptionsFormSchema({ booksLockedThrough, savedDate: session.savedDocument?.date }),
     defaultValues: options,

@@ -7,10 +7,10 @@ import { Column, Row } from '@/components/layout/flex'
 import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
 import { calculateLineAmount } from '@/features/gst/document-totals'
+import { listTaxHeads } from '@/features/gst/tax-heads'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatMoney } from '@/lib/number-format'
 
-import { listTaxHeads } from '../editor-rules'
 import { useEditorState } from './use-editor'
 
 export function TotalsCard(): ReactNode {
@@ -37,7 +37,7 @@ export function TotalsCard(): ReactNode {
       {isGst && (
         <DetailRow label={t('editor.totals.taxable')} value={formatMoney(content.taxablePaise)} />
       )}
-      {listTaxHeads(content).map(({ name, amountPaise }) => (
+      {listTaxHeads(content, content.placeOfSupply).map(({ name, amountPaise }) => (
         <DetailRow key={name} label={name} value={formatMoney(amountPaise)} />
       ))}
       <DetailRow label={t('editor.roundOff.title')} value={formatMoney(content.roundOffPaise)} />
@@ -50,7 +50,7 @@ export function TotalSummary(): ReactNode {
   const t = useTranslate()
   const content = useEditorState((state) => state.content)
   const total = formatMoney(content.grandTotalPaise)
-  const taxSplit = listTaxHeads(content)
+  const taxSplit = listTaxHeads(content, content.placeOfSupply)
     .map(({ name, amountPaise }) => `${name} ${formatMoney(amountPaise)}`)
     .join(' + ')
   return (

@@ -8,7 +8,7 @@ import { Card, Divider } from '@/components/ui/card'
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
 import { TaxRateField } from '@/features/gst/components/tax-rate-field'
 import { gstinSchema } from '@/features/gst/gstin'
-import { getLocalTaxName } from '@/features/gst/states'
+import { listTaxHeads } from '@/features/gst/tax-heads'
 import { parseTypedAmount } from '@/features/payments/payment-form'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatMoney } from '@/lib/number-format'
@@ -61,16 +61,12 @@ function TaxSplit({ form }: ExpenseGstCardProps): ReactNode {
     taxRateBps: gst.taxRateBps,
     supplierGstin: gstinSchema.safeParse(gst.supplierGstin).data ?? null,
   })
-  const taxHeads = [
-    { label: 'CGST', amountPaise: tax.cgstPaise },
-    { label: getLocalTaxName(business.stateCode), amountPaise: tax.sgstPaise },
-    { label: 'IGST', amountPaise: tax.igstPaise },
-  ].filter((head) => head.amountPaise > 0)
+
   return (
     <Column gap="xs">
       <DetailRow label={t('expenses.editor.taxableValue')} value={formatMoney(tax.taxablePaise)} />
-      {taxHeads.map(({ label, amountPaise }) => (
-        <DetailRow key={label} label={label} value={formatMoney(amountPaise)} valueColor="tax" />
+      {listTaxHeads(tax, business.stateCode).map(({ name, amountPaise }) => (
+        <DetailRow key={name} label={name} value={formatMoney(amountPaise)} valueColor="tax" />
       ))}
     </Column>
   )

@@ -2,12 +2,11 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { navigateBack } from '@/components/layout/navigation'
-import { confirmAction } from '@/components/overlay/dialog'
 import { MenuButton } from '@/components/overlay/menu-button'
 import { IconButton } from '@/components/ui/icon-button'
 import type { Item } from '@/db/schema'
 import { usePermission, useServiceContext } from '@/features/businesses/components/use-workspace'
-import { useAction } from '@/hooks/use-action'
+import { useConfirmedAction } from '@/hooks/use-confirmed-action'
 import { useFeedback } from '@/hooks/use-feedback'
 import { useTranslate } from '@/i18n/use-translate'
 
@@ -20,18 +19,19 @@ export function ItemActions({ item }: { item: Item }): ReactNode {
   const canEdit = usePermission('edit_items')
   const { showSuccess } = useFeedback()
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const deletion = useConfirmedAction(
+    {
       title: t('items.deleteTitle', { name: item.name }),
       message: t('items.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    })
-    if (!isConfirmed) return
-    await deleteItem(context, item.id)
-    showSuccess(t('items.deleted'))
-    navigateBack()
-  })
+    },
+    async () => {
+      await deleteItem(context, item.id)
+      showSuccess(t('items.deleted'))
+      navigateBack()
+    },
+  )
 
   return (
     <>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react'
 
 import { navigateBack } from '@/components/layout/navigation'
-import { confirmAction } from '@/components/overlay/dialog'
 import { Button } from '@/components/ui/button'
 import type { Party } from '@/db/schema'
 import { usePermission, useServiceContext } from '@/features/businesses/components/use-workspace'
-import { useAction } from '@/hooks/use-action'
+import { useConfirmedAction } from '@/hooks/use-confirmed-action'
 import { useFeedback } from '@/hooks/use-feedback'
 import { useTranslate } from '@/i18n/use-translate'
 
@@ -17,18 +16,19 @@ export function DeletePartyButton({ party }: { party: Party }): ReactNode {
   const { showSuccess } = useFeedback()
   const canDelete = usePermission('manage_parties')
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const deletion = useConfirmedAction(
+    {
       title: t('parties.detail.deleteTitle', { name: party.name }),
       message: t('parties.detail.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-    })
-    if (!isConfirmed) return
-    await deleteParty(context, party.id)
-    showSuccess(t('parties.detail.deleted'))
-    navigateBack()
-  })
+    },
+    async () => {
+      await deleteParty(context, party.id)
+      showSuccess(t('parties.detail.deleted'))
+      navigateBack()
+    },
+  )
 
   if (!canDelete || party.deletedAt !== null) return null
   return (

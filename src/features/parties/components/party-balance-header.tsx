@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
@@ -9,6 +8,7 @@ import { Chip } from '@/components/ui/chip'
 import { Text } from '@/components/ui/text'
 import type { DocumentType, Party, PartyType } from '@/db/schema'
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
+import { openNewDocument } from '@/features/documents/components/document-navigation'
 import { DocumentTypeSheet } from '@/features/documents/components/document-type-sheet'
 import { DOCUMENT_TYPES, listDocumentTypes } from '@/features/documents/document-rules'
 import { useTranslate } from '@/i18n/use-translate'
@@ -65,9 +65,7 @@ function NewBillChip({ party }: { party: Party }): ReactNode {
         <DocumentTypeSheet
           title={t('parties.detail.newBill')}
           types={DOCUMENT_TYPES_BY_PARTY_TYPE[getVisibleType(membership, party)]}
-          onSelect={(type) =>
-            router.push({ pathname: '/documents/new', params: { type, partyId: party.id } })
-          }
+          onSelect={(type) => openNewDocument(type, { partyId: party.id })}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react'
 
-import { confirmAction } from '@/components/overlay/dialog'
 import { Button } from '@/components/ui/button'
 import type { Payment } from '@/db/schema'
 import { usePermission, useServiceContext } from '@/features/businesses/components/use-workspace'
 import { getLedgerPermission } from '@/features/documents/document-rules'
-import { useAction } from '@/hooks/use-action'
+import { useConfirmedAction } from '@/hooks/use-confirmed-action'
 import { useFeedback } from '@/hooks/use-feedback'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatMoneyShort } from '@/lib/number-format'
@@ -19,8 +18,8 @@ export function CancelPaymentButton({ payment }: { payment: Payment }): ReactNod
   const { showSuccess } = useFeedback()
   const canCancel = usePermission(getLedgerPermission(payment.ledgerType, 'edit'))
 
-  const cancellation = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const cancellation = useConfirmedAction(
+    {
       title: t('payments.detail.cancelTitle'),
       message: t('payments.detail.cancelMessage', {
         amount: formatMoneyShort(payment.amountPaise),
@@ -28,11 +27,12 @@ export function CancelPaymentButton({ payment }: { payment: Payment }): ReactNod
       confirmLabel: t('payments.detail.cancel'),
       cancelLabel: t('payments.detail.keep'),
       isDestructive: true,
-    })
-    if (!isConfirmed) return
-    await cancelPayment(context, payment.id)
-    showSuccess(t('payments.detail.cancelled'))
-  })
+    },
+    async () => {
+      await cancelPayment(context, payment.id)
+      showSuccess(t('payments.detail.cancelled'))
+    },
+  )
 
   if (!canCancel || payment.walkInDocumentId !== null) return null
   return (

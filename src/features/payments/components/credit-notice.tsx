@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react'
 
-import { confirmAction } from '@/components/overlay/dialog'
 import { Notice } from '@/components/ui/notice'
 import { useServiceContext } from '@/features/businesses/components/use-workspace'
-import { useAction } from '@/hooks/use-action'
+import { useConfirmedAction } from '@/hooks/use-confirmed-action'
 import { useFeedback } from '@/hooks/use-feedback'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
@@ -21,16 +20,17 @@ export function CreditNotice({ scope }: { scope: CreditScope }): ReactNode {
   )
   const amount = formatMoneyShort(usablePaise)
 
-  const application = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const application = useConfirmedAction(
+    {
       title: t('payments.credit.confirmTitle', { amount }),
       message: t('payments.credit.confirmMessage'),
       confirmLabel: t('payments.credit.apply'),
-    })
-    if (!isConfirmed) return
-    await applyCredit(context, scope)
-    showSuccess(t('payments.credit.applied'))
-  })
+    },
+    async () => {
+      await applyCredit(context, scope)
+      showSuccess(t('payments.credit.applied'))
+    },
+  )
 
   if (usablePaise === 0) return null
   return (

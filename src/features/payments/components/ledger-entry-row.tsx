@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 
 import { ListRow, type ListRowProps } from '@/components/data/list-row'
 import { IconTile } from '@/components/ui/icon-tile'
+import { openDocument } from '@/features/documents/components/document-navigation'
 import { formatDate } from '@/i18n/date-format'
 import { useTranslate } from '@/i18n/use-translate'
 
@@ -44,7 +45,7 @@ export function LedgerEntryRow({ row, ...figures }: LedgerEntryRowProps): ReactN
           <IconTile icon="receipt-outline" />
         )
       }
-      onPress={() => router.push(`/documents/${row.id}`)}
+      onPress={() => openDocument(row.id)}
     />
   )
 }

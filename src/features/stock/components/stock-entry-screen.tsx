@@ -7,7 +7,6 @@ import { QueryView } from '@/components/data/query-view'
 import { Footer } from '@/components/layout/footer'
 import { Screen } from '@/components/layout/screen'
 import { ScrollContent } from '@/components/layout/scroll-content'
-import { confirmAction } from '@/components/overlay/dialog'
 import { Button } from '@/components/ui/button'
 import { Card, RowCard } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
@@ -16,7 +15,7 @@ import { useServiceContext } from '@/features/businesses/components/use-workspac
 import { hasStoreAccess } from '@/features/businesses/permissions'
 import { ItemThumbnail } from '@/features/items/components/item-row'
 import { TransferSlipButtons } from '@/features/printing/components/record-buttons'
-import { useAction } from '@/hooks/use-action'
+import { useConfirmedAction } from '@/hooks/use-confirmed-action'
 import { useFeedback } from '@/hooks/use-feedback'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { formatDateTime, formatDate } from '@/i18n/date-format'
@@ -50,18 +49,19 @@ function StockEntryView({ entry }: { entry: StockEntryDetail }): ReactNode {
   const canCancel =
     !openingItem && cancelledAt === null && hasStoreAccess(context.membership, entry.storeId)
 
-  const cancellation = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const cancellation = useConfirmedAction(
+    {
       title: t('stock.cancelTitle'),
       message: t('stock.cancelMessage'),
       confirmLabel: t('stock.cancelEntry'),
       cancelLabel: t('stock.keepEntry'),
       isDestructive: true,
-    })
-    if (!isConfirmed) return
-    await cancelStockEntry(context, id)
-    showSuccess(t('stock.entryCancelled'))
-  })
+    },
+    async () => {
+      await cancelStockEntry(context, id)
+      showSuccess(t('stock.entryCancelled'))
+    },
+  )
 
   return (
     <Screen title={t(`stock.entryType.${type}`)} subtitle={isTransfer && formatTransferNumber(id)}>

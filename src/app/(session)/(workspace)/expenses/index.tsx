@@ -1,19 +1,15 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { z } from 'zod'
 
 import { RequirePermission } from '@/features/businesses/components/require-permission'
 import { ExpensesScreen } from '@/features/expenses/components/expenses-screen'
-import { PERIOD_PRESETS } from '@/lib/date-ranges'
-
-const parametersSchema = z.object({
-  period: z.enum(PERIOD_PRESETS).catch('month'),
-})
+import { periodParameterSchema } from '@/lib/route-schemas'
 
 export default function ExpensesRoute(): ReactNode {
+  const period = periodParameterSchema.parse(useLocalSearchParams().period)
   return (
     <RequirePermission permission="manage_expenses">
-      <ExpensesScreen {...parametersSchema.parse(useLocalSearchParams())} />
+      <ExpensesScreen period={period} />
     </RequirePermission>
   )
 }

@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { PaymentDetailScreen } from '@/features/payments/components/payment-detail-screen'
+import { useRouteId } from '@/hooks/use-route-id'
 
 export default function PaymentRoute(): ReactNode {
-  const paymentId = String(useLocalSearchParams().id)
+  const paymentId = useRouteId()
   return <PaymentDetailScreen paymentId={paymentId} />
 }

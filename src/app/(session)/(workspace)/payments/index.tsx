@@ -1,14 +1,10 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { z } from 'zod'
 
 import { PaymentsScreen } from '@/features/payments/components/payments-screen'
-import { PERIOD_PRESETS } from '@/lib/date-ranges'
-
-const parametersSchema = z.object({
-  period: z.enum(PERIOD_PRESETS).catch('month'),
-})
+import { periodParameterSchema } from '@/lib/route-schemas'
 
 export default function PaymentsRoute(): ReactNode {
-  return <PaymentsScreen {...parametersSchema.parse(useLocalSearchParams())} />
+  const period = periodParameterSchema.parse(useLocalSearchParams().period)
+  return <PaymentsScreen period={period} />
 }

@@ -5,11 +5,12 @@ import { z } from 'zod'
 import { RequirePermission } from '@/features/businesses/components/require-permission'
 import { RecordPaymentScreen } from '@/features/payments/components/record-payment-screen'
 import { PAYMENT_DIRECTIONS } from '@/features/payments/ledger-entries'
+import { ignoreInvalid, textParameterSchema } from '@/lib/route-schemas'
 
 const parametersSchema = z.object({
-  partyId: z.string().optional().catch(undefined),
-  documentId: z.string().optional().catch(undefined),
-  direction: z.enum(PAYMENT_DIRECTIONS).optional().catch(undefined),
+  partyId: textParameterSchema,
+  documentId: textParameterSchema,
+  direction: ignoreInvalid(z.enum(PAYMENT_DIRECTIONS)),
 })
 
 export default function RecordPaymentRoute(): ReactNode {

@@ -1,14 +1,14 @@
-import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { RequirePermission } from '@/features/businesses/components/require-permission'
 import { EditStaffScreen } from '@/features/staff/components/staff-editor-screen'
+import { useRouteId } from '@/hooks/use-route-id'
 
 export default function EditStaffRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>()
+  const membershipId = useRouteId()
   return (
     <RequirePermission permission="manage_staff">
-      <EditStaffScreen membershipId={id} />
+      <EditStaffScreen membershipId={membershipId} />
     </RequirePermission>
   )
 }

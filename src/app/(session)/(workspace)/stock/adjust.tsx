@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
-import { z } from 'zod'
 
 import { RequirePermission } from '@/features/businesses/components/require-permission'
 import { AdjustmentScreen } from '@/features/stock/components/adjustment-screen'
+import { textParameterSchema } from '@/lib/route-schemas'
 
 export default function AdjustmentRoute(): ReactNode {
-  const itemId = z.string().safeParse(useLocalSearchParams().itemId).data
+  const itemId = textParameterSchema.parse(useLocalSearchParams().itemId)
   return (
     <RequirePermission permission="manage_stock">
       <AdjustmentScreen itemId={itemId} />

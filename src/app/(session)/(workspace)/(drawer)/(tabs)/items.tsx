@@ -3,10 +3,11 @@ import type { ReactNode } from 'react'
 import { z } from 'zod'
 
 import { ItemsScreen } from '@/features/items/components/items-screen'
+import { ignoreInvalid, textParameterSchema } from '@/lib/route-schemas'
 
 const parametersSchema = z.object({
-  filter: z.enum(['low', 'services']).optional().catch(undefined),
-  category: z.string().optional().catch(undefined),
+  filter: ignoreInvalid(z.enum(['low', 'services'])),
+  category: textParameterSchema,
 })
 
 export default function ItemsRoute(): ReactNode {

@@ -2,13 +2,15 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { z } from 'zod'
 
+import { LEDGER_TYPES } from '@/features/documents/document-rules'
 import { BALANCE_SIDES } from '@/features/parties/balance-side'
 import { PartiesScreen } from '@/features/parties/components/parties-screen'
+import { ignoreInvalid, textParameterSchema } from '@/lib/route-schemas'
 
 const parametersSchema = z.object({
-  filter: z.enum(BALANCE_SIDES).optional().catch(undefined),
-  ledgerType: z.enum(['sales', 'purchase']).optional().catch(undefined),
-  groupId: z.string().optional().catch(undefined),
+  filter: ignoreInvalid(z.enum(BALANCE_SIDES)),
+  ledgerType: ignoreInvalid(z.enum(LEDGER_TYPES)),
+  groupId: textParameterSchema,
 })
 
 export default function PartiesRoute(): ReactNode {

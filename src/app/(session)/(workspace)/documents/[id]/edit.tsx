@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { EditDocumentScreen } from '@/features/editor/components/editor-screen'
+import { useRouteId } from '@/hooks/use-route-id'
 
 export default function EditDocumentRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>()
-  return <EditDocumentScreen documentId={id} />
+  const documentId = useRouteId()
+  return <EditDocumentScreen documentId={documentId} />
 }

@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { ItemScreen } from '@/features/items/components/item-screen'
+import { useRouteId } from '@/hooks/use-route-id'
 
 export default function ItemRoute(): ReactNode {
-  const itemId = String(useLocalSearchParams().id)
+  const itemId = useRouteId()
   return <ItemScreen itemId={itemId} />
 }

@@ -1,11 +1,11 @@
-import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { RequirePermission } from '@/features/businesses/components/require-permission'
 import { EditPartyScreen } from '@/features/parties/components/party-editor-screen'
+import { useRouteId } from '@/hooks/use-route-id'
 
 export default function EditPartyRoute(): ReactNode {
-  const partyId = String(useLocalSearchParams().id)
+  const partyId = useRouteId()
   return (
     <RequirePermission permission="manage_customers">
       <EditPartyScreen partyId={partyId} />

@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { PartyDetailScreen } from '@/features/parties/components/party-detail-screen'
+import { useRouteId } from '@/hooks/use-route-id'
 
 export default function PartyRoute(): ReactNode {
-  const partyId = String(useLocalSearchParams().id)
+  const partyId = useRouteId()
   return <PartyDetailScreen partyId={partyId} />
 }
