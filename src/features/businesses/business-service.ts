@@ -52,6 +52,10 @@ export async function createBusiness(
     .where(eq(stores.businessId, businessId))
   if (!store) throw new RuleError('errors.notFound')
 
+  // The server ignores a retry, whose `fields` the user may have corrected.
+  await commitChange({ ...context, businessId }, (change) =>
+    change.updateRecord('business', businessId, fields),
+  )
   await requestInvoiceNumbers({ ...context, businessId, storeId: store.id })
   await selectWorkspace(context, { businessId, storeId: store.id, showsAllStores: false })
   return store.id
