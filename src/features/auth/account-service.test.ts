@@ -6,7 +6,7 @@ import { findRecord } from '@/features/sync/record-repository'
 import { openWorkspace } from '@dev/node/device'
 import { createTestInvoice, createTestItem, createTestParty } from '@dev/testing/factories'
 import { openOwnerDevice, openStaffDevice } from '@dev/testing/test-devices'
-import { dropRequest } from '@dev/testing/test-network'
+import { dropRequest, dropResponse, respondWith } from '@dev/testing/test-network'
 import { createTestPhone } from '@dev/testing/test-phone'
 import { setUpTestServer } from '@dev/testing/test-server'
 
@@ -44,6 +44,33 @@ test("deleting an account erases the user's database file", async () => {
   await deleteAccount(session, phone.controller)
 
   expect(readdirSync(phone.databaseDirectory)).not.toContain(fileName)
+})
+
+test('a deletion whose reply is lost erases the database file at the next sync', async () => {
+  const phone = await createTestPhone(server)
+  const session = await phone.signIn()
+  phone.network.setInterceptor('/auth/account', dropResponse)
+  await expect(deleteAccount(session, phone.controller)).rejects.toThrow('timeout')
+
+  await expect(session.context.syncNow()).rejects.toThrow('unauthorized')
+
+  await expect
+    .poll(() => readdirSync(phone.databaseDirectory))
+    .not.toContain(getDatabaseFileName(session.user.id))
+})
+
+test('a 401 after a deletion that never arrived keeps unsynced changes', async () => {
+  const phone = await createTestPhone(server)
+  const session = await phone.signIn((await openOwnerDevice(server)).email)
+  const context = await openWorkspace(session.context)
+  phone.network.setInterceptor('/auth/account', dropRequest)
+  await expect(deleteAccount(session, phone.controller)).rejects.toThrow('unreachable')
+  await createTestParty(context)
+  phone.network.setInterceptor('/', respondWith(401, { code: 'unauthorized', message: '' }))
+
+  await expect(context.syncNow()).rejects.toThrow('unauthorized')
+
+  await expect.poll(() => phone.controller.state.getState().endReason).toBe('expired')
 })
 
 test("a cashier's queued invoice reaches the owner when the cashier's account is deleted", async () => {

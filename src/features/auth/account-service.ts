@@ -1,6 +1,7 @@
-import { count, eq, notInArray } from 'drizzle-orm'
+import { eq, notInArray } from 'drizzle-orm'
 import { noop } from 'es-toolkit'
 
+import { hasApiErrorCode } from '@/api/api-error'
 import type { Executor } from '@/db/database'
 import { memberships, outboxChanges } from '@/db/schema'
 import { RuleError } from '@/lib/rule-error'
@@ -14,15 +15,23 @@ export async function renameUser(session: UserSession, displayName: string): Pro
 }
 
 export async function deleteAccount(
-  { context, user }: UserSession,
+  session: UserSession,
   controller: SessionController,
 ): Promise<void> {
+  const { context, user } = session
   // A failed sync blocks the deletion only if it leaves another owner's changes behind.
   await context.syncNow().catch(noop)
   const changeCount = await countQueuedChangesOfOtherOwners(context.database)
   if (changeCount > 0) throw new RuleError('account.deleteUnsynced', { count: changeCount })
 
-  await context.api.request('delete', '/auth/account', {})
+  try {
+    await context.api.request('delete', '/auth/account', {})
+  } catch (error) {
+    const isReplyLost = hasApiErrorCode(error, 'timeout', 'unreachable', 'invalid_response')
+    const isSignedIn = controller.state.getState().session === session
+    if (isReplyLost && isSignedIn) await session.markPossiblyDeleted()
+    throw error
+  }
   await controller.eraseUser(user.id)
 }
 
@@ -31,9 +40,5 @@ async function countQueuedChangesOfOtherOwners(executor: Executor): Promise<numb
     .select({ id: memberships.businessId })
     .from(memberships)
     .where(eq(memberships.role, 'owner'))
-  const [row] = await executor
-    .select({ changeCount: count() })
-    .from(outboxChanges)
-    .where(notInArray(outboxChanges.businessId, ownedBusinessIds))
-  return row?.changeCount ?? 0
+  return executor.$count(outboxChanges, notInArray(outboxChanges.businessId, ownedBusinessIds))
 }

@@ -10,6 +10,8 @@ export interface Credentials {
   user: User
   /** The device time at which `token` was received. */
   issuedAt: number
+  /** A request to delete the account failed, and no sync has succeeded since. */
+  mayBeDeleted?: boolean
 }
 
 export async function loadCredentials(secureStore: SecureStore): Promise<Credentials | null> {

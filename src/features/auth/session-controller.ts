@@ -1,8 +1,10 @@
 import { Mutex } from 'async-mutex'
+import { once } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { Schemas } from '@/api/types'
 import { getDeviceIdKey } from '@/features/sync/device-identity'
+import { countQueuedChanges } from '@/features/sync/outbox-repository'
 
 import { CREDENTIALS_KEY, loadCredentials, saveCredentials, type Credentials } from './credentials'
 import {
@@ -39,11 +41,26 @@ export async function createSessionController(
   const mutex = new Mutex()
 
   async function openSession(credentials: Credentials): Promise<void> {
-    const session = await openUserSession(dependencies, credentials, () => {
+    const handleUnauthorized = once(() => {
       if (state.getState().session === session)
-        endSession('expired').catch(crashReporter.reportError)
+        endUnauthorizedSession(session).catch(crashReporter.reportError)
     })
+    const session: UserSession = await openUserSession(
+      dependencies,
+      credentials,
+      handleUnauthorized,
+    )
     state.setState({ session, endReason: null })
+  }
+
+  /** A 401 confirms a deletion whose reply was lost. It can also be an expiry, so an outbox is kept. */
+  async function endUnauthorizedSession({
+    mayBeDeleted,
+    context,
+    user,
+  }: UserSession): Promise<void> {
+    if (mayBeDeleted && (await countQueuedChanges(context.database)) === 0) await eraseUser(user.id)
+    else await endSession('expired')
   }
 
   function startSession(response: Schemas['SessionResponse']): Promise<void> {

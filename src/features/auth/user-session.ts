@@ -25,11 +25,13 @@ export interface SessionDependencies extends Pick<
 /** A signed-in user's open database and sync engine. */
 export interface UserSession {
   readonly user: User
+  readonly mayBeDeleted: boolean
   context: OnlineContext
   scheduler: SyncScheduler
   /** `listener` runs after any stored change. Returns the function that unsubscribes. */
   subscribeToChanges(listener: () => void): () => void
   saveUser(user: User): Promise<void>
+  markPossiblyDeleted(): Promise<void>
   close(): Promise<void>
 }
 
@@ -69,6 +71,7 @@ export async function openUserSession(
     async runCycle(observer) {
       await refreshToken()
       await runSyncCycle(context, observer)
+      if (credentials.mayBeDeleted) await updateCredentials({ mayBeDeleted: false })
     },
     reportError: crashReporter.reportError,
   })
@@ -96,6 +99,9 @@ export async function openUserSession(
     get user() {
       return credentials.user
     },
+    get mayBeDeleted() {
+      return credentials.mayBeDeleted === true
+    },
     context,
     scheduler,
     subscribeToChanges(listener) {
@@ -106,6 +112,7 @@ export async function openUserSession(
       await updateCredentials({ user: updatedUser })
       device.notifyChange('data')
     },
+    markPossiblyDeleted: () => updateCredentials({ mayBeDeleted: true }),
     async close() {
       await scheduler.stop()
       await closeDatabases()
