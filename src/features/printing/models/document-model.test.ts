@@ -13,7 +13,7 @@ import { createLinkedDocument } from '@dev/testing/linked-documents'
 import { createWholesaleInvoice } from '@dev/testing/printed-invoices'
 import { createTestContext } from '@dev/testing/test-context'
 
-import { loadDocumentModel } from './document-model'
+import { loadDocumentModel, loadRejectedDocumentModel } from './document-model'
 import type { PrintField } from './print-model'
 
 const WITH_UPI = { upiId: 'gupta@example' }
@@ -133,6 +133,13 @@ describe('UPI QR', () => {
     const invoice = { ...(await createWholesaleInvoice(context)), cancelledAt: 1 }
 
     expect((await loadDocumentModel(context.database, invoice)).upi).toBeNull()
+  })
+
+  test('a rejected cash sale has none', async () => {
+    const context = await createTestContext({ business: WITH_UPI })
+    const invoice = { ...(await createTestDocument(context, 'invoice')), id: context.generateId() }
+
+    expect((await loadRejectedDocumentModel(context.database, invoice)).upi).toBeNull()
   })
 
   test('an unpaid purchase bill has none', async () => {

@@ -61,6 +61,14 @@ export async function loadDocumentModel(
   }
 }
 
+/** A rejected bill's payments were rejected with it, so a UPI code could ask for them again. */
+export async function loadRejectedDocumentModel(
+  executor: Executor,
+  document: TradeDocument,
+): Promise<PrintModel> {
+  return { ...(await loadDocumentModel(executor, document)), upi: null }
+}
+
 function isSale(document: TradeDocument): boolean {
   return DOCUMENT_RULES[document.type].ledgerType === 'sales'
 }

@@ -8,7 +8,8 @@ import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
 import type { RejectedChange } from '@/db/schema'
 import { useSession } from '@/features/auth/components/use-session'
-import { ShareDocumentButton } from '@/features/printing/components/document-buttons'
+import { ShareButton } from '@/features/printing/components/share-button'
+import { loadRejectedDocumentModel } from '@/features/printing/models/document-model'
 import { useAction } from '@/hooks/use-action'
 import { useFeedback } from '@/hooks/use-feedback'
 import { formatDate } from '@/i18n/date-format'
@@ -80,7 +81,12 @@ export function RejectedChangeSheet({ change, onClose }: RejectedChangeSheetProp
           label={t('sync.notSaved.discard')}
           onPress={discarding.run}
         />
-        {document && <ShareDocumentButton grow={1} document={document} />}
+        {document && (
+          <ShareButton
+            grow={1}
+            loadModel={() => loadRejectedDocumentModel(context.database, document)}
+          />
+        )}
       </Row>
       {reason === 'duplicate_number' && (
         <Button label={t('sync.notSaved.renumber')} onPress={renumbering.run} />
