@@ -1,7 +1,11 @@
 import { create as createAxios } from 'axios'
 
-import { createApiClient, type ApiTransport } from '@/api/api-client'
-import type { Schemas } from '@/api/types'
+import type { ApiTransport } from '@/api/api-client'
+import {
+  requestEmailCode,
+  verifyEmailCode,
+  type SessionResponse,
+} from '@/features/auth/sign-in-service'
 
 export interface SentMail {
   recipient: string
@@ -10,7 +14,7 @@ export interface SentMail {
 }
 
 /** Returns the newest mail that the dev server has sent to `recipient`. */
-export async function readLatestMail(
+async function readLatestMail(
   { baseUrl, adapter }: ApiTransport,
   recipient: string,
 ): Promise<SentMail> {
@@ -38,9 +42,7 @@ export async function readInvitationCode(transport: ApiTransport, email: string)
 export async function signInByEmail(
   transport: ApiTransport,
   email: string,
-): Promise<Schemas['SessionResponse']> {
-  const api = createApiClient(transport)
-  await api.request('post', '/auth/email/request', { body: { email } })
-  const code = await readSignInCode(transport, email)
-  return api.request('post', '/auth/email/verify', { body: { email, code } })
+): Promise<SessionResponse> {
+  await requestEmailCode(transport, email)
+  return verifyEmailCode(transport, email, await readSignInCode(transport, email))
 }

@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import path from 'node:path'
-
-import { onTestFinished } from 'vitest'
 
 import type { ApiTransport } from '@/api/api-client'
 import { createSessionController, type SessionController } from '@/features/auth/session-controller'
 import type { SessionDependencies, UserSession } from '@/features/auth/user-session'
 
 import { signInByEmail } from '../mailbox'
+import { createTemporaryDirectory } from './temporary-directory'
 import { createTestNetwork, type TestNetwork } from './test-network'
 import { createNodeDependencies } from '../node/dependencies'
 import { createNodeSqlite } from '../node/sqlite'
@@ -24,8 +20,7 @@ export interface TestPhone {
 }
 
 export async function createTestPhone(server: ApiTransport): Promise<TestPhone> {
-  const databaseDirectory = mkdtempSync(path.join(tmpdir(), 'tarazu-'))
-  onTestFinished(() => rmSync(databaseDirectory, { recursive: true }))
+  const databaseDirectory = createTemporaryDirectory()
   const network = createTestNetwork(server)
   const dependencies = createNodeDependencies(network, {
     sqlite: createNodeSqlite(databaseDirectory),

@@ -47,7 +47,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
 }
 
-export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+async function findAccessibilityViolations(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') })
   }

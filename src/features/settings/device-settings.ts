@@ -4,7 +4,7 @@ import { i18n, LANGUAGES, type Language } from '@/i18n/translate'
 import type { ThemeChoice } from '@/platform/appearance'
 import type { AppServices } from '@/platform/services'
 
-export const DEVICE_SETTINGS_KEY = 'device-settings'
+const DEVICE_SETTINGS_KEY = 'device-settings'
 
 /** The settings that apply before sign-in too, so they live outside any user's database. */
 export interface DeviceSettings {

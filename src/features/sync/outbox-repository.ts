@@ -1,4 +1,4 @@
-import { count, desc, eq, max, type SQL } from 'drizzle-orm'
+import { desc, eq, max, type SQL } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
@@ -108,8 +108,7 @@ export async function deleteQueuedChanges(
 }
 
 export async function countQueuedChanges(executor: Executor): Promise<number> {
-  const [row] = await executor.select({ changeCount: count() }).from(outboxChanges)
-  return row?.changeCount ?? 0
+  return executor.$count(outboxChanges)
 }
 
 export async function listQueuedBusinessIds(executor: Executor): Promise<string[]> {

@@ -1,6 +1,6 @@
 import { compact, partition } from 'es-toolkit'
 import { router } from 'expo-router'
-import { useState, useSyncExternalStore, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { z } from 'zod'
 
 import { ListRow } from '@/components/data/list-row'
@@ -20,16 +20,15 @@ import { useTranslate } from '@/i18n/use-translate'
 import { shortTextSchema } from '@/lib/field-schemas'
 
 import { deleteAccount, renameUser } from '../account-service'
-import { useSession, useSessionController } from './use-session'
+import { useSession, useSessionController, useUser } from './use-session'
 import { useSignOut } from './use-sign-out'
 
 const nameFormSchema = z.object({ displayName: shortTextSchema })
 
 export function AccountScreen(): ReactNode {
   const t = useTranslate()
-  const session = useSession()
   const { workspace } = useWorkspaceState()
-  const user = useSyncExternalStore(session.subscribeToChanges, () => session.user)
+  const user = useUser()
   const [openSheet, setOpenSheet] = useState<'name' | 'deletion' | null>(null)
   const signOut = useSignOut()
 

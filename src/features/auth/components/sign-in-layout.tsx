@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/icon'
 import { Logo } from '@/components/ui/logo'
 import { Text } from '@/components/ui/text'
 import { useDeviceSettings } from '@/features/settings/components/use-device-settings'
-import { i18n } from '@/i18n/translate'
+import { getLanguage } from '@/i18n/translate'
 import { useTranslate } from '@/i18n/use-translate'
 import { createStyles } from '@/theme/theme'
 import { fontFamilies, radius, spacing } from '@/theme/tokens'
@@ -47,7 +47,7 @@ export function SignInLayout({ children }: PropsWithChildren): ReactNode {
             <Chip
               icon="language-outline"
               label={t('auth.otherLanguage')}
-              onPress={() => updateSettings({ language: i18n.language === 'hi' ? 'en' : 'hi' })}
+              onPress={() => updateSettings({ language: getLanguage() === 'hi' ? 'en' : 'hi' })}
             />
           </View>
           <View style={styles.introduction}>{!isKeyboardVisible && <Introduction />}</View>

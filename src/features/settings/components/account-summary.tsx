@@ -1,21 +1,20 @@
 import { router } from 'expo-router'
-import { useSyncExternalStore, type ReactNode } from 'react'
+import { type ReactNode } from 'react'
 
 import { Column, Row } from '@/components/layout/flex'
 import { Icon } from '@/components/ui/icon'
 import { IconTile } from '@/components/ui/icon-tile'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
-import { useSession } from '@/features/auth/components/use-session'
+import { useUser } from '@/features/auth/components/use-session'
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
 import { useTranslate } from '@/i18n/use-translate'
 
 /** For the navy header. */
 export function AccountSummary(): ReactNode {
   const t = useTranslate()
-  const session = useSession()
   const { membership } = useWorkspace()
-  const user = useSyncExternalStore(session.subscribeToChanges, () => session.user)
+  const user = useUser()
   return (
     <Touchable
       aria-label={`${t('account.title')}: ${user.displayName}`}

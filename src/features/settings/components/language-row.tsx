@@ -4,6 +4,7 @@ import { ListRow } from '@/components/data/list-row'
 import { OptionSheet } from '@/components/overlay/option-sheet'
 import { IconTile } from '@/components/ui/icon-tile'
 import type { Option } from '@/components/ui/option'
+import { LANGUAGE_OPTIONS } from '@/i18n/translate'
 import { useTranslate } from '@/i18n/use-translate'
 
 import type { DeviceSettings } from '../device-settings'
@@ -13,11 +14,9 @@ export function LanguageRow(): ReactNode {
   const t = useTranslate()
   const [settings, updateSettings] = useDeviceSettings()
   const [isOpen, setIsOpen] = useState(false)
-  // Each language has its own name, so that its readers find it in any other language.
   const options: Option<DeviceSettings['language']>[] = [
     { value: 'system', label: t('settings.language.system') },
-    { value: 'en', label: 'English' },
-    { value: 'hi', label: 'हिन्दी' },
+    ...LANGUAGE_OPTIONS,
   ]
   return (
     <>
