@@ -8,6 +8,9 @@ import {
   type SqliteConnection,
 } from './database'
 
+// 16 MiB. One pulled page, or a month of bills, touches more than the default 2 MB.
+const SET_CACHE_SIZE = sql`PRAGMA cache_size = -16384`
+
 export interface SqliteConnections {
   primary: SqliteConnection
   /** A second connection to the same file, where the platform supports one. */
@@ -31,10 +34,12 @@ export async function openDatabases(
   await database.run(sql`PRAGMA synchronous = FULL`)
   // A demoted member's phone must not keep purchase prices in the file's free space.
   await database.run(sql`PRAGMA secure_delete = ON`)
+  await database.run(SET_CACHE_SIZE)
   await migrateDatabase(database, migrationScripts)
   await truncateWriteAheadLog(database)
 
   const reader = connections.reader && createDatabase(connections.reader)
+  await reader?.run(SET_CACHE_SIZE)
   async function closeDatabases(): Promise<void> {
     await reader?.close()
     await database.close()

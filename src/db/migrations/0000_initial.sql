@@ -146,6 +146,11 @@ CREATE INDEX `documents_by_date` ON `documents` (`business_id`,`date`,`id`,`stor
 CREATE INDEX `documents_by_number` ON `documents` (`number`);--> statement-breakpoint
 CREATE INDEX `documents_by_party` ON `documents` (`party_id`,`date`,`id`) WHERE party_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `documents_by_source` ON `documents` (`source_document_id`) WHERE source_document_id IS NOT NULL;--> statement-breakpoint
+CREATE TABLE `pending_documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`business_id` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // be007639601d3cc7720ee32a90a856be  -
+  // 1fa39d7d38b4d8431540f3a920f3975a  -

@@ -115,6 +115,12 @@ export const documentCharges = sqliteTable(
   (table) => [primaryKey({ columns: [table.documentId, table.position] })],
 )
 
+/** Derived: the offers, orders and challans that are not yet converted in full. */
+export const pendingDocuments = sqliteTable('pending_documents', {
+  id: text().primaryKey(),
+  businessId: text().notNull(),
+})
+
 export type DocumentHeader = typeof documents.$inferSelect
 export type DocumentLine = Omit<typeof documentLines.$inferSelect, 'documentId' | 'position'>
 export type DocumentCharge = Omit<typeof documentCharges.$inferSelect, 'documentId' | 'position'>

@@ -11,11 +11,8 @@ import {
 import { createLinkedDocument } from '@dev/testing/linked-documents'
 import { addTestStore, createTestContext, type TestContext } from '@dev/testing/test-context'
 
-import {
-  getDocumentTotals,
-  listDocumentPage,
-  type DocumentFilter,
-} from './document-list-repository'
+import type { DocumentFilter } from './document-filter'
+import { getDocumentTotals, listDocumentPage } from './document-list-repository'
 import { cancelDocument } from './document-service'
 
 function buildFilter(context: TestContext, fields: Partial<DocumentFilter> = {}): DocumentFilter {

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest'
 
 import { openDatabases } from '@/db/open-database'
 import { ledgerEntries } from '@/db/schema'
-import { DOCUMENT_TYPES } from '@/features/documents/document-rules'
+import { DOCUMENT_RULES, DOCUMENT_TYPES } from '@/features/documents/document-rules'
 import { cancelDocument } from '@/features/documents/document-service'
 import { updateItem } from '@/features/items/item-service'
 import { writeAllocations } from '@/features/payments/allocations'
@@ -23,6 +23,7 @@ import {
   createTestParty,
   recordTestPayment,
 } from '@dev/testing/factories'
+import { createLinkedDocument } from '@dev/testing/linked-documents'
 import { createRandom } from '@dev/testing/random'
 import { addTestStore, createTestContext, TEST_DATE } from '@dev/testing/test-context'
 
@@ -60,6 +61,14 @@ async function createRandomHistory(seed: number) {
     documentIds.push((await createTestDocument(context, type, options)).id)
   }
 
+  async function addConvertedOrder() {
+    const options = { party, item: random.pickOne(items), quantityMilli: 2000 }
+    const order = await createTestDocument(context, 'sales_order', options)
+    const quantitiesMilli = [random.pickOne([1000, 2000])]
+    const type = random.pickOne(DOCUMENT_RULES.sales_order.conversionTypes)
+    documentIds.push((await createLinkedDocument(context, order, type, { quantitiesMilli })).id)
+  }
+
   // As another offline phone would: without checking what either end has left.
   async function addUncheckedAllocation() {
     const source = {
@@ -77,6 +86,7 @@ async function createRandomHistory(seed: number) {
     addDocument,
     addDocument,
     addDocument,
+    addConvertedOrder,
     addUncheckedAllocation,
     addUncheckedAllocation,
     addUncheckedAllocation,

@@ -6,9 +6,11 @@ import {
   ledgerEntries,
   lowStockItems,
   partyBalances,
+  pendingDocuments,
   stockLevels,
   stockMovements,
 } from '@/db/schema'
+import { findSourceIds, refreshPendingDocuments } from '@/features/documents/pending-derivation'
 import { refreshLedger } from '@/features/payments/ledger-derivation'
 import { refreshLowStock } from '@/features/stock/low-stock-derivation'
 import { findRepricedItemIds, refreshStock } from '@/features/stock/stock-derivation'
@@ -23,6 +25,7 @@ export const DERIVED_TABLES = [
   stockMovements,
   stockLevels,
   lowStockItems,
+  pendingDocuments,
 ]
 
 /**
@@ -37,6 +40,7 @@ export async function storeRecords(
   const items = selectBatch(states, 'item')
   const allocations = selectBatch(states, 'allocation')
   const previousAllocations = await loadRecords(transaction, 'allocation', allocations.ids)
+  const sourceIds = await findSourceIds(transaction, documents)
   const repricedItemIds = await findRepricedItemIds(transaction, items)
 
   for (const recordType of RECORD_TYPES) {
@@ -56,6 +60,7 @@ export async function storeRecords(
   })
   await refreshLowStock(transaction, 'item_id', [...items.ids, ...movedItemIds])
   await refreshLowStock(transaction, 'store_id', selectBatch(states, 'store').ids)
+  await refreshPendingDocuments(transaction, [...documents.ids, ...sourceIds])
 }
 
 export async function deleteBusinessRecords(

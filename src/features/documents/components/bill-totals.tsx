@@ -5,7 +5,8 @@ import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatCount, formatMoneyShort } from '@/lib/number-format'
 
-import { getDocumentTotals, hasBalances, type DocumentFilter } from '../document-list-repository'
+import { hasBalances, type DocumentFilter } from '../document-filter'
+import { getDocumentTotals } from '../document-list-repository'
 import { getLinkKind } from '../document-rules'
 
 export function BillTotals({ filter }: { filter: DocumentFilter }): ReactNode {
