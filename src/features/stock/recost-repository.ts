@@ -52,7 +52,7 @@ export async function loadOpeningStates(
   }))
 }
 
-export function removeMovementsFrom(
+export function loadMovementsFrom(
   transaction: Executor,
   ranges: readonly RecostRange[],
 ): Promise<StockMovement[]> {
@@ -64,5 +64,5 @@ export function removeMovementsFrom(
       ON movement.item_id = ranges.value ->> 'itemId'
       AND movement.store_id = ranges.value ->> 'storeId'
       AND movement.date >= ranges.value ->> 'date')`
-  return transaction.delete(stockMovements).where(isInRanges).returning()
+  return transaction.select().from(stockMovements).where(isInRanges)
 }

@@ -2,12 +2,18 @@ import { and, eq, min, ne, sql } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
-import { items, stockLevels, stockMovements, type StockLevel } from '@/db/schema'
+import {
+  items,
+  stockLevels,
+  stockMovements,
+  type StockLevel,
+  type StockMovement,
+} from '@/db/schema'
 import { isOneOf, replaceRows } from '@/db/sql-helpers'
 import type { RecordBatch } from '@/features/sync/records'
 
 import { calculateMovementCost, type StockBalance } from './moving-average'
-import { loadOpeningStates, removeMovementsFrom, type RecostRange } from './recost-repository'
+import { loadMovementsFrom, loadOpeningStates, type RecostRange } from './recost-repository'
 import {
   buildDocumentMovements,
   buildStockEntryMovements,
@@ -55,14 +61,17 @@ export async function refreshStock(
   return ranges.map((range) => range.itemId)
 }
 
-/** Recalculates each item and store from its range's date on; earlier movements are not read. */
+/**
+ * Recalculates each item and store from its range's date on. Earlier movements are not read, and
+ * unchanged ones are not written.
+ */
 async function recostRanges(
   transaction: Executor,
   ranges: readonly RecostRange[],
   addedMovements: readonly UncostedMovement[],
 ): Promise<void> {
   const openingStates = await loadOpeningStates(transaction, ranges)
-  const keptMovements = await removeMovementsFrom(transaction, ranges)
+  const keptMovements = await loadMovementsFrom(transaction, ranges)
   const movementsByKey = groupBy([...keptMovements, ...addedMovements], getStockKey)
 
   const movementRows: (typeof stockMovements.$inferInsert)[] = []
@@ -74,8 +83,8 @@ async function recostRanges(
     for (const [index, movement] of movements.entries()) {
       const cost = calculateMovementCost(balance, movement, purchasePricePaise)
       dayIndex = movements[index - 1]?.date === movement.date ? dayIndex + 1 : 0
-      // SQLite can assign a kept movement's old id to an added one, so every row gets a new id.
-      movementRows.push({ ...movement, ...cost, dayIndex, id: undefined })
+      const isUnchanged = hasValues(movement, cost) && hasValues(movement, { dayIndex })
+      if (!isUnchanged) movementRows.push({ ...movement, ...cost, dayIndex })
       balance = cost
     }
     if (hasMovements || movements.length > 0) {
@@ -90,6 +99,11 @@ async function recostRanges(
   await replaceRows(transaction, stockMovements, movementRows)
   if (levelRows.length < ranges.length) await deleteStockLevels(transaction, ranges)
   await replaceRows(transaction, stockLevels, levelRows)
+}
+
+function hasValues(movement: Partial<StockMovement>, values: Partial<StockMovement>): boolean {
+  const keys = Object.keys(values) as (keyof StockMovement)[]
+  return keys.every((key) => movement[key] === values[key])
 }
 
 const RANGE_KEY_COLUMNS = {
