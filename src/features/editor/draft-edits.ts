@@ -116,6 +116,18 @@ export function advanceDraftDate(
   return { ...draft, date: today, dueDate: shiftDueDate(draft, today) }
 }
 
+/** Moves a place of supply that defaulted to `previousStateCode`, the business's, to `stateCode`. */
+export function updateDefaultPlaceOfSupply(
+  draft: DocumentDraft,
+  previousStateCode: string,
+  stateCode: string,
+): DocumentDraft {
+  const isPartyState =
+    DOCUMENT_RULES[draft.type].ledgerType === 'sales' && draft.partyStateCode !== null
+  if (isPartyState || draft.placeOfSupply !== previousStateCode) return draft
+  return { ...draft, placeOfSupply: stateCode }
+}
+
 /** Changes to another type of the same ledger, and clears the fields that `type` lacks. */
 export function changeDraftType(draft: DocumentDraft, type: DocumentType): DocumentDraft {
   const { ledgerRole } = DOCUMENT_RULES[type]

@@ -5,7 +5,7 @@ import { createDocument } from '@/features/documents/document-service'
 import { updateParty } from '@/features/parties/party-service'
 import { createTestInvoice, createTestParty } from '@dev/testing/factories'
 import { editTestDocument } from '@dev/testing/linked-documents'
-import { addTestStore, createTestContext } from '@dev/testing/test-context'
+import { addTestStore, createTestContext, TEST_DATE } from '@dev/testing/test-context'
 
 import { createFreeTextLine } from './draft-edits'
 import { assignDraftRoute, listHeldDrafts, storeDraft } from './draft-repository'
@@ -189,4 +189,12 @@ test('a restored bill takes the GSTIN that its party has been given since', asyn
     partyGstin: '29ZZZCZ0002Z1ZV',
     placeOfSupply: '29',
   })
+})
+
+test('an open walk-in bill stays free of IGST when a new GSTIN changes the state', async () => {
+  const store = await startBill(await createTestContext())
+
+  store.refreshDefaults({ ...store.session.initialBusiness, stateCode: '29' }, TEST_DATE)
+
+  expect(store.state.getState().content).toMatchObject({ placeOfSupply: '29', igstPaise: 0 })
 })

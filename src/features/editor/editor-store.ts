@@ -10,7 +10,7 @@ import {
 import type { DocumentDraft } from '@/features/documents/document-draft'
 import type { BusinessDate } from '@/lib/dates'
 
-import { advanceDraftDate } from './draft-edits'
+import { advanceDraftDate, updateDefaultPlaceOfSupply } from './draft-edits'
 import { storeDraft } from './draft-repository'
 import type { EditorSession } from './editor-session'
 
@@ -71,7 +71,11 @@ export function createEditorStore(
     },
     refreshDefaults(business, today) {
       if (savedDocument) return
-      const draft = advanceDraftDate(state.getState().draft, defaults.today, today)
+      const draft = updateDefaultPlaceOfSupply(
+        advanceDraftDate(state.getState().draft, defaults.today, today),
+        defaults.business.stateCode,
+        business.stateCode,
+      )
       defaults = { business, today }
       state.setState(deriveState(draft))
     },

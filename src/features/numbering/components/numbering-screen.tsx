@@ -8,15 +8,13 @@ import { RowCard } from '@/components/ui/card'
 import { Chip, ChipRow } from '@/components/ui/chip'
 import { SectionTitle } from '@/components/ui/section-title'
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
-import { DOCUMENT_RULES } from '@/features/documents/document-rules'
+import { DOCUMENT_RULES, LEDGER_TYPES } from '@/features/documents/document-rules'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 
 import { formatExampleNumber, type SeriesSettings } from '../series-form'
 import { listSeriesSettings } from '../series-repository'
 import { SeriesSheet } from './series-sheet'
-
-const LEDGER_TYPES = ['sales', 'purchase'] as const
 
 export function NumberingScreen(): ReactNode {
   const t = useTranslate()
