@@ -18,10 +18,14 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     // Vitest runs the other tests, which need no React Native.
     testMatch: ['**/*.test.tsx', '**/src/platform/**/*.test.ts'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.js'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      'app-root\\.tsx$': ['babel-jest', { plugins: ['./dev/testing/jest-require-context.js'] }],
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
       ...otherPatterns,
