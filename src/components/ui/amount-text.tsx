@@ -23,7 +23,8 @@ export function AmountText({
       variant={variant}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={{ fontSize }}
+      // A fixed line height does not shrink, so if rounding makes it overflow, iOS draws 4-point text.
+      style={{ fontSize, lineHeight: undefined }}
       {...props}
     />
   )
