@@ -1,5 +1,4 @@
-import { router } from 'expo-router'
-import { useEffect, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 
 import { FormScreen } from '@/components/form/form-screen'
 import { useSchemaForm } from '@/components/form/use-schema-form'
@@ -7,7 +6,6 @@ import { navigateBack } from '@/components/layout/navigation'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { SectionTitle } from '@/components/ui/section-title'
-import type { Business } from '@/db/schema'
 import { confirmGstin } from '@/features/gst/components/confirm-gstin'
 import { ImageField } from '@/features/images/components/image-field'
 import { pickChangedFields } from '@/features/sync/patches'
@@ -21,17 +19,7 @@ import { DeletionSheet } from './deletion-sheet'
 import { useServiceContext, useWorkspace } from './use-workspace'
 
 export function BusinessProfileScreen(): ReactNode {
-  const { business } = useWorkspace()
-  const [initialBusiness] = useState(business)
-  // Deleting the business opens the user's next one, which this form must not edit.
-  const isDeleted = business.id !== initialBusiness.id
-  useEffect(() => {
-    if (isDeleted) router.dismissTo('/')
-  }, [isDeleted])
-  return !isDeleted && <BusinessProfileForm business={initialBusiness} />
-}
-
-function BusinessProfileForm({ business }: { business: Business }): ReactNode {
+  const [business] = useState(useWorkspace().business)
   const t = useTranslate()
   const context = useServiceContext()
   const { showSuccess } = useFeedback()

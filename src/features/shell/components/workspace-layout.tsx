@@ -13,6 +13,10 @@ import { ReceiptPrintingProvider } from '@/features/printing/components/receipt-
 import { AlertEffects } from '@/features/reminders/components/alert-effects'
 import { useServices } from '@/hooks/use-services'
 
+import { BusinessGuard } from './business-guard'
+
+const BUSINESS_SWITCHING_ROUTES = ['(drawer)', 'businesses/new']
+
 export function WorkspaceLayout(): ReactNode {
   const { workspace } = useWorkspaceState()
   if (!workspace) return null
@@ -34,7 +38,16 @@ function WorkspaceNavigator(): ReactNode {
   return (
     <OverlayHost>
       <ReceiptPrintingProvider>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) =>
+            BUSINESS_SWITCHING_ROUTES.includes(route.name) ? (
+              children
+            ) : (
+              <BusinessGuard>{children}</BusinessGuard>
+            )
+          }
+        >
           <Stack.Screen name="(drawer)" />
         </Stack>
       </ReceiptPrintingProvider>
