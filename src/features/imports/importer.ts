@@ -1,5 +1,3 @@
-import { pickBy } from 'es-toolkit'
-
 import type { PartyType, Permission } from '@/db/schema'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import type { ChangeWriter } from '@/features/sync/change-service'
@@ -47,13 +45,6 @@ export interface Importer<Values extends RowValues, Plan extends RowPlan> extend
     defaults: ImportDefaults,
   ): Promise<RowPlanner<Values, Plan>>
   writePlans(context: ServiceContext, change: ChangeWriter, plans: readonly Plan[]): Promise<void>
-}
-
-export function pickChangedFields<Fields extends object>(
-  fields: Fields,
-  stored: Fields,
-): Partial<Fields> {
-  return pickBy(fields, (value, key) => value !== stored[key as keyof Fields])
 }
 
 export function getUpdateStatus(changedFields: object, hasOtherChange: boolean): RowPlan['status'] {

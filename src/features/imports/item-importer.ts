@@ -14,12 +14,12 @@ import {
 } from '@/features/stock/opening-stock'
 import { listStockLevels } from '@/features/stock/stock-repository'
 import type { ChangeWriter } from '@/features/sync/change-service'
+import { pickChangedFields } from '@/features/sync/patches'
 import { loadRecords, requireRecord } from '@/features/sync/record-repository'
 import { RuleError } from '@/lib/rule-error'
 
 import {
   getUpdateStatus,
-  pickChangedFields,
   type ImportDefaults,
   type Importer,
   type RowPlan,
@@ -111,7 +111,7 @@ async function loadPlanner(
       return { status: 'new', usesDefault, itemId: null, fields, opening }
     }
 
-    const changedFields = pickChangedFields(fields, stored)
+    const changedFields = pickChangedFields('item', stored, fields)
     if (changedFields.isService && stockedIds.has(stored.id)) throw new RuleError('items.hasStock')
     const status = getUpdateStatus(changedFields, opening !== null)
     return { status, itemId: stored.id, fields: changedFields, opening }

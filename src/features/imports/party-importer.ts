@@ -11,11 +11,11 @@ import {
 } from '@/features/parties/opening-balance-service'
 import { DEFAULT_PARTY_FIELDS, type PartyFields } from '@/features/parties/party-service'
 import type { ChangeWriter } from '@/features/sync/change-service'
+import { pickChangedFields } from '@/features/sync/patches'
 import { loadRecords, requireRecord } from '@/features/sync/record-repository'
 
 import {
   getUpdateStatus,
-  pickChangedFields,
   type ImportDefaults,
   type Importer,
   type RowPlan,
@@ -108,7 +108,7 @@ async function loadPlanner(
         fields,
       }
 
-    const changedFields = pickChangedFields(fields, stored)
+    const changedFields = pickChangedFields('party', stored, fields)
     const status = getUpdateStatus(changedFields, opening !== null || !isSameGroup)
     return { ...plan, status, partyId: stored.id, fields: changedFields }
   }
