@@ -175,7 +175,7 @@ test('a kirana counter runs a week offline', async ({ page, shop, openDevice }) 
     await getRow(page, 'Sunita Joshi').click()
     await fillField(page, 'Amount', '500')
     await savePayment(page)
-    await expect(page.getByText('₹390 left')).toBeVisible()
+    await expect(getButton(page, /₹390 left$/)).toBeVisible()
 
     await returnToDashboard(page)
     await openItem(page, 'Detergent 1 kg')
