@@ -124,6 +124,15 @@ export const DEMO_ITEMS: DemoItem[] = Object.entries(PRODUCTS_BY_CATEGORY)
   .flatMap(([category, products]) => products.flatMap((product) => buildItems(category, product)))
   .map((item, index) => ({ ...item, barcode: createBarcode(index + 1) }))
 
+/** It appears in the report "Items to complete". */
+export const DEMO_ITEM_WITHOUT_HSN: NewItem = {
+  name: 'Cloth Bag',
+  salePricePaise: 2000,
+  purchasePricePaise: 1200,
+  taxRateBps: 500,
+  priceIncludesTax: true,
+}
+
 export const DEMO_SERVICES: NewItem[] = [
   { name: 'Home Delivery', hsnSac: '996813', salePricePaise: 3000 },
   { name: 'Gift Packing', hsnSac: '998540', salePricePaise: 5000 },

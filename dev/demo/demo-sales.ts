@@ -9,10 +9,11 @@ import { getPartyBalance } from '@/features/payments/ledger-repository'
 import { toLocalDate } from '@/lib/dates'
 import { MILLI_PER_UNIT } from '@/lib/money'
 
-import { recordTestPayment, type TestLine } from '../testing/factories'
 import { saveDocument, saveLinkedDocument, type DemoState } from './demo-state'
+import { recordTestPayment, type TestLine } from '../testing/factories'
 
 const DELIVERY_CHARGE = { label: 'Delivery', amountPaise: 10_000, taxRateBps: 500 }
+const ADVANCE_PAISE = 200_000
 const PART_PAYMENT_STEP_PAISE = 50_000
 
 /** Each sequence of conversions happens on every ninth day. */
@@ -37,6 +38,22 @@ export async function runSalesDay(state: DemoState, daysAgo: number): Promise<vo
   await takeOrder(state, random.pickOne(customers), ORDER_SEQUENCES[daysAgo % 9] ?? [])
   if (daysAgo === 2) await takeOrder(state, customers[1]!, ['delivery_challan'])
   for (let count = 0; count < 2; count++) await collectDues(state, random.pickOne(customers))
+}
+
+export async function createCashierSales(
+  state: DemoState,
+  cashier: WorkspaceContext,
+): Promise<void> {
+  for (const walkInMode of ['cash', 'upi', 'cash'] as const) {
+    await saveDocument(cashier, 'invoice', { lines: drawLines(state, 3), walkInMode })
+  }
+}
+
+/** The last customer pays all dues and `ADVANCE_PAISE` more. */
+export async function receiveAdvance({ main, parties }: DemoState): Promise<void> {
+  const party = parties.findLast(({ type }) => type === 'customer')!
+  const duePaise = Math.max(0, await getPartyBalance(main, party.id))
+  await recordTestPayment(main, party, duePaise + ADVANCE_PAISE, { mode: 'upi' })
 }
 
 function drawLines({ items, random }: DemoState, maxQuantity: number): TestLine[] {

@@ -10,19 +10,20 @@ import { addDefaultExpenseCategories } from '@/features/expenses/expense-categor
 import { createItem } from '@/features/items/item-service'
 import { createListEntry } from '@/features/managed-lists/managed-list-service'
 import { refreshMemberships } from '@/features/sync/membership-sync'
+import { pushOutbox } from '@/features/sync/push'
 import { requireRecord } from '@/features/sync/record-repository'
 
+import { DEMO_ITEM_WITHOUT_HSN, DEMO_ITEMS, DEMO_SERVICES } from './demo-items'
+import { DEMO_PARTIES } from './demo-parties'
+import { runPurchasingDay } from './demo-purchases'
+import { createCashierSales, receiveAdvance, runSalesDay } from './demo-sales'
+import { runSpendingDay } from './demo-spending'
+import type { DemoState } from './demo-state'
 import { openNodeDevice, openWorkspace } from '../node/device'
 import { addStaffMember } from '../node/staff'
 import { createTestParty } from '../testing/factories'
 import { createRandom } from '../testing/random'
 import { TEST_BUSINESS } from '../testing/test-context'
-import { DEMO_ITEMS, DEMO_SERVICES } from './demo-items'
-import { DEMO_PARTIES } from './demo-parties'
-import { runPurchasingDay } from './demo-purchases'
-import { runSalesDay } from './demo-sales'
-import { runSpendingDay } from './demo-spending'
-import type { DemoState } from './demo-state'
 
 const DAY_COUNT = 90
 const DAY_MS = 24 * 60 * 60 * 1000
@@ -70,12 +71,13 @@ export async function createDemoShop(
     role: 'manager',
     storeIds: [state.branch.storeId, state.godown.storeId],
   })
-  await addStaffMember(transport, main, {
+  await createItems(state)
+  await main.syncNow()
+  const cashier = await addStaffMember(transport, main, {
     email: logins.cashier,
     role: 'cashier',
     storeIds: [main.storeId],
   })
-  await createItems(state)
   await addDefaultExpenseCategories(main)
 
   for (daysAgo of range(DAY_COUNT - 1, -1, -1)) {
@@ -83,6 +85,10 @@ export async function createDemoShop(
     await runSalesDay(state, daysAgo)
     await runSpendingDay(state)
   }
+  await receiveAdvance(state)
+  await createCashierSales(state, cashier)
+  // A full sync would also download the history, which this device does not need.
+  await pushOutbox(cashier, cashier.businessId)
   await main.syncNow()
   return main
 }
@@ -130,4 +136,5 @@ async function createItems({ main, branch, godown, items, random }: DemoState): 
     )
   }
   for (const service of DEMO_SERVICES) await createItem(main, service)
+  await createItem(main, DEMO_ITEM_WITHOUT_HSN, { [main.storeId]: 50_000 })
 }
