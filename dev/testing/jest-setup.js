@@ -10,5 +10,5 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }))
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 )
