@@ -418,7 +418,7 @@ CREATE TABLE `low_stock_items` (
 	`item_id` text NOT NULL,
 	`business_id` text NOT NULL,
 	`low_stock_level_milli` integer NOT NULL,
-	PRIMARY KEY(`store_id`, `item_id`)
+	PRIMARY KEY(`business_id`, `store_id`, `item_id`)
 );
 --> statement-breakpoint
 CREATE INDEX `low_stock_items_by_item` ON `low_stock_items` (`item_id`);--> statement-breakpoint

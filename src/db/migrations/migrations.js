@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 1fa39d7d38b4d8431540f3a920f3975a  -
+  // e04f493ed8fe93249fd1e35665973170  -

@@ -93,7 +93,7 @@ export const lowStockItems = sqliteTable(
     lowStockLevelMilli: integer().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.storeId, table.itemId] }),
+    primaryKey({ columns: [table.businessId, table.storeId, table.itemId] }),
     index('low_stock_items_by_item').on(table.itemId),
   ],
 )

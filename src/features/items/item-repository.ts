@@ -41,11 +41,14 @@ function selectQuantity(storeIds: readonly string[], itemId = sql`items.id`): SQ
     WHERE item_id = ${itemId} AND ${isOneOf(sql`store_id`, storeIds)})`
 }
 
-/** Stock that is low over several stores is low in one of them, so no other item is read. */
+/**
+ * Stock that is low over several stores is low in one of them, so no other item is read. An id
+ * repeats for each such store.
+ */
 function selectLowItemIds(businessId: string, storeIds: readonly string[]): SQL {
   const isSumLow = sql`AND ${selectQuantity(storeIds, sql`low.item_id`)} <= low.low_stock_level_milli`
   return sql`(
-    SELECT DISTINCT low.item_id FROM low_stock_items low
+    SELECT low.item_id FROM low_stock_items low
     WHERE low.business_id = ${businessId} AND ${isOneOf(sql`low.store_id`, storeIds)}
       ${isSumLow.if(storeIds.length > 1)})`
 }
@@ -117,7 +120,7 @@ export async function getLowStockSummary(
   storeIds: readonly string[],
 ): Promise<{ itemCount: number; firstNames: string[] }> {
   const itemCount = sql<number>`(
-    SELECT count(*) FROM ${selectLowItemIds(context.businessId, storeIds)})`
+    SELECT count(DISTINCT item_id) FROM ${selectLowItemIds(context.businessId, storeIds)})`
   const rows = await context.reportDatabase
     .select({ name: items.name, itemCount })
     .from(items)
