@@ -54,6 +54,7 @@ export function createPreviewServices(): AppServices {
     screenPrivacy: { enableProtection: asyncNoop, disableProtection: asyncNoop },
     secureStore,
     sqlite,
+    uptime: { getUptimeMs: () => performance.now() },
     thermalPrinter,
     BarcodeCamera,
     DatePicker,

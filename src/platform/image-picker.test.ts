@@ -29,12 +29,10 @@ function mockGalleryImage(width: number, height: number, mimeType = 'image/jpeg'
   jest
     .mocked(ImageManipulator.manipulate)
     .mockReturnValue({ resize, renderAsync: async () => image } as never)
-  jest
-    .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///photo', width: 0, height: 0, mimeType }],
-    })
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///photo', width: 0, height: 0, mimeType }],
+  })
   return resize
 }
 

@@ -24,6 +24,7 @@ import { secureStore } from './secure-store'
 import type { AppServices } from './services'
 import { sqlite } from './sqlite'
 import { createThermalPrinter } from './thermal-printer'
+import { uptime } from './uptime'
 
 export function createPhoneServices(apiUrl: string): AppServices {
   return {
@@ -52,6 +53,7 @@ export function createPhoneServices(apiUrl: string): AppServices {
     screenPrivacy,
     secureStore,
     sqlite,
+    uptime,
     thermalPrinter: createThermalPrinter(),
     BarcodeCamera,
     DatePicker,

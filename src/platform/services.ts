@@ -27,6 +27,7 @@ import type { ScreenPrivacy } from './screen-privacy'
 import type { SecureStore } from './secure-store'
 import type { Sqlite } from './sqlite'
 import type { ThermalPrinter } from './thermal-printer'
+import type { Uptime } from './uptime'
 
 /** Everything that the app needs from the device. The entry point passes it to `AppRoot`. */
 export interface AppServices {
@@ -52,6 +53,7 @@ export interface AppServices {
   screenPrivacy: ScreenPrivacy
   secureStore: SecureStore
   sqlite: Sqlite
+  uptime: Uptime
   thermalPrinter: ThermalPrinter
   BarcodeCamera: ComponentType<BarcodeCameraProps>
   DatePicker: ComponentType<DatePickerProps>

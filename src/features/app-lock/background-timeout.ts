@@ -1,20 +1,20 @@
+import type { Uptime } from '@/platform/uptime'
+
 const BACKGROUND_TIMEOUT_MS = 30_000
 /** Allows for a network time correction. */
 const CLOCK_TOLERANCE_MS = 1000
 
-/** Neither clock suffices alone. */
 export interface ClockReading {
-  /** Runs while the phone sleeps, but the user can set it. */
+  /** The user can set this one. */
   wallMs: number
-  /** Cannot be set, but stops while an Android phone sleeps. */
   monotonicMs: number
 }
 
-export function readClocks(): ClockReading {
-  return { wallMs: Date.now(), monotonicMs: performance.now() }
+export function readClocks(uptime: Uptime): ClockReading {
+  return { wallMs: Date.now(), monotonicMs: uptime.getUptimeMs() }
 }
 
-/** A wall clock that was set back counts as a timeout, because the time asleep is then unknown. */
+/** Either clock can cause a timeout, and so does setting the wall clock back. */
 export function hasBackgroundTimedOut(start: ClockReading, end: ClockReading): boolean {
   const wallElapsedMs = end.wallMs - start.wallMs
   const monotonicElapsedMs = end.monotonicMs - start.monotonicMs

@@ -34,14 +34,15 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
 }
 
 function useBackgroundTracking(): void {
+  const { uptime } = useServices()
   const controller = useLockController()
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'background') controller.enterBackground(readClocks())
-      if (status === 'active') controller.enterForeground(readClocks())
+      if (status === 'background') controller.enterBackground(readClocks(uptime))
+      if (status === 'active') controller.enterForeground(readClocks(uptime))
     })
     return () => subscription.remove()
-  }, [controller])
+  }, [controller, uptime])
 }
 
 function useScreenPrivacy(isEnabled: boolean): void {
