@@ -225,11 +225,14 @@ test('a step or keystroke in a 100-line bill does not render the other lines', a
   const longBill = await createTestInvoice(shop.context, { lines })
   await installRenderCounter(page)
   await openShop(page, shop)
+  const devTools = await page.context().newCDPSession(page)
 
   /** The least of three tries, because a background sync can add renders to one. */
   async function countLeastRenders(action: () => Promise<void>) {
     const counts = []
+    await devTools.send('Emulation.setCPUThrottlingRate', { rate: 4 })
     while (counts.length < 3) counts.push(await countRendersDuring(page, action))
+    await devTools.send('Emulation.setCPUThrottlingRate', { rate: 1 })
     return Math.min(...counts)
   }
 

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // e04f493ed8fe93249fd1e35665973170  -
+
