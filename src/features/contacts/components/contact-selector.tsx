@@ -75,7 +75,7 @@ export function ContactSelector({ query, notice }: ContactSelectorProps): ReactN
     <>
       <Column gap="md" style={styles.toolbar}>
         {notice}
-        {!isEmpty && (
+        {query.data && !isEmpty && (
           <Row>
             <Column flex={1}>
               <SearchField
