@@ -7,8 +7,8 @@ import { getStockQuantity } from '@/features/stock/stock-repository'
 import { createStockEntry } from '@/features/stock/stock-service'
 import { MILLI_PER_UNIT } from '@/lib/money'
 
-import { recordTestPayment, type TestLine } from '../testing/factories'
 import { saveDocument, saveLinkedDocument, type DemoState } from './demo-state'
+import { recordTestPayment, type TestLine } from '../testing/factories'
 
 const RESTOCK_INTERVAL_DAYS = 5
 const RESTOCK_MULTIPLE = 6

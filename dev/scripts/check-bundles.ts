@@ -2,8 +2,8 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 
-import { runExpo } from '../node/expo'
 import { OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './paths'
+import { runExpo } from '../node/expo'
 
 const PLATFORMS = ['android', 'ios']
 const BUNDLE_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'bundles')

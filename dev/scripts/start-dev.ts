@@ -1,11 +1,11 @@
 /** `npm run dev`: starts the API and the preview from their dev entries. */
 import { once } from 'node:events'
 
+import { DEV_DIRECTORY } from './paths'
 import { DEMO_LOGINS } from '../demo/demo-logins'
 import { createDemoShop, hasDemoShop } from '../demo/demo-shop'
 import { findFreePort, startApiServer } from '../node/api-server'
 import { spawnExpo } from '../node/expo'
-import { DEV_DIRECTORY } from './paths'
 
 const API_PORT = 8000
 const PREVIEW_PORT = 8081
