@@ -7,6 +7,7 @@ import { formatTransferNumber } from '@/features/stock/transfer-number'
 import { findRecord, loadRecords, requireRecord } from '@/features/sync/record-repository'
 import { formatDate } from '@/i18n/date-format'
 import { translate } from '@/i18n/translate'
+import { RuleError } from '@/lib/rule-error'
 
 import { describeParty, loadBaseModel } from './base-model'
 import { buildFields, buildTable, type PrintModel } from './print-model'
@@ -26,7 +27,10 @@ export async function loadTransferModel(
   )
   const itemsById = keyBy(items, (item) => item.id)
   const rows = entry.lines.map(({ itemId, quantityMilli }) => {
-    const { name, hsnSac, unit } = itemsById[itemId]!
+    const item = itemsById[itemId]
+    // The server can reject an item and still accept its transfer.
+    if (!item) throw new RuleError('errors.notFound')
+    const { name, hsnSac, unit } = item
     return { name, hsnSac, quantity: formatUnitQuantity(quantityMilli, unit) }
   })
   const number = formatTransferNumber(entryId)
