@@ -16,6 +16,9 @@ from tarazu.sync.limits import MAX_ROWS_PER_REQUEST
 from tarazu.sync.read_access import build_visible_record
 from tarazu.sync.schemas import PullResponse, SyncRecord
 
+# With stale statistics PostgreSQL sorts every later row to apply a LIMIT, so the range is bounded.
+MAX_VERSIONS_PER_PAGE = 500
+
 _VERSION_QUERY = select(col(Business.version)).where(col(Business.id) == bindparam("business_id"))
 
 
@@ -57,9 +60,14 @@ def _load_page(
     session: Session, access: Access, after_version: int, latest_version: int, limit: int
 ) -> tuple[list[SyncRecord], int]:
     """Return the visible records of the page, and its last version."""
-    parameters = {"business_id": access.business_id, "after_version": after_version, "limit": limit}
+    end_version = min(latest_version, after_version + MAX_VERSIONS_PER_PAGE)
+    parameters = {
+        "business_id": access.business_id,
+        "first": after_version + 1,
+        "last": end_version,
+        "limit": limit,
+    }
     candidates = session.connection().execute(_build_candidate_query(), parameters).all()
-    end_version = latest_version
     row_count = 0
     for record_count, candidate in enumerate(candidates, start=1):
         row_count += candidate.row_count
@@ -88,7 +96,7 @@ def _build_candidate_query() -> Executable:
         queries.append(
             select(literal(record_type).label("record_type"), table.c.version, table.c.row_count)
             .where(table.c.business_id == bindparam("business_id"))
-            .where(table.c.version > bindparam("after_version"))
+            .where(table.c.version.between(bindparam("first"), bindparam("last")))
             .order_by(table.c.version)
             .limit(bindparam("limit"))
         )

@@ -4,6 +4,7 @@ import pytest
 
 from dev.sample_records import build_change, build_record, build_update, build_walk_in_sale
 from tarazu.sync.cursors import format_cursor, parse_cursor
+from tarazu.sync.pull import MAX_VERSIONS_PER_PAGE
 from tests.support.members import list_records
 from tests.support.staff import add_staff_member, update_staff
 
@@ -66,6 +67,17 @@ def test_an_edit_during_a_download_arrives_in_a_later_page(owner, cursor):
 
     records = list_records(owner.pull_pages(page["cursor"], limit=1))
     assert [record["name"] for record in records] == ["Sample", "Edited"]
+
+
+def test_a_download_continues_past_a_page_of_superseded_versions(owner, cursor):
+    item = owner.create_record("item")
+    edits = [build_change(build_update(item, name="Edited")) for _ in range(MAX_VERSIONS_PER_PAGE)]
+    for index in range(0, len(edits), 100):
+        owner.push_changes(*edits[index : index + 100])
+
+    pages = owner.pull_pages(cursor, limit=10)
+
+    assert list(map(list_record_ids, pages)) == [[], [item["id"]]]
 
 
 def test_a_page_of_hidden_records_advances_the_cursor(owner):
