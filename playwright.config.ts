@@ -27,7 +27,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       timeout: 600_000,
-      use: { deviceScaleFactor: 2 },
+      use: { deviceScaleFactor: 2, isMobile: true },
     },
   ],
 })

@@ -30,8 +30,8 @@ const ACCESSIBILITY_RULES = [
 export const SMALL_HINDI_PHONE = { viewport: { width: 360, height: 640 }, locale: 'hi-IN' }
 
 /**
- * Saves `output/screenshots/<name>.{light,dark}.png` and checks accessibility in both themes. It
- * first waits for loading skeletons to go, unless `name` contains `loading`.
+ * Saves `output/screenshots/<name>.{light,dark,large-text}.png` and checks accessibility in both
+ * themes. It first waits for loading skeletons to go, unless `name` contains `loading`.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   if (!name.includes('loading')) {
@@ -39,12 +39,22 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme })
-    await page.waitForTimeout(SETTLE_DELAY_MS)
-    await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, 'screenshots', `${name}.${colorScheme}.png`),
-    })
+    await saveScreenshot(page, `${name}.${colorScheme}`)
     expect.soft(await findAccessibilityViolations(page), `${name} (${colorScheme})`).toEqual([])
   }
+  await setFontScale(page, '130%')
+  await saveScreenshot(page, `${name}.large-text`)
+  await setFontScale(page, '100%')
+}
+
+async function saveScreenshot(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(SETTLE_DELAY_MS)
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'screenshots', `${name}.png`) })
+}
+
+/** Scales font sizes and line heights, as a phone's setting does. It needs mobile emulation. */
+function setFontScale(page: Page, scale: string): Promise<void> {
+  return page.evaluate((value) => document.body.style.setProperty('text-size-adjust', value), scale)
 }
 
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
