@@ -54,7 +54,7 @@ test('editing a party replaces its opening balance', async ({ page, shop }) => {
   await openTab(page, 'To pay')
   await tapButton(page, 'Save party')
 
-  await expectFigure(page, 'To pay', '₹680')
+  await expectFigure(page, 'Advance', '₹680')
 })
 
 test('a cashier sees no suppliers, payables or opening balance', async ({ page, shop }) => {

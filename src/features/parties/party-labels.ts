@@ -2,9 +2,9 @@ import type { Membership, Party } from '@/db/schema'
 import { translate } from '@/i18n/translate'
 import { formatMoneyShort } from '@/lib/number-format'
 
-import { getBalanceSide } from './balance-side'
+import { getBalanceSide, getUsualSide } from './balance-side'
 import type { PartySummary } from './party-repository'
-import { canSeeSuppliers, getVisibleType } from './party-visibility'
+import { getVisibleType } from './party-visibility'
 
 type PartyBalance = Pick<PartySummary, 'party' | 'balancePaise'>
 
@@ -13,13 +13,13 @@ export function getPartyTypeLabel(membership: Membership, party: Party): string 
   return translate(`parties.type.${getVisibleType(membership, party)}`)
 }
 
-/** A cashier sees no payables: for them, a negative balance can only be a customer's advance. */
+/** A balance opposite to the side that the party's bills add to is an advance. */
 export function getBalanceLabel(
   membership: Membership,
   { party, balancePaise }: PartyBalance,
 ): string {
   const side = getBalanceSide(balancePaise, party.type)
-  const isAdvance = side === 'toPay' && !canSeeSuppliers(membership)
+  const isAdvance = side !== getUsualSide(getVisibleType(membership, party), balancePaise)
   return translate(isAdvance ? 'parties.advance' : `common.${side}`)
 }
 
