@@ -4,6 +4,7 @@ import { BPS_PER_WHOLE, MILLI_PER_UNIT, PAISE_PER_RUPEE } from '@/lib/money'
 import { createBarcode } from './identifiers'
 
 const COST_SHARE = 0.82
+const DAILY_STAPLES = ['Milk', 'Bread', 'Curd', 'Sugar']
 
 /** `prices` are shelf prices in rupees by pack size; `loose` is sold by the kilogram. */
 type Product = [
@@ -100,6 +101,11 @@ const PRODUCTS_BY_CATEGORY: Record<string, Product[]> = {
 
 export type DemoItem = NewItem & { salePricePaise: number; lowStockLevelMilli: number }
 
+function getLowStockLevel(name: string, rupees: number): number {
+  if (DAILY_STAPLES.includes(name)) return rupees > 100 ? 5 : 20
+  return rupees > 400 ? 2 : 5
+}
+
 function buildItems(
   category: string,
   [name, hsnSac, taxPercent, prices, unit = 'PAC']: Product,
@@ -116,7 +122,7 @@ function buildItems(
     priceIncludesTax: true,
     purchasePricePaise:
       Math.round((rupees * COST_SHARE) / (1 + taxRateBps / BPS_PER_WHOLE)) * PAISE_PER_RUPEE,
-    lowStockLevelMilli: (rupees > 400 ? 2 : 5) * MILLI_PER_UNIT,
+    lowStockLevelMilli: getLowStockLevel(name, rupees) * MILLI_PER_UNIT,
   }))
 }
 

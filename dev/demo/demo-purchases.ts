@@ -2,25 +2,31 @@ import { groupBy, uniq } from 'es-toolkit'
 
 import { getToday } from '@/features/businesses/service-context'
 import type { WorkspaceContext } from '@/features/businesses/workspace'
-import { getPartyBalance } from '@/features/payments/ledger-repository'
 import { getStockQuantity } from '@/features/stock/stock-repository'
 import { createStockEntry } from '@/features/stock/stock-service'
 import { MILLI_PER_UNIT } from '@/lib/money'
 
 import { saveDocument, saveLinkedDocument, type DemoState } from './demo-state'
 import { recordTestPayment, type TestLine } from '../testing/factories'
+import { getPartyBalance } from '../testing/ledger'
 
 const RESTOCK_INTERVAL_DAYS = 5
-const RESTOCK_MULTIPLE = 6
+
+// These three are multiples of an item's low-stock level.
+const REORDER_LEVEL_MULTIPLE = 2
+const PURCHASE_MULTIPLE = 4
+const TRANSFER_MULTIPLE = 2
 
 type Shortage = Required<Pick<TestLine, 'item' | 'quantityMilli'>>
 
 /** The last restock is a few days back, so some items are low today. */
 export async function runPurchasingDay(state: DemoState, daysAgo: number): Promise<void> {
   if (daysAgo % RESTOCK_INTERVAL_DAYS === RESTOCK_INTERVAL_DAYS - 1) {
+    await paySuppliers(state, state.main)
+    await paySuppliers(state, state.godown)
     await buyShortages(state, state.main, 'purchase_bill')
-    await buyShortages(state, state.godown, 'purchase_bill')
     await transferShortages(state)
+    await buyShortages(state, state.godown, 'purchase_bill')
   }
   if (daysAgo === 0) await buyShortages(state, state.main, 'purchase_order')
   if (daysAgo % 11 === 3) await writeOffDamage(state)
@@ -30,14 +36,27 @@ async function listShortages({ items }: DemoState, context: WorkspaceContext): P
   const shortages: Shortage[] = []
   for (const item of items) {
     const lowLevelMilli = item.lowStockLevelMilli ?? 0
-    if ((await getStockQuantity(context, item.id)) <= lowLevelMilli) {
-      shortages.push({ item, quantityMilli: lowLevelMilli * RESTOCK_MULTIPLE })
+    if ((await getStockQuantity(context, item.id)) <= lowLevelMilli * REORDER_LEVEL_MULTIPLE) {
+      shortages.push({ item, quantityMilli: lowLevelMilli * PURCHASE_MULTIPLE })
     }
   }
   return shortages
 }
 
-/** Each category has its own supplier, who is paid for the last delivery at the next one. */
+async function paySuppliers({ parties }: DemoState, context: WorkspaceContext): Promise<void> {
+  for (const party of parties.filter(({ type }) => type === 'supplier')) {
+    const owedPaise = -(await getPartyBalance(context, party.id))
+    if (owedPaise > 0) {
+      await recordTestPayment(context, party, owedPaise, {
+        ledgerType: 'purchase',
+        direction: 'out',
+        mode: 'bank',
+      })
+    }
+  }
+}
+
+/** Each category has its own supplier. */
 async function buyShortages(
   state: DemoState,
   context: WorkspaceContext,
@@ -62,14 +81,6 @@ async function buyShortages(
       await saveDocument(context, type, { party, lines })
       continue
     }
-    const owedPaise = -(await getPartyBalance(context, party.id))
-    if (owedPaise > 0) {
-      await recordTestPayment(context, party, owedPaise, {
-        ledgerType: 'purchase',
-        direction: 'out',
-        mode: 'bank',
-      })
-    }
     const supplierBillNumber = `S-${random.drawInteger(1000, 9999)}`
     const bill = await saveDocument(context, type, {
       party,
@@ -88,7 +99,7 @@ async function transferShortages(state: DemoState): Promise<void> {
   const { branch, godown } = state
   const lines = (await listShortages(state, branch)).map(({ item }) => ({
     itemId: item.id,
-    quantityMilli: item.lowStockLevelMilli ?? 0,
+    quantityMilli: (item.lowStockLevelMilli ?? 0) * TRANSFER_MULTIPLE,
   }))
   if (lines.length === 0) return
   await createStockEntry(godown, {

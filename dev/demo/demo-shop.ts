@@ -1,4 +1,7 @@
-/** Creates the demo shop through the app's real services, on a device whose clock it controls. */
+/**
+ * Creates the demo shop through the app's real services, on a device whose clock it controls.
+ * No random draw depends on the date, so its stock and dues are the same on any day.
+ */
 import { range, uniq } from 'es-toolkit'
 
 import type { ApiTransport } from '@/api/api-client'

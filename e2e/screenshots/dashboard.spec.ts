@@ -9,7 +9,8 @@ const DAILY_SALES_SQL = 'group by "documents"."date"'
 
 test('dashboard with data, and offline', async ({ page, demoShop }) => {
   await signIn(page, demoShop.email)
-  await expect(getButton(page, /^To collect/)).toBeVisible()
+  await expect(getButton(page, /^Gross profit: ₹[1-9]/)).toBeVisible()
+  await expect(getButton(page, /^[1-9] items are low on stock/)).toBeVisible()
   await captureScreen(page, 'dashboard/data')
   await page.context().setOffline(true)
   await expect(getButton(page, 'Offline')).toBeVisible()

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest'
 
-import { getPartyBalance } from '@/features/payments/ledger-repository'
 import { getStockQuantity } from '@/features/stock/stock-repository'
 import { createTestInvoice, createTestParty, recordTestPayment } from '@dev/testing/factories'
+import { getPartyBalance } from '@dev/testing/ledger'
 import { editTestDocument } from '@dev/testing/linked-documents'
 import { assumeRole } from '@dev/testing/test-context'
 import { createTradeScenario } from '@dev/testing/trade-scenario'

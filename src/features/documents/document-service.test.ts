@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest'
 
 import { documents } from '@/db/schema'
-import { getPartyBalance } from '@/features/payments/ledger-repository'
 import { getStockQuantity } from '@/features/stock/stock-repository'
 import {
   buildTestDraft,
@@ -11,6 +10,7 @@ import {
   createTestParty,
   recordTestPayment,
 } from '@dev/testing/factories'
+import { getPartyBalance } from '@dev/testing/ledger'
 import { createLinkedDocument } from '@dev/testing/linked-documents'
 import { assumeRole, createTestContext } from '@dev/testing/test-context'
 import { createTradeScenario } from '@dev/testing/trade-scenario'

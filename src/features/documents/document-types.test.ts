@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest'
 
 import type { DocumentType } from '@/db/schema'
-import { getPartyBalance } from '@/features/payments/ledger-repository'
 import { getStockQuantity } from '@/features/stock/stock-repository'
 import { createTestDocument, createTestItem, createTestParty } from '@dev/testing/factories'
+import { getPartyBalance } from '@dev/testing/ledger'
 import { createTestContext } from '@dev/testing/test-context'
 
 import { DOCUMENT_TYPES } from './document-rules'

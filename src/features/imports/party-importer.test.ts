@@ -2,9 +2,9 @@ import { expect, test } from 'vitest'
 
 import { outboxChanges, parties, partyGroups } from '@/db/schema'
 import type { ServiceContext } from '@/features/businesses/service-context'
-import { getPartyBalance } from '@/features/payments/ledger-repository'
 import { createTestParty } from '@dev/testing/factories'
 import { createCsvFile, importFile, listStatuses, readFixtureText } from '@dev/testing/import-files'
+import { getPartyBalance } from '@dev/testing/ledger'
 import { createTestContext } from '@dev/testing/test-context'
 
 import { partyImporter } from './party-importer'

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
 
-import { getPartyBalance, listUnpaidPage } from '@/features/payments/ledger-repository'
+import { listUnpaidPage } from '@/features/payments/ledger-repository'
 import { createTestInvoice, createTestParty, recordTestPayment } from '@dev/testing/factories'
-import { listRemainingPaise } from '@dev/testing/ledger'
+import { getPartyBalance, listRemainingPaise } from '@dev/testing/ledger'
 import { addTestStore, assumeRole, createTestContext, TEST_DATE } from '@dev/testing/test-context'
 
 import { getOpeningBalance } from './opening-balance-service'

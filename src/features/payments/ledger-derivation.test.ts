@@ -7,9 +7,10 @@ import {
   createTestParty,
   recordTestPayment,
 } from '@dev/testing/factories'
+import { getPartyBalance } from '@dev/testing/ledger'
 import { addTestStore, createTestContext, storeServerRecord } from '@dev/testing/test-context'
 
-import { findLedgerEntry, getPartyBalance } from './ledger-repository'
+import { findLedgerEntry } from './ledger-repository'
 import { listSettledRows } from './payment-repository'
 
 test.each([

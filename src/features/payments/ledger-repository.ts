@@ -4,8 +4,8 @@ import { sumBy } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
 import type { DateCursor } from '@/db/date-paging'
-import { ledgerEntries, partyBalances, type LedgerEntry } from '@/db/schema'
-import { isOneOf, sumIntegers } from '@/db/sql-helpers'
+import { ledgerEntries, type LedgerEntry } from '@/db/schema'
+import { isOneOf } from '@/db/sql-helpers'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { isVisibleLedger } from '@/features/parties/party-visibility'
 import { createPage, PAGE_SIZE, type Page } from '@/lib/paging'
@@ -93,17 +93,4 @@ export async function findLedgerEntry(
 ): Promise<LedgerEntry | null> {
   const [entry] = await executor.select().from(ledgerEntries).where(eq(ledgerEntries.id, recordId))
   return entry ?? null
-}
-
-/** Positive when the party owes the business. */
-export async function getPartyBalance(
-  context: ServiceContext,
-  partyId: string,
-  storeIds: readonly string[] = [context.storeId],
-): Promise<number> {
-  const [row] = await context.database
-    .select({ balancePaise: sumIntegers(partyBalances.balancePaise) })
-    .from(partyBalances)
-    .where(and(eq(partyBalances.partyId, partyId), isOneOf(partyBalances.storeId, storeIds)))
-  return row?.balancePaise ?? 0
 }

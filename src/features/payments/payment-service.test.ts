@@ -2,10 +2,9 @@ import { beforeEach, expect, test } from 'vitest'
 
 import type { Party } from '@/db/schema'
 import { createTestInvoice, createTestParty, recordTestPayment } from '@dev/testing/factories'
-import { listRemainingPaise } from '@dev/testing/ledger'
+import { getPartyBalance, listRemainingPaise } from '@dev/testing/ledger'
 import { assumeRole, createTestContext, type TestContext } from '@dev/testing/test-context'
 
-import { getPartyBalance } from './ledger-repository'
 import { listSettledRows } from './payment-repository'
 import { cancelPayment } from './payment-service'
 

@@ -7,7 +7,6 @@ import { DOCUMENT_RULES, DOCUMENT_TYPES } from '@/features/documents/document-ru
 import { cancelDocument } from '@/features/documents/document-service'
 import { updateItem } from '@/features/items/item-service'
 import { writeAllocations } from '@/features/payments/allocations'
-import { getPartyBalance } from '@/features/payments/ledger-repository'
 import { cancelPayment } from '@/features/payments/payment-service'
 import { createStockEntry } from '@/features/stock/stock-service'
 import { addDaysToDate } from '@/lib/dates'
@@ -23,6 +22,7 @@ import {
   createTestParty,
   recordTestPayment,
 } from '@dev/testing/factories'
+import { getPartyBalance } from '@dev/testing/ledger'
 import { createLinkedDocument } from '@dev/testing/linked-documents'
 import { createRandom } from '@dev/testing/random'
 import { addTestStore, createTestContext, TEST_DATE } from '@dev/testing/test-context'

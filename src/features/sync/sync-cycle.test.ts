@@ -5,7 +5,7 @@ import { expect, test } from 'vitest'
 import { documents, ledgerEntries, payments } from '@/db/schema'
 import { createBusiness } from '@/features/businesses/business-service'
 import { cancelDocument } from '@/features/documents/document-service'
-import { findLedgerEntry, getPartyBalance } from '@/features/payments/ledger-repository'
+import { findLedgerEntry } from '@/features/payments/ledger-repository'
 import { getStockQuantity } from '@/features/stock/stock-repository'
 import { openWorkspace } from '@dev/node/device'
 import { createNodeSqlite } from '@dev/node/sqlite'
@@ -15,6 +15,7 @@ import {
   createTestParty,
   recordTestPayment,
 } from '@dev/testing/factories'
+import { getPartyBalance } from '@dev/testing/ledger'
 import { editTestDocument } from '@dev/testing/linked-documents'
 import { createTemporaryDirectory } from '@dev/testing/temporary-directory'
 import { TEST_BUSINESS } from '@dev/testing/test-context'
