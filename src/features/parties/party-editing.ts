@@ -30,12 +30,7 @@ export async function savePartyEdits(
 ): Promise<void> {
   const { party } = snapshot
   const changedFields = pickChangedFields('party', party, fields)
-  if (openingBalancePaise !== snapshot.openingBalancePaise) {
-    await updateParty(context, party.id, changedFields, openingBalancePaise)
-  } else if (changedFields.type) {
-    // A new type can move the stored opening balance to the other ledger.
-    await updateParty(context, party.id, changedFields, await getOpeningBalance(context, party.id))
-  } else {
-    await updateParty(context, party.id, changedFields)
-  }
+  const changedBalancePaise =
+    openingBalancePaise === snapshot.openingBalancePaise ? undefined : openingBalancePaise
+  await updateParty(context, party.id, changedFields, changedBalancePaise)
 }

@@ -56,7 +56,7 @@ export async function createParties(
   return partyIds
 }
 
-/** Without `openingBalancePaise`, the opening balance in the context's store stays as it is. */
+/** Without `openingBalancePaise`, the opening balance in the context's store keeps its amount. */
 export async function updateParty(
   context: ServiceContext,
   partyId: string,
@@ -66,10 +66,11 @@ export async function updateParty(
   await commitChange(context, async (change) => {
     const stored = await requireRecord(change.transaction, 'party', partyId)
     const partyType = fields.type ?? stored.type
-    const permission = partyType === stored.type ? getEditPermission(stored) : 'manage_parties'
+    const changesType = partyType !== stored.type
+    const permission = changesType ? 'manage_parties' : getEditPermission(stored)
     requirePermission(context.membership, permission)
     change.updateRecord('party', partyId, fields)
-    if (openingBalancePaise === undefined) return
+    if (!changesType && openingBalancePaise === undefined) return
     await writeOpeningBalances(context, change, [
       { partyId, partyType, amountPaise: openingBalancePaise },
     ])
