@@ -1,5 +1,6 @@
 import { and, eq, gt, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm'
 
+import type { Executor } from '@/db/database'
 import { matchesDatePage, orderNewestFirst, type DateCursor } from '@/db/date-paging'
 import {
   allocations,
@@ -119,7 +120,7 @@ export async function loadPaymentDetail(
 
 /** The entries that the payment or document `entryId` settles, or is settled by. */
 export async function listSettledRows(
-  { database }: ServiceContext,
+  { database }: { database: Executor },
   entryId: string,
 ): Promise<SettledRow[]> {
   const { creditId, debitId } = allocations

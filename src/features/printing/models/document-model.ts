@@ -1,7 +1,7 @@
-import { compact } from 'es-toolkit'
+import { compact, groupBy, partition, sumBy } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
-import type { LedgerEntry, TradeDocument } from '@/db/schema'
+import type { DocumentType, LedgerEntry, TradeDocument } from '@/db/schema'
 import {
   DEFAULT_BUSINESS_FIELDS,
   type BusinessFields,
@@ -9,6 +9,7 @@ import {
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
 import { formatState } from '@/features/gst/states'
 import { findLedgerEntry } from '@/features/payments/ledger-repository'
+import { listSettledRows, type SettledRow } from '@/features/payments/payment-repository'
 import { findRecord } from '@/features/sync/record-repository'
 import { formatDate } from '@/i18n/date-format'
 import { translate } from '@/i18n/translate'
@@ -47,7 +48,7 @@ export async function loadDocumentModel(
     fields: listHeaderFields(document),
     table: buildLineTable(document),
     footnotes: listLineFootnotes(document),
-    totals: [...listTotals(document), ...listSettlementTotals(ledgerEntry)],
+    totals: [...listTotals(document), ...(await loadSettlementTotals(executor, ledgerEntry))],
     amountInWords: formatAmountInWords(document.grandTotalPaise),
     taxSummary: buildTaxSummary(document),
     upi: requestsPayment(document)
@@ -133,19 +134,30 @@ function listTotals(document: TradeDocument): PrintTotal[] {
   ]
 }
 
-function listSettlementTotals(entry: LedgerEntry | null): PrintTotal[] {
+async function loadSettlementTotals(
+  executor: Executor,
+  entry: LedgerEntry | null,
+): Promise<PrintTotal[]> {
   if (entry?.role !== 'debit') return []
+  const settledRows = await listSettledRows({ database: executor }, entry.id)
+  const [returns, payments] = partition(settledRows, (row) => row.sourceType in DOCUMENT_RULES)
+  const returnsByType = groupBy(returns, (row) => row.sourceType)
   return [
-    {
-      label: translate('printing.paid'),
-      value: formatAmount(entry.amountPaise - entry.remainingPaise),
-    },
+    ...Object.entries(returnsByType).map(([type, rows]) => ({
+      label: translate(`common.documentType.${type as DocumentType}`),
+      value: formatAppliedAmount(rows),
+    })),
+    { label: translate('printing.paid'), value: formatAppliedAmount(payments) },
     {
       label: translate('printing.balance'),
       value: formatMoney(entry.remainingPaise),
       emphasis: 'balance',
     },
   ]
+}
+
+function formatAppliedAmount(rows: readonly SettledRow[]): string {
+  return formatAmount(sumBy(rows, (row) => row.appliedPaise))
 }
 
 function formatBankDetails({ bankName, bankAccountNumber, bankIfsc }: BusinessFields): string {
