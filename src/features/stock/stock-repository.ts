@@ -1,11 +1,19 @@
-import { and, eq, isNull } from 'drizzle-orm'
+import { and, desc, eq, isNull, lte } from 'drizzle-orm'
 
 import type { Executor } from '@/db/database'
-import { stockLevels, stores, type Membership, type StockLevel, type Store } from '@/db/schema'
+import {
+  stockLevels,
+  stockMovements,
+  stores,
+  type Membership,
+  type StockLevel,
+  type Store,
+} from '@/db/schema'
 import { isOneOf } from '@/db/sql-helpers'
 import { hasStoreAccess } from '@/features/businesses/permissions'
 import type { ServiceContext } from '@/features/businesses/service-context'
 import { findRecord } from '@/features/sync/record-repository'
+import type { BusinessDate } from '@/lib/dates'
 import { divideProduct, MILLI_PER_UNIT } from '@/lib/money'
 
 async function findStockLevel(
@@ -33,8 +41,30 @@ export async function listStockLevels(
   return levels.filter((level) => hasStoreAccess(membership, level.storeId))
 }
 
+/** Includes movements with a future date. */
 export async function getStockQuantity(context: ServiceContext, itemId: string): Promise<number> {
   return (await findStockLevel(context.database, itemId, context.storeId))?.quantityMilli ?? 0
+}
+
+/** The stock at the end of `date`. */
+export async function getClosingQuantity(
+  { database, storeId }: ServiceContext,
+  itemId: string,
+  date: BusinessDate,
+): Promise<number> {
+  const [lastMovement] = await database
+    .select({ balanceMilli: stockMovements.balanceQuantityMilli })
+    .from(stockMovements)
+    .where(
+      and(
+        eq(stockMovements.itemId, itemId),
+        eq(stockMovements.storeId, storeId),
+        lte(stockMovements.date, date),
+      ),
+    )
+    .orderBy(desc(stockMovements.date), desc(stockMovements.dayIndex))
+    .limit(1)
+  return lastMovement?.balanceMilli ?? 0
 }
 
 /** The current moving average, or the item's purchase price when no valued stock is on hand. */

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest'
 
+import { requireItem } from '@/features/items/item-repository'
 import { updateItem } from '@/features/items/item-service'
 import { commitChange } from '@/features/sync/change-service'
-import { createTestItem } from '@dev/testing/factories'
+import { createTestInvoice, createTestItem } from '@dev/testing/factories'
 import {
   addTestStore,
   assumeRole,
@@ -62,6 +63,18 @@ test.each([
     expect(await getStockQuantity(main, itemId)).toBe(expected)
   },
 )
+
+test('a count leaves out a sale that is dated after it', async () => {
+  const { main, itemId, correctStock } = await createTwoStores()
+  const item = await requireItem(main, itemId)
+  await createTestInvoice(main, { item, quantityMilli: 3000, date: '2027-01-09' })
+
+  const entryId = await correctStock(main, 'count', 9000)
+
+  expect((await loadStockEntryDetail(main, entryId)).lines).toMatchObject([
+    { quantityMilli: -1000 },
+  ])
+})
 
 test('a count that equals the stock is refused', async () => {
   const { main, correctStock } = await createTwoStores()

@@ -10,7 +10,7 @@ import type { BusinessDate } from '@/lib/dates'
 import { RuleError } from '@/lib/rule-error'
 
 import { isItemOpeningEntry } from './opening-stock'
-import { getStockQuantity, getUnitCost } from './stock-repository'
+import { getClosingQuantity, getUnitCost } from './stock-repository'
 
 export const ADJUSTMENT_REASONS = ['count_correction', 'damage', 'opening'] as const
 export const ADJUSTMENT_MODES = ['count', 'add', 'remove'] as const
@@ -18,7 +18,7 @@ export const ADJUSTMENT_MODES = ['count', 'add', 'remove'] as const
 export interface Adjustment {
   itemId: string
   reason: (typeof ADJUSTMENT_REASONS)[number]
-  /** With `count`, `quantityMilli` is the stock that was counted. */
+  /** With `count`, `quantityMilli` is the stock that was counted on `date`. */
   mode: (typeof ADJUSTMENT_MODES)[number]
   quantityMilli: number
   date: BusinessDate
@@ -76,7 +76,7 @@ export async function adjustStock(
   adjustment: Adjustment,
 ): Promise<string> {
   const { itemId, reason, date, note } = adjustment
-  const stockMilli = await getStockQuantity(context, itemId)
+  const stockMilli = await getClosingQuantity(context, itemId, date)
   const quantityMilli = calculateAdjustmentChange(adjustment, stockMilli)
   if (quantityMilli === 0) throw new RuleError('stock.noChange')
   return createStockEntry(context, { type: reason, date, note, lines: [{ itemId, quantityMilli }] })

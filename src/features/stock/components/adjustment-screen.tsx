@@ -25,6 +25,7 @@ import { useTranslate } from '@/i18n/use-translate'
 import { quantitySchema } from '@/lib/field-schemas'
 
 import { adjustmentFormSchema, DEFAULT_MODES, type AdjustmentFormInput } from '../stock-forms'
+import { getClosingQuantity } from '../stock-repository'
 import {
   ADJUSTMENT_MODES,
   ADJUSTMENT_REASONS,
@@ -32,7 +33,6 @@ import {
   calculateAdjustmentChange,
 } from '../stock-service'
 import { listActiveStoreOptions } from './store-options'
-import { useStockQuantity } from './use-stock-quantity'
 
 export function AdjustmentScreen({ itemId }: { itemId?: string }): ReactNode {
   const t = useTranslate()
@@ -156,7 +156,11 @@ function AdjustmentPreview({
   quantityMilli: quantityText,
 }: AdjustmentFormInput & { item: Item }): ReactNode {
   const t = useTranslate()
-  const stockMilli = useStockQuantity(item.id, storeId)
+  const today = useToday()
+  const { data: stockMilli } = useLocalQuery(
+    ['closingQuantity', item.id, storeId, today],
+    (context) => getClosingQuantity({ ...context, storeId }, item.id, today),
+  )
   if (stockMilli === undefined) return null
 
   const quantityMilli = quantitySchema.safeParse(quantityText).data

@@ -13,6 +13,7 @@ import { ItemPickerSheet } from '@/features/items/components/item-picker-sheet'
 import { formatUnitQuantity } from '@/features/items/units'
 import { ItemScannerSheet } from '@/features/scanner/components/item-scanner-sheet'
 import { useFeedback } from '@/hooks/use-feedback'
+import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 import { spacing } from '@/theme/tokens'
 
@@ -22,7 +23,7 @@ import {
   type TransferFormInput,
   type TransferLineInput,
 } from '../stock-forms'
-import { useStockQuantity } from './use-stock-quantity'
+import { getStockQuantity } from '../stock-repository'
 
 interface TransferLinesProps {
   form: SchemaForm<TransferFormInput>
@@ -134,7 +135,9 @@ function TransferLine({
 
 function SourceStock({ line, storeId }: { line: TransferLineInput; storeId: string }): ReactNode {
   const t = useTranslate()
-  const stockMilli = useStockQuantity(line.item.id, storeId)
+  const { data: stockMilli } = useLocalQuery(['stockQuantity', line.item.id, storeId], (context) =>
+    getStockQuantity({ ...context, storeId }, line.item.id),
+  )
   if (stockMilli === undefined) return null
   const isShort = getLineQuantity(line) > stockMilli
   const quantity = formatUnitQuantity(stockMilli, line.item.unit)
