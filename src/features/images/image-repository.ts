@@ -29,8 +29,10 @@ export async function loadImageDataUri(
 
 function selectReferencedHashes(businessId: string): SQL {
   return sql`
-    SELECT logo_image_hash AS hash FROM businesses WHERE id = ${businessId}
-    UNION ALL SELECT signature_image_hash FROM businesses WHERE id = ${businessId}
+    SELECT logo_image_hash AS hash FROM businesses
+    WHERE id = ${businessId} AND logo_image_hash IS NOT NULL
+    UNION ALL SELECT signature_image_hash FROM businesses
+    WHERE id = ${businessId} AND signature_image_hash IS NOT NULL
     UNION ALL SELECT image_hash FROM items
     WHERE business_id = ${businessId} AND image_hash IS NOT NULL`
 }
@@ -49,7 +51,7 @@ export async function listPendingImages(
     SELECT DISTINCT referenced.hash, images.hash IS NOT NULL AS isStored
     FROM (${selectReferencedHashes(businessId)}) AS referenced
     LEFT JOIN images ON images.business_id = ${businessId} AND images.hash = referenced.hash
-    WHERE referenced.hash IS NOT NULL AND images.is_uploaded IS NOT TRUE`)
+    WHERE images.is_uploaded IS NOT TRUE`)
   const [stored, missing] = partition(rows, (row) => row.isStored === 1)
   return {
     uploadHashes: stored.map((row) => row.hash),
@@ -71,6 +73,17 @@ export async function deleteImage(
   hash: string,
 ): Promise<void> {
   await executor.delete(images).where(matchImage(businessId, hash))
+}
+
+/** Keeps an image that is not uploaded: an open form or a rejected change may hold its hash. */
+export async function deleteUnreferencedImages(
+  executor: Executor,
+  businessId: string,
+): Promise<void> {
+  const isUnreferenced = sql`${images.hash} NOT IN (${selectReferencedHashes(businessId)})`
+  await executor
+    .delete(images)
+    .where(and(eq(images.businessId, businessId), eq(images.isUploaded, true), isUnreferenced))
 }
 
 export async function deleteBusinessImages(executor: Executor, businessId: string): Promise<void> {

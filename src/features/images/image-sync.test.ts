@@ -5,6 +5,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest'
 import { createApiClient } from '@/api/api-client'
 import { createBusiness } from '@/features/businesses/business-service'
 import type { WorkspaceContext } from '@/features/businesses/workspace'
+import { updateItem } from '@/features/items/item-service'
 import { revokeStaff } from '@/features/staff/staff-service'
 import { commitChange } from '@/features/sync/change-service'
 import { pushOutbox } from '@/features/sync/push'
@@ -93,6 +94,34 @@ test('an image that no record refers to is not uploaded', async () => {
   await owner.syncNow()
 
   expect((await findImage(owner.database, owner.businessId, hash))?.isUploaded).toBe(false)
+})
+
+/** Uploads an item's image, removes it from the item, and syncs again. */
+async function removeUploadedImage(owner: WorkspaceContext) {
+  const imageHash = await saveJpeg(owner)
+  const { id: itemId } = await createTestItem(owner, { imageHash })
+  await owner.syncNow()
+  await updateItem(owner, itemId, { imageHash: null })
+  await owner.syncNow()
+  return { itemId, imageHash }
+}
+
+test('an uploaded image leaves the phone when no record refers to it', async () => {
+  const owner = await createOwner()
+
+  const { imageHash } = await removeUploadedImage(owner)
+
+  expect(await findImage(owner.database, owner.businessId, imageHash)).toBeNull()
+})
+
+test('a removed image is downloaded when a record refers to it again', async () => {
+  const owner = await createOwner()
+  const { itemId, imageHash } = await removeUploadedImage(owner)
+
+  await updateItem(owner, itemId, { imageHash })
+  await owner.syncNow()
+
+  expect(await findImage(owner.database, owner.businessId, imageHash)).not.toBeNull()
 })
 
 test('no image is sent while a change is queued', async () => {

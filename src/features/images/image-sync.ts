@@ -6,7 +6,13 @@ import { replaceRows } from '@/db/sql-helpers'
 import { countQueuedChanges } from '@/features/sync/outbox-repository'
 import type { SyncContext } from '@/features/sync/sync-context'
 
-import { deleteImage, findImage, listPendingImages, markImageUploaded } from './image-repository'
+import {
+  deleteImage,
+  deleteUnreferencedImages,
+  findImage,
+  listPendingImages,
+  markImageUploaded,
+} from './image-repository'
 
 const CYCLE_TIME_LIMIT_MS = 3000
 /** The server's limit for one request. */
@@ -23,6 +29,7 @@ export async function syncImages(context: SyncContext, businessId: string): Prom
     return context.getTime() < deadline && (await countQueuedChanges(context.database)) === 0
   }
 
+  await deleteUnreferencedImages(context.database, businessId)
   const { uploadHashes, downloadHashes } = await listPendingImages(context.database, businessId)
   try {
     for (const hash of uploadHashes) {
