@@ -55,7 +55,7 @@ async function loadSheetSources(context: ServiceContext): Promise<SheetSource<un
   const namesById = await loadNames(context)
   const items = await loadItemSheets(context, stores)
   const parties = await loadPartySheets(context, stores, namesById)
-  const otherSheets = Object.values(await loadRecordSheets(context, namesById)).flat()
+  const otherSheets = await loadRecordSheets(context, namesById)
   return [items.active, parties.active, ...otherSheets, items.deleted, parties.deleted]
 }
 

@@ -2,13 +2,37 @@
 import { getTableColumns, type Table } from 'drizzle-orm'
 import { difference, memoize, partition } from 'es-toolkit'
 
+import {
+  documents,
+  type documentCharges,
+  type documentLines,
+  type RecordType,
+  type stockEntryLines,
+} from '@/db/schema'
 import { formatState } from '@/features/gst/states'
+import type { RECORD_TABLES } from '@/features/sync/records'
 import { translate, type TranslationKey } from '@/i18n/translate'
 import { INDIA_UTC_OFFSET_MS } from '@/lib/dates'
 import { MILLI_PER_UNIT, PAISE_PER_RUPEE } from '@/lib/money'
 import type { WorkbookCell, WorkbookColumn } from '@/lib/workbook'
 
 const BPS_PER_PERCENT = 100
+
+/** Items and parties have their own columns, which the importer can read back. */
+export type PlainRecordType = Exclude<RecordType, 'item' | 'party'>
+
+export type ExportedTable =
+  | (typeof RECORD_TABLES)[PlainRecordType]
+  | typeof documentLines
+  | typeof documentCharges
+  | typeof stockEntryLines
+
+type TableField<Source = ExportedTable> = Source extends Table
+  ? keyof Source['$inferSelect']
+  : never
+
+/** Type checking fails when one of these has no label in `exports.columns`. */
+type ExportedField = Exclude<TableField, (typeof INTERNAL_FIELDS)[number]>
 
 /** Sync bookkeeping and references to images. */
 const INTERNAL_FIELDS = [
@@ -22,8 +46,20 @@ const INTERNAL_FIELDS = [
   'signatureImageHash',
 ] as const
 
-/** The translation key prefix of each enumeration. A sheet gives its own for `type`. */
-const ENUM_PREFIXES: Record<string, string> = {
+/** Ids and audit fields come after the columns that a person reads. */
+const TRAILING_FIELDS: ExportedField[] = [
+  'id',
+  'partyId',
+  'itemId',
+  'sourceLineId',
+  'stockEntryId',
+  'createdBy',
+  'createdAt',
+  'updatedAt',
+]
+
+/** The translation key prefix of each enumeration. */
+const ENUM_PREFIXES: Partial<Record<ExportedField, string>> = {
   businessRegistrationType: 'businesses.registrationType',
   channel: 'exports.channel',
   defaultTemplateId: 'printing.template',
@@ -38,7 +74,7 @@ const ENUM_PREFIXES: Record<string, string> = {
 }
 
 /** These show the name or number of the record that they refer to. */
-const NAMED_REFERENCES = [
+const NAMED_REFERENCES: ExportedField[] = [
   'storeId',
   'destinationStoreId',
   'categoryId',
@@ -51,15 +87,10 @@ const NAMED_REFERENCES = [
 ]
 
 /** Names of parties and items are not unique, so a reference to one shows both id and name. */
-const NAME_COLUMNS = {
-  partyId: { copiedField: 'partyName', labelKey: 'exports.columns.partyName' },
-  itemId: { copiedField: 'description', labelKey: 'imports.columns.itemName' },
-} as const
-
-type LabelledField<Key = TranslationKey> = Key extends `exports.columns.${infer Field}`
-  ? Field
-  : never
-type KnownField = LabelledField | (typeof INTERNAL_FIELDS)[number]
+const NAME_COLUMNS = [
+  { idField: 'partyId', nameField: 'partyName', labelKey: 'exports.columns.partyName' },
+  { idField: 'itemId', nameField: 'description', labelKey: 'imports.columns.itemName' },
+] as const
 
 export type ExportRow = Record<string, unknown>
 export type NamesById = ReadonlyMap<string, string>
@@ -68,25 +99,20 @@ export interface ExportColumn<Row = ExportRow> extends WorkbookColumn {
   getCell(row: Row): WorkbookCell
 }
 
-/** A table with a field that has no `exports.columns` label fails type checking here. */
-export function listTableColumns<Source extends Table>(
-  table: Source & (keyof Source['$inferSelect'] extends KnownField ? unknown : never),
-  namesById: NamesById,
-  typePrefix?: string,
-): ExportColumn[] {
-  const allFields = difference(Object.keys(getTableColumns(table)), INTERNAL_FIELDS)
-  const fields = partition(allFields, (field) => !isTrailingField(field)).flat() as LabelledField[]
-  const nameColumns = Object.entries(NAME_COLUMNS)
-    .filter(
-      ([field, { copiedField }]) => allFields.includes(field) && !allFields.includes(copiedField),
-    )
-    .map(([field, { labelKey }]): ExportColumn => ({
-      header: translate(labelKey),
-      format: 'text',
-      getCell: (row) => namesById.get(String(row[field])) ?? null,
-    }))
-  const fieldColumns = fields.map((field): ExportColumn => {
-    const [format, convertValue] = chooseConversion(field, namesById, typePrefix)
+export function listTableColumns(table: ExportedTable, namesById: NamesById): ExportColumn[] {
+  const fields = difference(Object.keys(getTableColumns(table)), INTERNAL_FIELDS) as ExportedField[]
+  const nameColumns = NAME_COLUMNS.filter(
+    ({ idField, nameField }) => fields.includes(idField) && !fields.includes(nameField),
+  ).map(({ idField, labelKey }): ExportColumn => ({
+    header: translate(labelKey),
+    format: 'text',
+    getCell: (row) => namesById.get(String(row[idField])) ?? null,
+  }))
+  const [trailingFields, leadingFields] = partition(fields, (field) =>
+    TRAILING_FIELDS.includes(field),
+  )
+  const fieldColumns = [...leadingFields, ...trailingFields].map((field): ExportColumn => {
+    const [format, convertValue] = chooseConversion(table, field, namesById)
     return {
       header: translate(`exports.columns.${field}`),
       format,
@@ -100,18 +126,18 @@ export function formatFlag(value: boolean): string {
   return translate(value ? 'exports.yes' : 'exports.no')
 }
 
-/** Ids and audit fields come after the columns that a person reads. */
-function isTrailingField(field: string): boolean {
-  return /^(id|partyId|itemId|sourceLineId|stockEntryId|createdBy|createdAt|updatedAt)$/.test(field)
+function getEnumPrefix(table: ExportedTable, field: ExportedField): string | undefined {
+  if (field !== 'type') return ENUM_PREFIXES[field]
+  return table === documents ? 'common.documentType' : 'stock.entryType'
 }
 
 /** The schema names each field after its unit. */
 function chooseConversion(
-  field: string,
+  table: ExportedTable,
+  field: ExportedField,
   namesById: NamesById,
-  typePrefix?: string,
 ): [WorkbookColumn['format'], (value: never) => WorkbookCell] {
-  const enumPrefix = field === 'type' ? typePrefix : ENUM_PREFIXES[field]
+  const enumPrefix = getEnumPrefix(table, field)
   if (enumPrefix) {
     return [
       'text',
