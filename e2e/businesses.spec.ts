@@ -1,4 +1,5 @@
 import { createBusiness } from '@/features/businesses/business-service'
+import { updateStore } from '@/features/businesses/store-service'
 import { TEST_BUSINESS } from '@dev/testing/test-context'
 
 import { fillField, getButton, signIn, tapButton } from './support/app'
@@ -37,6 +38,21 @@ test('a store is deleted only after its name is typed', async ({ page, shop }) =
 
   await expect(getButton(page, 'Kothrud')).toBeVisible()
   await expect(getButton(page, 'Main')).toBeHidden()
+})
+
+test('an open form closes when another phone deactivates its store', async ({ page, shop }) => {
+  await addShopStore(shop, 'Kothrud')
+  await signIn(page, shop.email)
+  await page.goto('/expenses/new')
+  await fillField(page, 'Amount', '500')
+  await page.context().setOffline(true)
+
+  await updateStore(shop.context, shop.context.storeId, { isActive: false })
+  await shop.context.syncNow()
+  await page.context().setOffline(false)
+
+  await expect(getButton(page, 'New Sale')).toBeVisible()
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeHidden()
 })
 
 test("deleting a business opens the owner's other one", async ({ page, shop }) => {

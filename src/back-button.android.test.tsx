@@ -2,18 +2,16 @@ import { expect, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter } from 'react-native'
 
-import { enterSale, fillField, launchAsOwner, pressButton } from '@dev/testing/jest-app'
+import {
+  enterSale,
+  fillField,
+  launchAsOwner,
+  openStoreForm,
+  pressButton,
+} from '@dev/testing/jest-app'
 
 function pressBack() {
   return act(async () => DeviceEventEmitter.emit('hardwareBackPress'))
-}
-
-async function openStoreForm() {
-  await launchAsOwner()
-  await pressButton('Open menu')
-  await pressButton('Add business or store')
-  await pressButton(/^New store/)
-  await screen.findByLabelText('Store name')
 }
 
 test('back closes a sheet and keeps the screen under it', async () => {
@@ -29,6 +27,7 @@ test('back closes a sheet and keeps the screen under it', async () => {
 })
 
 test('back leaves a form without edits', async () => {
+  await launchAsOwner()
   await openStoreForm()
 
   await pressBack()
@@ -37,6 +36,7 @@ test('back leaves a form without edits', async () => {
 })
 
 test('back leaves an edited form after Discard', async () => {
+  await launchAsOwner()
   await openStoreForm()
   await fillField('Store name', 'Station Road')
 
@@ -47,6 +47,7 @@ test('back leaves an edited form after Discard', async () => {
 })
 
 test('back cancels the discard dialog and keeps the edits', async () => {
+  await launchAsOwner()
   await openStoreForm()
   await fillField('Store name', 'Station Road')
   await pressBack()

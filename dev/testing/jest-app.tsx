@@ -91,3 +91,11 @@ export async function enterSale(description: string, rate: string): Promise<void
   await pressButton('Done')
   await screen.findByLabelText(`Quantity of ${description}: 1`)
 }
+
+/** Starts on the dashboard, and leaves the empty form for a new store open. */
+export async function openStoreForm(): Promise<void> {
+  await pressButton('Open menu')
+  await pressButton('Add business or store')
+  await pressButton(/^New store/)
+  await screen.findByLabelText('Store name')
+}

@@ -13,9 +13,9 @@ import { ReceiptPrintingProvider } from '@/features/printing/components/receipt-
 import { AlertEffects } from '@/features/reminders/components/alert-effects'
 import { useServices } from '@/hooks/use-services'
 
-import { BusinessGuard } from './business-guard'
+import { StoreGuard } from './store-guard'
 
-const BUSINESS_SWITCHING_ROUTES = ['(drawer)', 'businesses/new']
+const STORE_SWITCHING_ROUTES = ['(drawer)', 'businesses/new', 'stores/index']
 
 export function WorkspaceLayout(): ReactNode {
   const { workspace } = useWorkspaceState()
@@ -41,10 +41,10 @@ function WorkspaceNavigator(): ReactNode {
         <Stack
           screenOptions={{ headerShown: false }}
           screenLayout={({ route, children }) =>
-            BUSINESS_SWITCHING_ROUTES.includes(route.name) ? (
+            STORE_SWITCHING_ROUTES.includes(route.name) ? (
               children
             ) : (
-              <BusinessGuard>{children}</BusinessGuard>
+              <StoreGuard>{children}</StoreGuard>
             )
           }
         >

@@ -7,7 +7,7 @@ import {
   appNetwork,
   fillField,
   launchAsOwner,
-  pressButton,
+  openStoreForm,
   restartApp,
 } from '@dev/testing/jest-app'
 import type { Interceptor } from '@dev/testing/test-network'
@@ -32,11 +32,11 @@ test('an open form closes when its membership ends and another business opens', 
   })
   restartApp()
   await screen.findByText('Gupta Fashions', { includeHiddenElements: true })
-  await pressButton(/^Receive\sPayment/)
-  await fillField('Amount', '500')
+  await openStoreForm()
+  await fillField('Store name', 'Station Road')
 
   appNetwork.setInterceptor('/sync/memberships', omitMembership(otherDevice.businessId))
 
   expect(await screen.findByRole('button', { name: 'New Sale' })).toBeDefined()
-  expect(screen.queryByLabelText('Amount')).toBeNull()
+  expect(screen.queryByLabelText('Store name', { includeHiddenElements: true })).toBeNull()
 })
