@@ -11,8 +11,6 @@ import { normalizeLabel } from './columns'
 
 /** Where the comma is the decimal mark, `12,50` is 12.50 and `1.200,50` is 1200.50. */
 const DECIMAL_COMMA_PATTERN = /\d,\d\d?\D*$/
-/** `1.234` is either a fraction of a paisa or one thousand. */
-const THOUSANDS_POINT_PATTERN = /^\D*[1-9]\d{0,2}\.\d\d[1-9]\D*$/
 const SCIENTIFIC_PATTERN = /^\d([.,]\d+e\+?|e\+)\d+$/i
 
 /** Accounting formats write −5 as `(5)` or `5-`, and zero as `-`. */
@@ -24,8 +22,7 @@ export const numberTextSchema = z.string().transform((text, context) => {
 })
 
 /** Rounds to the paisa, because a price derived from a tax-inclusive one has more decimals. */
-export const moneyTextSchema = numberTextSchema.transform((text, context) => {
-  if (THOUSANDS_POINT_PATTERN.test(text)) return rejectField(context, 'imports.faults.ambiguous')
+export const moneyTextSchema = numberTextSchema.transform((text) => {
   if (!/\d\.\d{3}/.test(text)) return text
   const thousandths = parseDecimal(text.replace(/(\d\.\d{3})\d+/, '$1'), MONEY_DECIMALS + 1)
   if (thousandths === null || !Number.isSafeInteger(thousandths)) return text

@@ -173,6 +173,7 @@ test.each([
   ['Barcode', '8.9E+12', 'Barcode “8.9E+12”: Excel shortened this number'],
   ['Price', '12,50', 'can be read two ways'],
   ['Price', '1.234', 'can be read two ways'],
+  ['Price', '8.000', 'can be read two ways'],
   ['Price', '-5', 'cannot be below zero'],
   ['Price', '#REF!', 'Excel error'],
   ['Tax Rate', '9%', 'not a GST rate'],
@@ -195,6 +196,12 @@ test.each([
   ])
 
   expect((await parseFile(file)).errors[0]?.message).toContain(cause)
+})
+
+test('8.000 is eight when another cell of its column has a decimal point', async () => {
+  const { rows } = await parseLines('Name,Price', 'Tea,8.000', 'Rice,1200.500')
+
+  expect(rows).toMatchObject([{ salePricePaise: 800 }, { salePricePaise: 120_050 }])
 })
 
 test('a faulty row keeps its row number and does not hold back the others', async () => {

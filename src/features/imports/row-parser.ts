@@ -13,6 +13,8 @@ const TOTAL_LABEL_PATTERN = /^((grand |sub ?)?totals?|कुल)\s*(:.*)?$/i
 const NOTE_PATTERN = /^\*\*|^[-=_*`~]+$/
 const PLACEHOLDER_PATTERN = /^([-–—]+|n\.?\/?a\.?|null|none|nan)$/i
 const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|##+)$/
+/** `8.000` is either eight or eight thousand. */
+const THOUSANDS_POINT_PATTERN = /^\D*[1-9]\d{0,2}(\.\d{3})+\D*$/
 /** Excel keeps 15 significant digits; the rest of a longer code has become zeros. */
 const SIGNIFICANT_DIGIT_COUNT = 15
 const MAX_QUOTED_LENGTH = 60
@@ -34,9 +36,15 @@ export interface ParsedRows<Values> {
   faults: RowFault[]
 }
 
-interface MappedCell {
+interface MappedColumn {
   field: string
   column: ImportColumn
+  index: number
+  /** True for a column of amounts in which no cell shows that the point is the decimal mark. */
+  hasAmbiguousPoint: boolean
+}
+
+interface MappedCell extends MappedColumn {
   cell: Cell
 }
 
@@ -50,7 +58,7 @@ export async function parseRows<Values extends RowValues>(
   const { mapping } = table
   const nameIndex = mapping.name
   if (nameIndex === undefined) throw new RuleError('imports.fileErrors.noNameColumn')
-  const mappedColumns = listColumns(columns).filter(([field]) => mapping[field] !== undefined)
+  const mappedColumns = listMappedColumns(table, columns)
   const hasShiftedCells = createShiftDetector(table)
 
   function parseRow(row: SheetRow): (ParsedRow<Values> | RowFault)[] {
@@ -58,7 +66,7 @@ export async function parseRows<Values extends RowValues>(
     // An exported row holds only what the user saved, even a category named `None`.
     const isExported = Boolean(row.cells[mapping.id ?? -1])
     const cells = mappedColumns
-      .map(([field, column]) => ({ field, column, cell: row.cells[mapping[field]!] ?? '' }))
+      .map((mapped) => ({ ...mapped, cell: row.cells[mapped.index] ?? '' }))
       .filter(
         ({ field, cell }) =>
           cell !== '' && (isExported || field === 'name' || !isPlaceholder(cell)),
@@ -84,6 +92,20 @@ export async function parseRows<Values extends RowValues>(
 export function quoteCell(cell: Cell): string {
   const text = cell instanceof Date ? (cell.toJSON() ?? '').slice(0, 10) : String(cell)
   return text.replace(/\s+/g, ' ').slice(0, MAX_QUOTED_LENGTH)
+}
+
+function listMappedColumns({ mapping, rows }: ImportTable, columns: ImportColumns): MappedColumn[] {
+  return listColumns(columns).flatMap(([field, column]) => {
+    const index = mapping[field]
+    if (index === undefined) return []
+    const hasAmbiguousPoint =
+      column.format === 'money' && !rows.some(({ cells }) => hasDecimalPoint(String(cells[index])))
+    return { field, column, index, hasAmbiguousPoint }
+  })
+}
+
+function hasDecimalPoint(text: string): boolean {
+  return /\d\.\d+\D*$/.test(text) && !THOUSANDS_POINT_PATTERN.test(text)
 }
 
 function isPlaceholder(cell: Cell): boolean {
@@ -116,8 +138,9 @@ function parseCells(cells: readonly MappedCell[]): { values: object; messages: s
   const values: Record<string, unknown> = {}
   const hasName = cells.some(({ field }) => field === 'name')
   const messages = hasName ? [] : [translate('imports.faults.noName')]
-  for (const { field, column, cell } of cells) {
-    const result = parseCell(cell, column)
+  for (const mappedCell of cells) {
+    const { field, column, cell } = mappedCell
+    const result = parseCell(mappedCell)
     if ('value' in result) {
       values[field] = result.value
     } else {
@@ -129,10 +152,13 @@ function parseCells(cells: readonly MappedCell[]): { values: object; messages: s
   return { values, messages }
 }
 
-function parseCell(cell: Cell, column: ImportColumn): CellResult {
+function parseCell({ cell, column, hasAmbiguousPoint }: MappedCell): CellResult {
   if (cell instanceof Date) return { messageKey: 'imports.faults.date' }
   const text = typeof cell === 'number' ? formatNumberCell(cell, column) : cell
   if (FORMULA_ERROR_PATTERN.test(text)) return { messageKey: 'imports.faults.formula' }
+  if (hasAmbiguousPoint && THOUSANDS_POINT_PATTERN.test(text)) {
+    return { messageKey: 'imports.faults.ambiguous' }
+  }
   const result = column.schema.safeParse(text)
   if (result.success) return { value: result.data }
   const issue = result.error.issues[0]!
