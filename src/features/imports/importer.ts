@@ -46,7 +46,3 @@ export interface Importer<Values extends RowValues, Plan extends RowPlan> extend
   ): Promise<RowPlanner<Values, Plan>>
   writePlans(context: ServiceContext, change: ChangeWriter, plans: readonly Plan[]): Promise<void>
 }
-
-export function getUpdateStatus(changedFields: object, hasOtherChange: boolean): RowPlan['status'] {
-  return hasOtherChange || Object.keys(changedFields).length > 0 ? 'updated' : 'unchanged'
-}

@@ -1,10 +1,10 @@
 import { DEFAULT_ITEM_FIELDS, type ItemFields } from '@/features/items/item-service'
-import { SERVICE_UNIT } from '@/features/items/units'
 import { describeError } from '@/i18n/describe-error'
 import { RuleError } from '@/lib/rule-error'
 
 import { readImportTable } from './import-table'
 import { ITEM_COLUMNS, type ItemValues } from './item-columns'
+import { mergeItemFields } from './item-values'
 import { parseRows } from './row-parser'
 
 interface ItemFileRow extends Omit<ItemFields, 'taxRateBps'> {
@@ -30,22 +30,6 @@ export async function parseItemFile(bytes: Uint8Array, fileName: string): Promis
   } catch (error) {
     if (!(error instanceof RuleError)) throw error
     return { rows: [], errors: [{ rowNumber: null, message: describeError(error) }] }
-  }
-}
-
-/** Lays a row over `base`. What the row lacks keeps its value from `base`. */
-export function mergeItemFields(base: Omit<ItemFields, 'name'>, values: ItemValues): ItemFields {
-  const { id, tax, openingQuantityMilli, purchasePriceIncludesTax, ...columns } = values
-  const fields = { ...base, ...columns, ...tax }
-  const goodsUnit = fields.unit === SERVICE_UNIT ? DEFAULT_ITEM_FIELDS.unit : fields.unit
-  const unit = fields.isService ? SERVICE_UNIT : goodsUnit
-  if (id !== undefined) return { ...fields, unit }
-  // Other programs export 0 for a price that was never entered.
-  return {
-    ...fields,
-    unit,
-    mrpPaise: values.mrpPaise || base.mrpPaise,
-    purchasePricePaise: values.purchasePricePaise || base.purchasePricePaise,
   }
 }
 

@@ -1,10 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm'
 import { keyBy } from 'es-toolkit'
 
-import { items, type Business, type Item, type StockEntry } from '@/db/schema'
+import { items, type Item, type StockEntry } from '@/db/schema'
 import { requireUnlockedDate } from '@/features/businesses/books-lock'
 import { getToday, type ServiceContext } from '@/features/businesses/service-context'
-import { calculateTaxAmounts } from '@/features/gst/tax-amounts'
 import { DEFAULT_ITEM_FIELDS, type ItemFields } from '@/features/items/item-service'
 import { listBarcodeVariants } from '@/features/scanner/barcodes'
 import {
@@ -14,27 +13,19 @@ import {
 } from '@/features/stock/opening-stock'
 import { listStockLevels } from '@/features/stock/stock-repository'
 import type { ChangeWriter } from '@/features/sync/change-service'
-import { pickChangedFields } from '@/features/sync/patches'
 import { loadRecords, requireRecord } from '@/features/sync/record-repository'
 import { RuleError } from '@/lib/rule-error'
 
-import {
-  getUpdateStatus,
-  type ImportDefaults,
-  type Importer,
-  type RowPlan,
-  type RowPlanner,
-} from './importer'
+import type { ImportDefaults, Importer, RowPlanner } from './importer'
 import { ITEM_COLUMNS, type ItemValues } from './item-columns'
-import { mergeItemFields } from './item-file'
+import { buildItemFields } from './item-values'
 import { normalizeName, type Identity } from './record-matching'
+import { planRecordUpdate, writeRecordPlan, type RecordPlan } from './record-plan'
 
 type Opening = Pick<OpeningStock, 'quantityMilli' | 'unitCostPaise'>
 
 /** `opening` is null when the opening stock stays as it is. */
-type ItemPlan = RowPlan & { opening: Opening | null } & (
-    { itemId: null; fields: ItemFields } | { itemId: string; fields: Partial<ItemFields> }
-  )
+type ItemPlan = RecordPlan<'item'> & { opening: Opening | null }
 
 export const itemImporter: Importer<ItemValues, ItemPlan> = {
   kind: 'items',
@@ -108,28 +99,13 @@ async function loadPlanner(
         priceIncludesTax:
           values.priceIncludesTax === undefined && business.registrationType === 'regular',
       }
-      return { status: 'new', usesDefault, itemId: null, fields, opening }
+      return { status: 'new', usesDefault, recordId: null, fields, opening }
     }
 
-    const changedFields = pickChangedFields('item', stored, fields)
-    if (changedFields.isService && stockedIds.has(stored.id)) throw new RuleError('items.hasStock')
-    const status = getUpdateStatus(changedFields, opening !== null)
-    return { status, itemId: stored.id, fields: changedFields, opening }
+    const plan = planRecordUpdate('item', stored, fields, opening !== null)
+    if (plan.fields.isService && stockedIds.has(stored.id)) throw new RuleError('items.hasStock')
+    return { ...plan, opening }
   }
-}
-
-/** A regular business claims GST back, so it stores the purchase price without it. */
-function buildItemFields(
-  business: Business,
-  base: Omit<ItemFields, 'name'>,
-  values: ItemValues,
-): ItemFields {
-  const fields = mergeItemFields(base, values)
-  const deductsTax = values.purchasePriceIncludesTax && business.registrationType === 'regular'
-  if (!deductsTax || !values.purchasePricePaise) return fields
-  const terms = { taxRateBps: fields.taxRateBps, priceIncludesTax: true, isIntraState: false }
-  const { taxablePaise } = calculateTaxAmounts(values.purchasePricePaise, terms)
-  return { ...fields, purchasePricePaise: taxablePaise }
 }
 
 /** A new purchase price revalues an unchanged quantity only if the old price, or none, valued it. */
@@ -156,9 +132,7 @@ async function writePlans(
 ): Promise<void> {
   const openings: OpeningStock[] = []
   for (const plan of plans) {
-    const itemId = plan.itemId ?? context.generateId()
-    if (plan.itemId === null) change.createRecord('item', itemId, plan.fields)
-    else change.updateRecord('item', itemId, plan.fields)
+    const itemId = writeRecordPlan(context, change, 'item', plan)
     if (plan.opening) openings.push({ ...plan.opening, itemId, storeId: context.storeId })
   }
   await writeOpeningStock(context, change, openings)

@@ -9,27 +9,21 @@ import {
   writeOpeningBalances,
   type OpeningBalanceInput,
 } from '@/features/parties/opening-balance-service'
-import { DEFAULT_PARTY_FIELDS, type PartyFields } from '@/features/parties/party-service'
+import { DEFAULT_PARTY_FIELDS } from '@/features/parties/party-service'
 import type { ChangeWriter } from '@/features/sync/change-service'
-import { pickChangedFields } from '@/features/sync/patches'
 import { loadRecords, requireRecord } from '@/features/sync/record-repository'
 
-import {
-  getUpdateStatus,
-  type ImportDefaults,
-  type Importer,
-  type RowPlan,
-  type RowPlanner,
-} from './importer'
+import type { ImportDefaults, Importer, RowPlanner } from './importer'
 import { PARTY_COLUMNS, type PartyValues } from './party-columns'
 import { applyLedgerGroup, chooseType, mergePartyFields, resolveBalance } from './party-values'
 import { normalizeName, type Identity } from './record-matching'
+import { planRecordUpdate, writeRecordPlan, type RecordPlan } from './record-plan'
 
 /** `opening` and `groupName` are null when they stay as they are. */
-type PartyPlan = RowPlan & {
+type PartyPlan = RecordPlan<'party'> & {
   opening: Omit<OpeningBalanceInput, 'partyId'> | null
   groupName: string | null
-} & ({ partyId: null; fields: PartyFields } | { partyId: string; fields: Partial<PartyFields> })
+}
 
 export const partyImporter: Importer<PartyValues, PartyPlan> = {
   kind: 'parties',
@@ -98,19 +92,14 @@ async function loadPlanner(
     const storedGroupName = groupsById[stored?.groupId ?? '']?.name ?? ''
     const { groupName: rowGroupName = storedGroupName } = values
     const isSameGroup = normalizeName(rowGroupName) === normalizeName(storedGroupName)
-    const plan = { opening, groupName: isSameGroup ? null : rowGroupName }
-    if (!stored)
-      return {
-        ...plan,
-        status: 'new',
-        usesDefault: { partyType: !values.type },
-        partyId: null,
-        fields,
-      }
+    const groupName = isSameGroup ? null : rowGroupName
+    if (!stored) {
+      const usesDefault = { partyType: !values.type }
+      return { status: 'new', usesDefault, recordId: null, fields, opening, groupName }
+    }
 
-    const changedFields = pickChangedFields('party', stored, fields)
-    const status = getUpdateStatus(changedFields, opening !== null || !isSameGroup)
-    return { ...plan, status, partyId: stored.id, fields: changedFields }
+    const plan = planRecordUpdate('party', stored, fields, opening !== null || !isSameGroup)
+    return { ...plan, opening, groupName }
   }
 }
 
@@ -123,12 +112,11 @@ async function writePlans(
   const groupIdsByName = await writeMissingGroups(context, change, groupNames)
   const openings: OpeningBalanceInput[] = []
   for (const plan of plans) {
-    const partyId = plan.partyId ?? context.generateId()
-    const group = plan.groupName
-      ? { groupId: groupIdsByName.get(normalizeName(plan.groupName))! }
-      : null
-    if (plan.partyId === null) change.createRecord('party', partyId, { ...plan.fields, ...group })
-    else change.updateRecord('party', partyId, { ...plan.fields, ...group })
+    const partyId = writeRecordPlan(context, change, 'party', plan)
+    if (plan.groupName) {
+      const groupId = groupIdsByName.get(normalizeName(plan.groupName))!
+      change.updateRecord('party', partyId, { groupId })
+    }
     if (plan.opening) openings.push({ ...plan.opening, partyId })
   }
   await writeOpeningBalances(context, change, openings)
