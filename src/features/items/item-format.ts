@@ -17,10 +17,13 @@ export function formatItemTax(item: Item): string {
     : translate('items.gstRate', { rate: formatPercent(item.taxRateBps) })
 }
 
+export function isTaxAdded(item: Item, business: Pick<Business, 'registrationType'>): boolean {
+  return business.registrationType === 'regular' && item.taxRateBps > 0 && !item.priceIncludesTax
+}
+
 /** `₹620 · GST 5%` when the price includes tax, and `₹2,400 + GST 5%` when tax is added. */
 export function formatSalePrice(item: Item, business: Pick<Business, 'registrationType'>): string {
   const price = formatUnitPrice(item.salePricePaise, item.unit)
   if (business.registrationType !== 'regular') return price
-  const isTaxAdded = item.taxRateBps > 0 && !item.priceIncludesTax
-  return `${price} ${isTaxAdded ? '+' : '·'} ${formatItemTax(item)}`
+  return `${price} ${isTaxAdded(item, business) ? '+' : '·'} ${formatItemTax(item)}`
 }

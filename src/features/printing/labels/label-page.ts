@@ -1,7 +1,7 @@
 import { chunk, compact } from 'es-toolkit'
 
 import type { Business } from '@/db/schema'
-import { formatUnitPrice } from '@/features/items/item-format'
+import { formatUnitPrice, isTaxAdded } from '@/features/items/item-format'
 import { translate } from '@/i18n/translate'
 import { html, type Html } from '@/lib/html'
 import { formatMoneyShort } from '@/lib/number-format'
@@ -83,9 +83,8 @@ function renderBars({ barcode, name }: BarcodedItem, labelWidthMm: number): Html
 }
 
 function formatPrices(business: Business, item: BarcodedItem): string {
-  const isTaxAdded =
-    business.registrationType === 'regular' && item.taxRateBps > 0 && !item.priceIncludesTax
-  const salePrice = formatUnitPrice(item.salePricePaise, item.unit) + (isTaxAdded ? ' + GST' : '')
+  const taxSuffix = isTaxAdded(item, business) ? ' + GST' : ''
+  const salePrice = formatUnitPrice(item.salePricePaise, item.unit) + taxSuffix
   return compact([
     item.mrpPaise !== null && `MRP ${formatMoneyShort(item.mrpPaise)}`,
     item.salePricePaise > 0 && item.salePricePaise !== item.mrpPaise && salePrice,
