@@ -25,7 +25,7 @@ interface DataListProps<Row> {
   getSectionTitle?(row: Row): string
   /** Search, filters and totals. It scrolls with the rows. */
   header?: ReactNode
-  /** Puts `empty` directly under the header, and not in the middle of the screen. */
+  /** Puts a state without rows directly under the header, and not in the middle of the screen. */
   hasTallHeader?: boolean
   empty: EmptyStateProps
   /** Set only while a search or filter is on, so that no rows means "no match". */
@@ -73,8 +73,13 @@ export function DataList<Row>(props: DataListProps<Row>): ReactNode {
         keyExtractor={getKey}
         renderItem={renderItem}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={<ListPlaceholder {...props} />}
+        ListEmptyComponent={
+          <View style={!props.hasTallHeader && styles.placeholder}>
+            <ListPlaceholder {...props} />
+          </View>
+        }
         contentContainerStyle={{
+          paddingTop: spacing.xs,
           paddingBottom: bottomOffset + (floatingAction ? FLOATING_BUTTON_HEIGHT : 0),
         }}
         onEndReached={query.loadNextPage}
@@ -94,22 +99,10 @@ export function DataList<Row>(props: DataListProps<Row>): ReactNode {
   )
 }
 
-function ListPlaceholder<Row>({
-  query,
-  empty,
-  hasTallHeader,
-  onClearFilters,
-}: DataListProps<Row>): ReactNode {
+function ListPlaceholder<Row>({ query, empty, onClearFilters }: DataListProps<Row>): ReactNode {
   const t = useTranslate()
-  const styles = useStyles()
   if (query.data === undefined || query.error !== null) return <PendingState query={query} />
-  if (!onClearFilters) {
-    return (
-      <View style={!hasTallHeader && styles.empty}>
-        <EmptyState {...empty} />
-      </View>
-    )
-  }
+  if (!onClearFilters) return <EmptyState {...empty} />
   return (
     <EmptyState
       icon="search-outline"
@@ -123,19 +116,14 @@ function ListPlaceholder<Row>({
 
 const useStyles = createStyles((colors) => ({
   list: { flex: 1 },
-  header: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   item: { paddingHorizontal: spacing.lg },
   lastItem: { paddingBottom: spacing.md },
   sectionTitle: { paddingBottom: spacing.sm },
   row: { backgroundColor: colors.card },
   firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  empty: { minHeight: 460 },
+  placeholder: { minHeight: 460 },
   floatingButton: {
     position: 'absolute',
     right: spacing.lg,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import { hasApiErrorCode } from '@/api/api-error'
 import { Screen } from '@/components/layout/screen'
 import type { QueryState } from '@/hooks/use-local-query'
 import { describeError } from '@/i18n/describe-error'
@@ -25,10 +26,11 @@ export function QueryView<Data>({ query, children, screenTitle }: QueryViewProps
 export function PendingState({ query }: { query: QueryState<unknown> }): ReactNode {
   const t = useTranslate()
   if (query.error === null) return <Skeleton />
+  const isOffline = hasApiErrorCode(query.error, 'unreachable', 'timeout')
   return (
     <EmptyState
-      icon="alert-circle-outline"
-      tone="destructive"
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'neutral' : 'destructive'}
       title={t('errors.loadTitle')}
       message={describeError(query.error)}
       action={{

@@ -78,5 +78,5 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { minHeight: 60, gap: 0, paddingHorizontal: spacing.xs },
   withoutLeading: { paddingLeft: spacing.lg },
-  titles: { paddingRight: spacing.sm },
+  titles: { paddingRight: spacing.sm, paddingVertical: 6 },
 })

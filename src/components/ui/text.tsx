@@ -22,7 +22,7 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
-        { color: colors[colorName], textAlign: align, flexShrink: 1 },
+        { color: colors[colorName], textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
       {...props}
