@@ -67,10 +67,14 @@ class FakeIdentityProviders:
         # The path and form fields of each request to Apple's REST API.
         self.apple_requests: list[tuple[str, dict[str, str]]] = []
 
-    def create_clients(self) -> IdentityProviders:
+    def format_apple_client_key(self) -> str:
         pem = self.apple_client_key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
+        return pem.decode()
+
+    def create_clients(self) -> IdentityProviders:
+        private_key = SecretStr(self.format_apple_client_key())
         apple_settings = AppleSettings(
-            bundle_id=CLIENT_ID, team_id="TEAM", key_id="KEY", private_key=SecretStr(pem.decode())
+            bundle_id=CLIENT_ID, team_id="TEAM", key_id="KEY", private_key=private_key
         )
         http_client = httpx2.Client(transport=httpx2.MockTransport(self._handle_apple_request))
         return IdentityProviders(

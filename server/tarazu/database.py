@@ -1,13 +1,22 @@
-from sqlalchemy import Engine, Index, Table, make_url, text
+import psycopg
+from sqlalchemy import Engine, Index, Table, event, make_url, text
 from sqlmodel import SQLModel, create_engine
 
 
 def create_database_engine(database_url: str) -> Engine:
     url = make_url(database_url).set(drivername="postgresql+psycopg")
     # hide_parameters keeps business data out of logged exceptions.
-    return create_engine(
+    engine = create_engine(
         url, pool_size=10, max_overflow=0, pool_pre_ping=True, hide_parameters=True
     )
+    event.listen(engine, "connect", _set_transaction_timeout)
+    return engine
+
+
+def _set_transaction_timeout(connection: psycopg.Connection, _pool_entry: object) -> None:
+    """A worker that loses power in mid-push would hold its business's lock until TCP times out."""
+    connection.execute("SET idle_in_transaction_session_timeout = '60s'")
+    connection.commit()
 
 
 def get_table(model: type[SQLModel]) -> Table:

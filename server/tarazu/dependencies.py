@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -35,7 +36,13 @@ async def get_mailer(request: Request) -> Mailer:
 
 
 async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    """Return an IPv6 client's /64 network, since one subscriber can use any address in it."""
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 DatabaseSession = Annotated[

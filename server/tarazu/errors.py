@@ -77,7 +77,7 @@ class ServiceUnavailableError(ApiError):
     default_code = "unavailable"
 
 
-def build_error_response(error: ApiError) -> JSONResponse:
+def _build_error_response(error: ApiError) -> JSONResponse:
     body = ErrorResponse(code=error.code, message=str(error))
     return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
@@ -85,7 +85,7 @@ def build_error_response(error: ApiError) -> JSONResponse:
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-        return build_error_response(error)
+        return _build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
@@ -94,13 +94,20 @@ def register_error_handlers(app: FastAPI) -> None:
         # FastAPI's default handler echoes the input, which can be large or not encodable.
         first_error = error.errors()[0]
         message = f"{first_error['loc']!a}: {first_error['type']}"
-        return build_error_response(InvalidRequestError(message))
+        return _build_error_response(InvalidRequestError(message))
 
     @app.exception_handler(DBAPIError)
     async def handle_database_error(_request: Request, error: DBAPIError) -> JSONResponse:
-        # PostgreSQL's message can quote a row, so only the error's class and stack are logged.
+        _log_database_error(error)
+        if isinstance(error, OperationalError):
+            return _build_error_response(ServiceUnavailableError("The database is unavailable"))
+        return _build_error_response(InternalError("A database statement failed"))
+
+
+def _log_database_error(error: DBAPIError) -> None:
+    if isinstance(error, OperationalError) and error.statement is None:
+        logger.error("Database connection error: %s", error.orig)
+    else:
+        # The message of a failed statement can quote a row, so only its class is logged.
         stack = "".join(format_tb(error.__traceback__))
         logger.error("Database error %s\n%s", type(error.orig).__name__, stack)
-        if isinstance(error, OperationalError):
-            return build_error_response(ServiceUnavailableError("The database is unavailable"))
-        return build_error_response(InternalError("A database statement failed"))

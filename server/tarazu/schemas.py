@@ -9,6 +9,7 @@ from sqlalchemy import BigInteger
 from sqlmodel import Field
 
 MAX_AMOUNT_PAISE = 10**12
+MAX_NAME_LENGTH = 200
 MAX_QUANTITY_MILLI = 10**12
 MAX_TIMESTAMP_MS = 2**53 - 1
 
@@ -35,7 +36,9 @@ FailFastList = Annotated[list[_Element], FailFast()]
 # PostgreSQL text columns cannot store NUL.
 _WITHOUT_NUL = r"^[^\x00]*$"
 
-Name = Annotated[str, StringConstraints(min_length=1, max_length=200, pattern=_WITHOUT_NUL)]
+Name = Annotated[
+    str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH, pattern=_WITHOUT_NUL)
+]
 ShortText = Annotated[str, StringConstraints(max_length=200, pattern=_WITHOUT_NUL)]
 LongText = Annotated[str, StringConstraints(max_length=2000, pattern=_WITHOUT_NUL)]
 StateCode = Annotated[str, StringConstraints(pattern=r"^[0-9]{2}$")]

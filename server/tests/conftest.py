@@ -3,6 +3,7 @@
 import time
 from functools import partial
 
+import psycopg
 import pytest
 from fastapi.testclient import TestClient
 from sqlmodel import Session
@@ -59,6 +60,12 @@ def advance_clock(monkeypatch):
 def session(client):
     with Session(client.app.state.engine) as database_session:
         yield database_session
+
+
+@pytest.fixture
+def connection(database_url):
+    with psycopg.connect(database_url, autocommit=True) as database_connection:
+        yield database_connection
 
 
 @pytest.fixture

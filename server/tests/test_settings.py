@@ -1,3 +1,4 @@
+import jwt
 import pytest
 from fastapi.testclient import TestClient
 from pydantic import ValidationError
@@ -37,15 +38,29 @@ def test_incomplete_apple_settings_are_rejected(monkeypatch):
         create_production_app()
 
 
-def test_the_environment_configures_the_identity_providers(monkeypatch):
-    monkeypatch.setenv("GOOGLE_WEB_CLIENT_ID", "web-client")
-    for name in ("BUNDLE_ID", "TEAM_ID", "KEY_ID", "PRIVATE_KEY"):
+def set_apple_settings(monkeypatch, private_key):
+    monkeypatch.setenv("APPLE__PRIVATE_KEY", private_key)
+    for name in ("BUNDLE_ID", "TEAM_ID", "KEY_ID"):
         monkeypatch.setenv(f"APPLE__{name}", "value")
 
-    providers = create_production_app().state.identity_providers
 
-    assert providers.google.audience == "web-client"
-    assert providers.apple is not None
+def test_the_production_app_does_not_start_with_a_malformed_apple_key(monkeypatch):
+    set_apple_settings(monkeypatch, "-----BEGIN PRIVATE KEY-----")
+
+    with pytest.raises(jwt.InvalidKeyError):
+        create_production_app()
+
+
+def test_the_environment_configures_apple_sign_in(monkeypatch, providers):
+    set_apple_settings(monkeypatch, providers.format_apple_client_key())
+
+    assert create_production_app().state.identity_providers.apple is not None
+
+
+def test_the_environment_configures_google_sign_in(monkeypatch):
+    monkeypatch.setenv("GOOGLE_WEB_CLIENT_ID", "web-client")
+
+    assert create_production_app().state.identity_providers.google.audience == "web-client"
 
 
 def test_the_environment_overrides_one_rate_limit(monkeypatch):

@@ -12,12 +12,15 @@ from tarazu.auth.dependencies import CurrentUserId
 from tarazu.dependencies import DatabaseSession
 
 
-def create_access_dependency(permission: Permission | None = None) -> Callable[..., Access]:
+def _create_dependency(permission: Permission | None = None) -> Callable[..., Access]:
     def get_access(business_id: UUID, user_id: CurrentUserId, session: DatabaseSession) -> Access:
         return require_access(session, user_id, business_id, permission)
 
     return get_access
 
 
-MemberAccess = Annotated[Access, Depends(create_access_dependency())]
-OwnerAccess = Annotated[Access, Depends(create_access_dependency(Permission.MANAGE_BUSINESS))]
+MemberAccess = Annotated[Access, Depends(_create_dependency())]
+ManageBusinessAccess = Annotated[Access, Depends(_create_dependency(Permission.MANAGE_BUSINESS))]
+ManageSeriesAccess = Annotated[Access, Depends(_create_dependency(Permission.MANAGE_NUMBER_SERIES))]
+ManageStaffAccess = Annotated[Access, Depends(_create_dependency(Permission.MANAGE_STAFF))]
+ViewReportsAccess = Annotated[Access, Depends(_create_dependency(Permission.VIEW_REPORTS))]

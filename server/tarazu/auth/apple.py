@@ -29,6 +29,7 @@ class AppleClient:
         self._settings = settings
         self._verifier = IdTokenVerifier(key_client, (APPLE_URL,), settings.bundle_id)
         self._http_client = http_client
+        self._private_key = jwt.Key.load(settings.private_key.get_secret_value(), "ES256")
 
     def verify_token(self, id_token: str, nonce: str) -> IdTokenClaims:
         """The token carries only the hash of `nonce`, so a leaked token alone cannot sign in."""
@@ -69,5 +70,4 @@ class AppleClient:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME_SECONDS,
         }
-        key = jwt.Key.load(settings.private_key.get_secret_value(), "ES256")
-        return jwt.encode(claims, key, headers={"kid": settings.key_id})
+        return jwt.encode(claims, self._private_key, headers={"kid": settings.key_id})

@@ -2,7 +2,7 @@ import hashlib
 import secrets
 
 from sqlalchemy import bindparam
-from sqlmodel import Session, or_, select
+from sqlmodel import Session, or_, select, update
 
 from tarazu.auth.code_hashes import hash_code
 from tarazu.auth.models import User, UserSession
@@ -37,8 +37,12 @@ def authenticate_token(session: Session, token: str) -> UserSession:
     if user_session is None:
         raise UnauthorizedError("The session token is unknown or expired")
     if user_session.next_token_hash == token_hash:
-        user_session.token_hash = token_hash
-        user_session.next_token_hash = None
+        # The condition keeps a newer token that a parallel refresh has stored since the read.
+        session.exec(
+            update(UserSession)
+            .filter_by(next_token_hash=token_hash)
+            .values(token_hash=token_hash, next_token_hash=None)
+        )
         session.commit()
     return user_session
 

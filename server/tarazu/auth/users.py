@@ -5,8 +5,7 @@ from sqlmodel import Session, select
 
 from tarazu.auth.models import User
 from tarazu.clock import get_time_ms
-
-MAX_NAME_LENGTH = 200
+from tarazu.schemas import MAX_NAME_LENGTH
 
 
 def get_or_create_user(session: Session, email: str, display_name: str | None = None) -> User:

@@ -53,9 +53,9 @@ class StockEntryFields(StockEntryColumns):
     @model_validator(mode="after")
     def check_consistency(self) -> Self:
         if (self.type == "transfer") != (self.destination_store_id is not None):
-            raise ValueError("destinationStoreId must be set if and only if type is transfer")
+            raise ValueError("destination_store_id must be set if and only if type is transfer")
         if self.destination_store_id == self.store_id:
-            raise ValueError("destinationStoreId must differ from storeId")
+            raise ValueError("destination_store_id must differ from store_id")
         if len({line.id for line in self.lines}) != len(self.lines):
             raise ValueError("lines contains a duplicate id")
         return self

@@ -1,11 +1,8 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter
 
-from tarazu.access.dependencies import create_access_dependency
-from tarazu.access.permissions import Permission
-from tarazu.access.service import Access
+from tarazu.access.dependencies import ManageStaffAccess
 from tarazu.auth.dependencies import CurrentUser
 from tarazu.clock import HOUR_MS
 from tarazu.dependencies import AppMailer, AppSettings, DatabaseSession
@@ -21,8 +18,6 @@ from tarazu.staff.schemas import (
 )
 
 router = APIRouter(tags=["staff"])
-
-ManageStaffAccess = Annotated[Access, Depends(create_access_dependency(Permission.MANAGE_STAFF))]
 
 
 @router.get("/businesses/{business_id}/staff")

@@ -35,14 +35,14 @@ def update_staff(
     session: Session, business_id: UUID, membership_id: UUID, assignment: StaffAssignment
 ) -> None:
     business = lock_business(session, business_id)
-    membership = require_staff_membership(session, business_id, membership_id)
+    membership = _require_staff_membership(session, business_id, membership_id)
     apply_assignment(session, business, membership, assignment)
     session.commit()
 
 
 def revoke_staff(session: Session, business_id: UUID, membership_id: UUID) -> None:
     lock_business(session, business_id)
-    revoke_membership(session, require_staff_membership(session, business_id, membership_id))
+    revoke_membership(session, _require_staff_membership(session, business_id, membership_id))
     session.commit()
 
 
@@ -54,7 +54,7 @@ def revoke_membership(session: Session, membership: Membership) -> None:
         membership.status = "revoked"
 
 
-def require_staff_membership(
+def _require_staff_membership(
     session: Session, business_id: UUID, membership_id: UUID
 ) -> Membership:
     membership = session.get(Membership, (business_id, membership_id))

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlmodel import Session
 
-from tarazu.access.service import load_access
 from tarazu.sync.push_batch import PushBatch, get_record_key
 from tarazu.sync.push_repository import load_batch, save_batch
 from tarazu.sync.read_access import build_visible_record
@@ -23,9 +22,7 @@ logger = logging.getLogger(__name__)
 
 
 def push_changes(session: Session, user_id: UUID, body: PushRequest) -> PushResponse:
-    # A revoked member is let through, to learn which of its changes were accepted earlier.
-    access = load_access(session, user_id, body.business_id)
-    batch = load_batch(session, access, body)
+    batch = load_batch(session, user_id, body)
     results = [_apply_change(batch, change) for change in body.changes]
     save_batch(session, batch)
     session.commit()

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select, update
 from sqlmodel import Session
 
-from tarazu.access.service import Access
+from tarazu.access.service import load_access
 from tarazu.bulk import find_existing_values, write_rows
 from tarazu.businesses.models import Business
 from tarazu.clock import get_time_ms
@@ -44,14 +44,16 @@ _LOCK_QUERY = (
 _VERSION_UPDATE = update(_BUSINESSES).where(_IS_BUSINESS)
 
 
-def load_batch(session: Session, access: Access, body: PushRequest) -> PushBatch:
+def load_batch(session: Session, user_id: UUID, body: PushRequest) -> PushBatch:
     """Lock the business until commit, and load what the changes of `body` refer to."""
-    business_id = access.business_id
-    patches = [patch for change in body.changes for patch in change.records]
-    version, store_ids = (
-        session.connection().execute(_LOCK_QUERY, {"business_id": business_id}).one()
-    )
+    business_id = body.business_id
+    locked_business = session.connection().execute(_LOCK_QUERY, {"business_id": business_id})
+    # Read under the lock, because the membership can change while this request waits for it.
+    # A revoked member is let through, to learn which of its changes were accepted earlier.
+    access = load_access(session, user_id, business_id)
+    version, store_ids = locked_business.one()
 
+    patches = [patch for change in body.changes for patch in change.records]
     ids_by_type: dict[RecordType, list[UUID]] = defaultdict(list)
     for record_type, record_id in filter(None, map(get_record_key, patches)):
         ids_by_type[record_type].append(record_id)

@@ -4,8 +4,9 @@ import jwt
 import pytest
 
 from dev.identity_providers import FakeIssuer
+from dev.sample_records import generate_id
 from tests.support.providers import build_claims, post_id_token, sign_in_with_provider
-from tests.support.users import generate_email, generate_id, sign_in
+from tests.support.users import generate_email, sign_in
 
 pytestmark = pytest.mark.parametrize("provider", ["google", "apple"])
 

@@ -3,9 +3,10 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from fastapi.testclient import TestClient
 
+from dev.sample_records import generate_id
 from tarazu.clock import HOUR_MS
 from tests.support.providers import post_id_token
-from tests.support.users import generate_email, generate_id
+from tests.support.users import generate_email
 
 
 def create_client_with_new_address(client):
@@ -33,6 +34,22 @@ def test_code_requests_are_limited_per_address_across_emails(client, set_rate_li
     responses = [post_code_request(sender, generate_email()) for sender in (first, first, second)]
 
     assert [response.status_code for response in responses] == [204, 429, 204]
+
+
+@pytest.mark.parametrize(
+    ("addresses", "expected_status"),
+    [
+        (("2001:db8:0:1::1", "2001:db8:0:1::2"), 429),
+        (("2001:db8:0:2::1", "2001:db8:0:3::1"), 204),
+        (("::ffff:192.0.2.101", "::ffff:192.0.2.102"), 204),
+    ],
+)
+def test_ipv6_clients_are_limited_per_network(client, set_rate_limit, addresses, expected_status):
+    set_rate_limit("code_requests_per_ip_per_hour", 1)
+    first, second = (TestClient(client.app, client=(address, 50000)) for address in addresses)
+    post_code_request(first, generate_email())
+
+    assert post_code_request(second, generate_email()).status_code == expected_status
 
 
 @pytest.mark.usefixtures("providers")

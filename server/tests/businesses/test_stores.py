@@ -1,6 +1,6 @@
+from dev.sample_records import generate_id
 from tarazu.records.businesses import Store
 from tests.support.members import create_owner, create_store
-from tests.support.users import generate_id
 
 
 def delete_store(owner, store_id):

@@ -5,6 +5,7 @@ import pytest
 from sqlmodel import update
 
 from dev.sample_records import FISCAL_YEAR, generate_id
+from tarazu.numbers.series import DEFAULT_PREFIXES
 from tarazu.records.businesses import NumberSeries
 from tests.support.members import create_owner, create_store
 from tests.support.staff import add_staff_member
@@ -65,8 +66,15 @@ def test_no_two_series_of_a_business_share_a_prefix(owner):
 
     prefixes = {series["prefix"] for series in owner.pull_records("number_series")}
 
-    assert len(prefixes) == 36
-    assert {"INV", "IN2", "IN3"} <= prefixes
+    assert len(prefixes) == 3 * len(DEFAULT_PREFIXES)
+
+
+def test_a_second_store_gets_a_numbered_prefix(owner):
+    store_id = create_store(owner)
+
+    records = owner.pull_records("number_series")
+
+    assert "IN2" in [series["prefix"] for series in records if series["storeId"] == store_id]
 
 
 @pytest.mark.usefixtures("nearly_exhausted_series")

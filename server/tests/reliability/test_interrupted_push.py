@@ -1,16 +1,14 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import httpx2
-import psycopg
 import pytest
+from sqlmodel import text
 
 from dev.sample_records import build_walk_in_sale
-from dev.server_process import wait_until
+from tests.support.locks import block_request
 from tests.support.members import get_outcome
 from tests.support.production_server import connect_device, start_production_server
 
-BLOCKED_STATEMENT_QUERY = """
-    SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"""
+# This mode blocks only a push's last statement, between its inserts and its commit.
+VERSION_UPDATE_LOCK = "LOCK TABLE businesses IN SHARE MODE"
 
 
 @pytest.fixture
@@ -20,28 +18,11 @@ def server(database_url, smtp_server):
         yield server_process
 
 
-@pytest.fixture
-def connection(database_url):
-    with psycopg.connect(database_url, autocommit=True) as database_connection:
-        yield database_connection
-
-
 def drop_other_connections(connection):
     connection.execute("""
         SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
         WHERE datname = current_database()
           AND usename = current_user AND pid <> pg_backend_pid()""")
-
-
-def interrupt_push(connection, member, change, interrupt):
-    """Call `interrupt` between the push's inserts and its commit, and return the push's future."""
-    with ThreadPoolExecutor(1) as executor, connection.transaction():
-        # This mode blocks only the push's last statement, which updates the business's version.
-        connection.execute("LOCK TABLE businesses IN SHARE MODE")
-        future = executor.submit(member.send_push, change)
-        wait_until(lambda: connection.execute(BLOCKED_STATEMENT_QUERY).rowcount)
-        interrupt()
-    return future
 
 
 def assert_retry_stores_sale_once(member, sale):
@@ -52,8 +33,10 @@ def assert_retry_stores_sale_once(member, sale):
 
 def test_a_server_killed_in_mid_push_leaves_nothing_half_written(connection, owner, server):
     sale = build_walk_in_sale(owner.store_id)
+    device = connect_device(owner, server)
 
-    future = interrupt_push(connection, connect_device(owner, server), sale, server.process.kill)
+    with block_request(connection, VERSION_UPDATE_LOCK, lambda: device.send_push(sale)) as future:
+        server.process.kill()
 
     assert isinstance(future.exception(), httpx2.TransportError)
     assert_retry_stores_sale_once(owner, sale)
@@ -74,7 +57,8 @@ def test_an_acknowledged_push_survives_a_killed_server(owner, server):
 def test_a_connection_dropped_in_mid_push_leaves_nothing_half_written(connection, owner):
     sale = build_walk_in_sale(owner.store_id)
 
-    future = interrupt_push(connection, owner, sale, lambda: drop_other_connections(connection))
+    with block_request(connection, VERSION_UPDATE_LOCK, lambda: owner.send_push(sale)) as future:
+        drop_other_connections(connection)
 
     assert future.result().status_code == 503
     assert_retry_stores_sale_once(owner, sale)
@@ -84,3 +68,7 @@ def test_dropped_idle_connections_fail_no_request(connection, owner):
     drop_other_connections(connection)
 
     assert get_outcome(*owner.push_changes(build_walk_in_sale(owner.store_id))) == "accepted"
+
+
+def test_postgresql_is_told_to_end_an_abandoned_transaction(session):
+    assert session.scalar(text("SHOW idle_in_transaction_session_timeout")) == "1min"

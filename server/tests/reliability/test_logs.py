@@ -1,7 +1,10 @@
 import pytest
+from fastapi.testclient import TestClient
 from sqlmodel import text
 
+from dev.app import create_dev_settings
 from dev.sample_records import build_change, build_record
+from tarazu.main import create_app
 
 PARTY_NAME = "Confidential Traders"
 
@@ -21,6 +24,14 @@ def test_a_database_error_is_logged_without_its_row(owner, caplog):
 
     assert "CheckViolation" in caplog.text
     assert PARTY_NAME not in caplog.text
+
+
+def test_a_failed_connection_is_logged_with_its_reason(database_url, mailer, caplog):
+    settings = create_dev_settings(database_url.replace("tarazu_test", "tarazu_missing"))
+
+    TestClient(create_app(settings, mailer)).get("/health")
+
+    assert "tarazu_missing" in caplog.text
 
 
 def test_an_invalid_change_is_logged_without_its_values(owner, caplog):

@@ -105,10 +105,15 @@ def test_an_invitation_to_a_deleted_business_cannot_be_redeemed(owner, invitee, 
     assert redeem_invitation(invitee, code).status_code == 404
 
 
-def test_an_invitation_expires_after_seven_days(owner, invitee, code, advance_clock):
+def test_an_invitation_expires_after_seven_days(invitee, code, advance_clock):
     advance_clock(7 * DAY_MS)
 
     assert redeem_invitation(invitee, code).status_code == 404
+
+
+def test_the_staff_list_marks_an_expired_invitation(owner, invitee, advance_clock):
+    advance_clock(7 * DAY_MS)
+
     assert find_staff_entry(owner, invitee.email)["status"] == "expired"
 
 

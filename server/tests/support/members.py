@@ -1,19 +1,11 @@
 import json
 from dataclasses import dataclass, field
 
-from pydantic.alias_generators import to_camel
-
-from dev.sample_records import FISCAL_YEAR, build_change, build_record
-from tarazu.records.businesses import BusinessFields
-from tests.support.users import SignedInUser, generate_id, sign_in
+from dev.sample_records import FISCAL_YEAR, build_change, build_record, generate_id
+from tests.support.users import SignedInUser, sign_in
 
 JSON_HEADERS = {"Content-Type": "application/json"}
-BUSINESS_PROFILE = dict.fromkeys(map(to_camel, BusinessFields.model_fields)) | {
-    "name": "Gupta General Store",
-    "stateCode": "27",
-    "registrationType": "regular",
-    "defaultTemplateId": "modern",
-}
+BUSINESS_PROFILE = build_record("business", store_id="", name="Gupta General Store")["values"]
 
 
 @dataclass

@@ -15,6 +15,8 @@ def start_production_server(database_url, smtp_port, worker_count=1, **settings)
         "SMTP_SECURITY": "none",
         "SMTP_SENDER": "Tarazu <hello@example.com>",
         "WEB_CONCURRENCY": str(worker_count),
+        # The client and uvicorn both default to 5 s, so a request could meet a closing connection.
+        "UVICORN_TIMEOUT_KEEP_ALIVE": "600",
     }
     return start_server(arguments, environment | settings)
 

@@ -28,10 +28,8 @@ class Route:
         for parameter in self.operation.get("parameters", []):
             arguments[parameter["in"]][parameter["name"]] = values[parameter["name"]]
         if request_body := self.operation.get("requestBody"):
-            schema_name = request_body["content"]["application/json"]["schema"]["$ref"].split("/")[
-                -1
-            ]
-            names = OPENAPI["components"]["schemas"][schema_name]["properties"]
+            reference = request_body["content"]["application/json"]["schema"]["$ref"]
+            names = OPENAPI["components"]["schemas"][reference.split("/")[-1]]["properties"]
             arguments["body"] = {name: values[name] for name in names}
         return arguments
 

@@ -1,7 +1,8 @@
 import re
 
+from dev.sample_records import generate_id
 from tests.support.members import Member
-from tests.support.users import generate_id, sign_in
+from tests.support.users import sign_in
 
 
 def build_assignment(owner, role="cashier", store_ids=None, can_edit_documents=False):

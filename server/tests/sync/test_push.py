@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import replace
 from uuid import UUID
 
 import pytest
@@ -14,6 +15,7 @@ from dev.sample_records import (
 )
 from tarazu.schemas import MAX_AMOUNT_PAISE
 from tarazu.sync.models import ChangeLogEntry
+from tests.support.locks import block_request
 from tests.support.members import create_owner, get_outcome
 from tests.support.staff import add_staff_member, revoke_staff, update_staff
 
@@ -128,6 +130,22 @@ def test_a_repeat_is_recognized_before_permission_is_checked(owner, remove_permi
     [result] = manager.push_changes(change)
 
     assert (result["status"], result["records"]) == ("duplicate", [None])
+
+
+def test_a_push_that_waits_behind_a_revocation_is_forbidden(connection, owner):
+    manager = add_staff_member(owner, "manager")
+    item = build_record("item", manager.store_id)
+    business_lock = f"SELECT FROM businesses WHERE id = '{owner.business_id}' FOR NO KEY UPDATE"
+
+    with block_request(connection, business_lock, lambda: manager.push_record(item)) as future:
+        revocation = "UPDATE memberships SET status = 'revoked' WHERE user_id = %s"
+        connection.execute(revocation, [manager.user.id])
+
+    assert get_outcome(future.result()) == "forbidden"
+
+
+def test_a_push_to_an_unknown_business_is_forbidden(owner):
+    assert replace(owner, business_id=generate_id()).send_push().status_code == 403
 
 
 def test_two_businesses_can_use_the_same_ids_and_number(client, owner):

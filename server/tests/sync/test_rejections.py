@@ -66,7 +66,7 @@ def test_a_record_cannot_occur_twice_in_a_change(owner):
     assert get_outcome(*owner.push_changes(build_change(item, item))) == "invalid"
 
 
-def test_a_transfer_to_another_businesss_store_is_rejected(client, owner):
+def test_a_transfer_to_a_store_of_another_business_is_rejected(client, owner):
     values = {"type": "transfer", "destinationStoreId": create_owner(client).store_id}
 
     result = owner.push_record(build_record("stock_entry", owner.store_id, **values))
