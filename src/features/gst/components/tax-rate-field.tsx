@@ -8,18 +8,19 @@ import { formatPercent } from '@/lib/number-format'
 import { COMMON_TAX_RATES_BPS, TAX_RATES_BPS } from '../tax-rates'
 
 interface TaxRateFieldProps {
-  value: number
+  label?: string
+  value: number | null
   onChange(taxRateBps: number): void
 }
 
-export function TaxRateField({ value, onChange }: TaxRateFieldProps): ReactNode {
+export function TaxRateField({ label, value, onChange }: TaxRateFieldProps): ReactNode {
   const t = useTranslate()
   const [isExpanded, setIsExpanded] = useState(false)
-  const showsAllRates = isExpanded || !COMMON_TAX_RATES_BPS.includes(value)
+  const showsAllRates = isExpanded || (value !== null && !COMMON_TAX_RATES_BPS.includes(value))
   const rates = showsAllRates ? TAX_RATES_BPS : COMMON_TAX_RATES_BPS
   return (
     <ChoiceField
-      label={t('gst.taxRate')}
+      label={label ?? t('gst.taxRate')}
       options={rates.map((rate) => ({ value: rate, label: formatPercent(rate) }))}
       value={value}
       onChange={onChange}

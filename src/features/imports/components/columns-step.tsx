@@ -1,4 +1,4 @@
-import { omitBy } from 'es-toolkit'
+import { omitBy, uniq } from 'es-toolkit'
 import { colToLetter } from 'hucre/xlsx'
 import { useState, type ReactNode } from 'react'
 
@@ -145,6 +145,6 @@ function listColumnOptions({ header, rows }: ImportTable): Option<number>[] {
     const samples = sampleRows.map(({ cells }) => quoteCell(cells[index] ?? '')).filter(Boolean)
     if (cell === '' && samples.length === 0) return []
     const label = quoteCell(cell) || translate('imports.column', { letter: colToLetter(index) })
-    return { value: index, label, detail: samples.slice(0, 2).join(' · ') }
+    return { value: index, label, detail: uniq(samples).slice(0, 2).join(' · ') }
   })
 }

@@ -7,11 +7,11 @@ import { Screen } from '@/components/layout/screen'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
-import { TAX_RATES_BPS } from '@/features/gst/tax-rates'
+import { TaxRateField } from '@/features/gst/components/tax-rate-field'
 import { PARTY_TYPES } from '@/features/parties/party-form'
 import type { TranslationValues } from '@/i18n/translate'
 import { useTranslate } from '@/i18n/use-translate'
-import { formatCount, formatPercent } from '@/lib/number-format'
+import { formatCount } from '@/lib/number-format'
 
 import { countDefaultedRows, type ImportPlan } from '../import-service'
 import type { ImportDefaults } from '../importer'
@@ -84,9 +84,8 @@ function DefaultsCard({ plan, defaults, onDefaultsChange }: DefaultsCardProps): 
   return (
     <Card>
       {taxRateCount > 0 && (
-        <ChoiceField
+        <TaxRateField
           label={t('imports.blankTaxRate', describeCount(taxRateCount))}
-          options={TAX_RATES_BPS.map((value) => ({ value, label: formatPercent(value) }))}
           value={defaults.taxRateBps}
           onChange={(taxRateBps) => onDefaultsChange({ ...defaults, taxRateBps })}
         />
