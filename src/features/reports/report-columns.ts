@@ -1,30 +1,24 @@
 /** How each column is formatted. A key means the same in every report, and names its label. */
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
-import { formatState } from '@/features/gst/states'
+import { RETURN_COLUMN_FORMATS } from '@/features/gst-returns/return-columns'
 import { getUnitLabel } from '@/features/items/units'
 import { formatTransferNumber } from '@/features/stock/transfer-number'
-import { i18n, translate, type TranslationKey } from '@/i18n/translate'
+import { i18n } from '@/i18n/translate'
 
+import {
+  AMOUNT,
+  COUNT,
+  DATE,
+  DAYS,
+  defineCodeColumn,
+  MONEY,
+  PERCENT,
+  PROFIT,
+  QUANTITY,
+  STOCK,
+  TEXT,
+} from './column-formats'
 import type { ColumnFormat, ColumnKey } from './report-types'
-
-const TEXT: ColumnFormat = { kind: 'text' }
-const DATE: ColumnFormat = { kind: 'date' }
-const MONEY: ColumnFormat = { kind: 'money' }
-const AMOUNT: ColumnFormat = { ...MONEY, isSummed: true }
-const PROFIT: ColumnFormat = { ...AMOUNT, warnsWhenNegative: true }
-const QUANTITY: ColumnFormat = { kind: 'quantity' }
-const STOCK: ColumnFormat = { ...QUANTITY, warnsWhenNegative: true, showsZero: true }
-const COUNT: ColumnFormat = { kind: 'count', isSummed: true }
-const DAYS: ColumnFormat = { kind: 'count', showsZero: true }
-const PERCENT: ColumnFormat = { kind: 'percent', showsZero: true }
-
-function defineCodeColumn(getKey: (code: string) => string): ColumnFormat {
-  return { ...TEXT, formatCode: (code) => translate(getKey(code) as TranslationKey) }
-}
-
-function defineFlagColumn(trueKey: TranslationKey, falseKey: TranslationKey): ColumnFormat {
-  return defineCodeColumn((flag) => (flag === '1' ? trueKey : falseKey))
-}
 
 function getEntryTypeKey(type: string): string {
   if (type in DOCUMENT_RULES) return `common.documentType.${type}`
@@ -239,35 +233,5 @@ export const COLUMN_FORMATS: Record<ColumnKey, ColumnFormat> = {
   shareBps: PERCENT,
   taxRateBps: PERCENT,
 
-  // GST returns.
-  description: TEXT,
-  filingProblem: defineCodeColumn((problem) => `gstReports.problems.${problem}`),
-  firstNumber: TEXT,
-  gstin: TEXT,
-  hsnSac: { ...TEXT, nullKey: 'gstReports.missingHsn' },
-  isInterState: defineFlagColumn('gstReports.states.other', 'gstReports.states.same'),
-  isRegistered: defineFlagColumn('gstReports.buyers.registered', 'gstReports.buyers.unregistered'),
-  lastNumber: TEXT,
-  numberRange: TEXT,
-  placeOfSupply: { ...TEXT, formatCode: formatState },
-  returnLine: defineCodeColumn((line) => `gstReports.lines.${line}`),
-  returnSection: defineCodeColumn((section) => `gstReports.sections.${section}`),
-  series: TEXT,
-  supplierBillDate: DATE,
-  unitCode: TEXT,
-  untaxedKind: defineCodeColumn((kind) => `gstReports.untaxedKinds.${kind}`),
-  billValuePaise: AMOUNT,
-  cashTaxPaise: AMOUNT,
-  cgstPaise: AMOUNT,
-  expenseTaxPaise: AMOUNT,
-  igstPaise: AMOUNT,
-  inputCreditPaise: AMOUNT,
-  outputTaxPaise: AMOUNT,
-  purchaseTaxPaise: AMOUNT,
-  purchaseTaxablePaise: AMOUNT,
-  remainingCreditPaise: AMOUNT,
-  sgstPaise: AMOUNT,
-  cancelledCount: COUNT,
-  documentCount: { kind: 'count' },
-  issuedCount: COUNT,
+  ...RETURN_COLUMN_FORMATS,
 }
