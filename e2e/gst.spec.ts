@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 
 import { getToday } from '@/features/businesses/service-context'
-import { formatReturnPeriod } from '@/features/gst-returns/return-periods'
+import { formatPeriod } from '@/i18n/date-format'
 import { resolvePeriod } from '@/lib/date-ranges'
 import { createTestInvoice, createTestItem, createTestParty } from '@dev/testing/factories'
 import { editTestDocument } from '@dev/testing/linked-documents'
@@ -23,14 +23,14 @@ test('the owner opens a faulty bill, then exports GSTR-1 past its warning', asyn
   await signIn(page, email)
   await page.goto('/reports')
   await tapButton(page, /^Send month to accountant/)
-  await chooseOption(page, 'Period', formatReturnPeriod(resolvePeriod('month', getToday(context))))
+  await chooseOption(page, 'Period', formatPeriod(resolvePeriod('month', getToday(context))))
 
   await tapButton(page, /^Fix before filing/)
   await tapButton(page, new RegExp(invoice.number))
   await expect(page).toHaveURL(`/documents/${invoice.id}`)
   await tapButton(page, 'Back')
   await tapButton(page, 'Back')
-  await tapButton(page, 'JSON for the portal')
+  await tapButton(page, /^JSON for the portal/)
   await expect(page.getByText('“Fix before filing” lists one problem.')).toBeVisible()
   const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Share')])
 

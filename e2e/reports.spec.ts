@@ -61,9 +61,9 @@ test('a report is shared as a PDF and as a workbook', async ({ page, shop }) => 
   await page.goto('/reports/sales-register?period=allTime')
 
   await tapButton(page, 'Share')
-  const pdf = await sharePdf(page, 'PDF')
+  const pdf = await sharePdf(page, /^PDF/)
   await tapButton(page, 'Share')
-  const [workbook] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Excel')])
+  const [workbook] = await Promise.all([page.waitForEvent('download'), tapButton(page, /^Excel/)])
 
   expect(pdf).toEqual({
     fileName: 'All-sale-bills-All-time.pdf',

@@ -1,8 +1,6 @@
 /** Runs a report by its id, as its screen and its exports do. */
-import { eq } from 'drizzle-orm'
-
-import { stores } from '@/db/schema'
 import type { ServiceContext } from '@/features/businesses/service-context'
+import { listStoresIncludingDeleted } from '@/features/gst-returns/business-stores'
 import { findReport } from '@/features/reports/report-catalogue'
 import { buildReportParameters, type ReportFilters } from '@/features/reports/report-parameters'
 import type {
@@ -28,11 +26,7 @@ export async function buildTestRequest(
   { storeIds, option, sort, period = 'allTime', ...filters }: ReportOptions = {},
 ): Promise<ReportRequest> {
   const report = findReport(id, option)!
-  const allStores = await context.database
-    .select()
-    .from(stores)
-    .where(eq(stores.businessId, context.businessId))
-    .orderBy(stores.createdAt)
+  const allStores = await listStoresIncludingDeleted(context)
   const selectedStores = allStores.filter((store) => storeIds?.includes(store.id) ?? true)
   const parameters = buildReportParameters(context, report, {
     ...filters,

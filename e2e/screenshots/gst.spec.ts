@@ -1,10 +1,16 @@
+import { updateBusiness } from '@/features/businesses/business-service'
 import { getToday } from '@/features/businesses/service-context'
 import { toDraftLine } from '@/features/documents/document-draft'
 import { cancelDocument } from '@/features/documents/document-service'
-import { formatReturnPeriod } from '@/features/gst-returns/return-periods'
+import { formatPeriod } from '@/i18n/date-format'
 import * as hi from '@/i18n/hi'
 import { resolvePeriod } from '@/lib/date-ranges'
-import { createTestInvoice, createTestItem, createTestParty } from '@dev/testing/factories'
+import {
+  createTestDocument,
+  createTestInvoice,
+  createTestItem,
+  createTestParty,
+} from '@dev/testing/factories'
 import { editTestDocument } from '@dev/testing/linked-documents'
 
 import {
@@ -18,6 +24,7 @@ import {
 import { captureScreen, SMALL_HINDI_PHONE } from '../support/capture'
 import { chooseDocumentAction, openDocument } from '../support/document-steps'
 import { expect, test, type Shop } from '../support/fixtures'
+import { captureSheet } from '../support/report-steps'
 
 async function createEditedInvoice({ context }: Shop, name: string, salePricePaise: number) {
   const item = await createTestItem(context, {
@@ -34,9 +41,13 @@ async function createEditedInvoice({ context }: Shop, name: string, salePricePai
   })
 }
 
-test('filing and locking', async ({ page, shop, expectedErrors }) => {
+test('filing', async ({ page, shop, expectedErrors }) => {
   expectedErrors.push(/Simulated SQLite failure/)
   await createEditedInvoice(shop, 'Steel Kettle', 118_000)
+  await createTestDocument(shop.context, 'purchase_bill', {
+    item: await createTestItem(shop.context, { name: 'Steel Plate' }),
+    party: await createTestParty(shop.context, { type: 'supplier', name: 'Pune Metal Mart' }),
+  })
   await shop.context.syncNow()
   await signIn(page, shop.email)
   await openTab(page, 'More')
@@ -47,11 +58,7 @@ test('filing and locking', async ({ page, shop, expectedErrors }) => {
   await tapButton(page, 'Back')
 
   await setPreviewSetting(page, 'stalledSql', 'AS rowCount')
-  await chooseOption(
-    page,
-    'Period',
-    formatReturnPeriod(resolvePeriod('month', getToday(shop.context))),
-  )
+  await chooseOption(page, 'Period', formatPeriod(resolvePeriod('month', getToday(shop.context))))
   await captureScreen(page, 'gst/filing-loading')
   await setPreviewSetting(page, 'failingSql', 'AS rowCount')
   await setPreviewSetting(page, 'stalledSql', null)
@@ -59,17 +66,44 @@ test('filing and locking', async ({ page, shop, expectedErrors }) => {
   await setPreviewSetting(page, 'failingSql', null)
   await tapButton(page, 'Retry')
   await captureScreen(page, 'gst/filing')
+  await captureSheet(page, /^Period: /, 'gst/period-sheet')
+  await captureSheet(page, /^How often you file: /, 'gst/frequency-sheet')
+  await tapButton(page, /^Fix before filing/)
+  await expect(page.getByRole('heading', { name: 'No HSN or SAC' })).toBeVisible()
+  await captureScreen(page, 'gst/problems')
+  await tapButton(page, 'Back')
+  await tapButton(page, /^GSTR-1 at a glance/)
+  await captureSheet(page, 'Share', 'gst/gstr1-share-sheet')
+  await tapButton(page, 'Back')
   await tapButton(page, 'Send month to accountant')
   await expect(getButton(page, 'Share')).toBeVisible()
   await captureScreen(page, 'gst/export-warning')
   await Promise.all([page.waitForEvent('download'), tapButton(page, 'Share')])
+})
 
+test('filing a quarter without a GSTIN', async ({ page, shop }) => {
+  await updateBusiness(shop.context, { gstin: null })
+  await shop.context.syncNow()
+  await signIn(page, shop.email)
+  await page.goto('/reports/gst-filing')
+  await chooseOption(page, 'How often you file', 'Quarterly')
+  await captureScreen(page, 'gst/filing-without-gstin')
+  await tapButton(page, 'Add GSTIN')
+  await expect(page).toHaveURL('/settings/business')
+})
+
+test('locking', async ({ page, shop }) => {
+  await signIn(page, shop.email)
+  await page.goto('/reports/gst-filing')
   await tapButton(page, /^Lock the books/)
   await captureScreen(page, 'gst/books-open')
   await tapButton(page, 'Lock the books')
+  await captureScreen(page, 'gst/lock-dialog')
   await tapButton(page, 'Lock')
   await expect(getButton(page, 'Unlock')).toBeVisible()
   await captureScreen(page, 'gst/books-locked')
+  await tapButton(page, 'Unlock')
+  await captureScreen(page, 'gst/unlock-dialog')
 })
 
 test('history', async ({ page, shop }) => {

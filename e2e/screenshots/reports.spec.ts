@@ -17,15 +17,9 @@ import { chooseOption, getButton, setPreviewSetting, signIn, tapButton } from '.
 import { captureScreen, SMALL_HINDI_PHONE } from '../support/capture'
 import { expect, test } from '../support/fixtures'
 import { showPrintPage } from '../support/printing-steps'
-import { openReport } from '../support/report-steps'
+import { captureSheet, openReport } from '../support/report-steps'
 
 const A4_PIXELS = { short: 794, long: 1123 }
-
-async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {
-  await tapButton(page, buttonName)
-  await captureScreen(page, `reports/${name}`)
-  await tapButton(page, 'Close')
-}
 
 async function pickRecord(page: Page, buttonName: string, name: string) {
   await tapButton(page, buttonName)
@@ -81,14 +75,21 @@ test('the catalogue, sheets and states', async ({ page, demoShop, expectedErrors
   await page.goto('/reports')
   await tapButton(page, 'Add Sales by day or month to favourites')
   await captureScreen(page, 'reports/catalogue')
+  await page.getByRole('radio', { name: 'GST', exact: true }).click()
+  await captureScreen(page, 'reports/catalogue-gst')
+  await page.getByRole('radio', { name: 'All', exact: true }).click()
   await page.getByRole('searchbox').fill('salary slip')
   await captureScreen(page, 'reports/catalogue-no-match')
 
   await openReport(page, 'party-statement')
   await captureScreen(page, 'reports/choose-party')
   await tapButton(page, 'Back')
-  await openReport(page, 'stock-valuation')
-  await captureSheet(page, /^As on: /, 'as-of-sheet')
+  await openReport(page, 'item-ledger')
+  await captureScreen(page, 'reports/choose-item')
+  await tapButton(page, 'Back')
+  await openReport(page, 'unsold-stock')
+  await captureSheet(page, /^Show: /, 'reports/option-sheet')
+  await captureSheet(page, /^As on: /, 'reports/as-of-sheet')
   await tapButton(page, 'Back')
 
   await setPreviewSetting(page, 'stalledSql', 'AS rowCount')
@@ -100,8 +101,8 @@ test('the catalogue, sheets and states', async ({ page, demoShop, expectedErrors
   await setPreviewSetting(page, 'failingSql', null)
   await chooseOption(page, 'Period', 'All time')
 
-  await captureSheet(page, /^Store: /, 'store-sheet')
-  await captureSheet(page, 'Totals', 'totals-sheet')
+  await captureSheet(page, /^Store: /, 'reports/store-sheet')
+  await captureSheet(page, 'Totals', 'reports/totals-sheet')
   await tapButton(page, 'Sort')
   await page.getByRole('radio', { name: 'Total' }).click()
   await captureScreen(page, 'reports/sort-sheet')
@@ -110,7 +111,7 @@ test('the catalogue, sheets and states', async ({ page, demoShop, expectedErrors
   await tapButton(page, 'Share')
   await captureScreen(page, 'reports/share-sheet')
   await setPreviewSetting(page, 'stalledSql', 'AS rowCount')
-  await tapButton(page, 'Excel')
+  await tapButton(page, /^Excel/)
   await captureScreen(page, 'reports/share-progress')
   await tapButton(page, 'Cancel')
   await setPreviewSetting(page, 'stalledSql', null)
@@ -120,7 +121,12 @@ test('a new business', async ({ page, shop }) => {
   await createTestParty(shop.context)
   await shop.context.syncNow()
   await signIn(page, shop.email)
-  await page.goto('/reports/sales-register')
+  await page.goto('/reports')
+  await openReport(page, 'overdue-invoices')
+  await expect(page.getByRole('heading', { name: 'No bill is late' })).toBeVisible()
+  await captureScreen(page, 'reports/all-clear')
+  await tapButton(page, 'Back')
+  await openReport(page, 'sales-register')
   await expect(getButton(page, 'Show all time')).toBeVisible()
   await captureScreen(page, 'reports/empty')
   await pickRecord(page, 'Party', 'Sharma Traders')

@@ -49,7 +49,7 @@ export async function printReceipt(page: Page): Promise<void> {
 /** Taps `buttonName`, and returns the page that the stand-in downloads in place of a PDF. */
 export async function sharePdf(
   page: Page,
-  buttonName: string,
+  buttonName: string | RegExp,
 ): Promise<{ fileName: string; html: string }> {
   const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, buttonName)])
   return {

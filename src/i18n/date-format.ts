@@ -2,7 +2,7 @@ import { format } from 'date-fns/format'
 import { enIN } from 'date-fns/locale/en-IN'
 import { hi } from 'date-fns/locale/hi'
 
-import type { Period } from '@/lib/date-ranges'
+import { resolvePeriod, type DateRange, type Period } from '@/lib/date-ranges'
 import { countDaysBetween, INDIA_UTC_OFFSET_MS, toLocalDate, type BusinessDate } from '@/lib/dates'
 
 import { getLanguage, translate } from './translate'
@@ -29,8 +29,20 @@ export function formatDateTime(timeMs: number, pattern = 'd MMM yyyy, h:mm a'): 
   return formatDate(new Date(timeMs + INDIA_UTC_OFFSET_MS).toISOString().slice(0, 19), pattern)
 }
 
+/** `Dec 2026`, `Oct – Dec 2026` or `Apr 2026 – Mar 2027` */
+function formatMonths({ from, to }: DateRange): string {
+  const lastMonth = formatDate(to, 'MMM yyyy')
+  if (formatDate(from, 'MMM yyyy') === lastMonth) return lastMonth
+  const isSameYear = from.slice(0, 4) === to.slice(0, 4)
+  return `${formatDate(from, isSameYear ? 'MMM' : 'MMM yyyy')} – ${lastMonth}`
+}
+
+/** A range of whole months is named without its days. */
 export function formatPeriod(period: Period): string {
   if (typeof period === 'string') return translate(`common.period.${period}`)
-  if (period.from === period.to) return formatDate(period.from)
-  return `${formatDate(period.from)} – ${formatDate(period.to)}`
+  const { from, to } = period
+  if (from === to) return formatDate(from)
+  const isWholeMonths =
+    from === resolvePeriod('month', from).from && to === resolvePeriod('month', to).to
+  return isWholeMonths ? formatMonths(period) : `${formatDate(from)} – ${formatDate(to)}`
 }

@@ -1,7 +1,6 @@
 import { subMonths } from 'date-fns/subMonths'
 import { isEqual, range as listIndexes, uniqBy } from 'es-toolkit'
 
-import { formatDate } from '@/i18n/date-format'
 import { resolvePeriod, type DateRange } from '@/lib/date-ranges'
 import { fromLocalDate, toLocalDate, type BusinessDate } from '@/lib/dates'
 
@@ -23,12 +22,4 @@ export function listReturnPeriods(frequency: FilingFrequency, today: BusinessDat
     resolvePeriod(frequency, fromLocalDate(subMonths(toLocalDate(today), monthCount))),
   )
   return uniqBy(periods, (period) => period.from)
-}
-
-/** `Dec 2026`, or `Oct – Dec 2026` */
-export function formatReturnPeriod({ from, to }: DateRange): string {
-  const lastMonth = formatDate(to, 'MMM yyyy')
-  return formatDate(from, 'MMM yyyy') === lastMonth
-    ? lastMonth
-    : `${formatDate(from, 'MMM')} – ${lastMonth}`
 }

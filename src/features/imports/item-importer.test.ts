@@ -173,7 +173,7 @@ test('locked books refuse only the rows that change stock', async () => {
 
   const plan = await importLines(context, 'Name,Stock', 'Salt,', 'Tea,5')
 
-  expect(listStatuses(plan)).toEqual(['new', 'The books are locked through 8 Jan 2027.'])
+  expect(listStatuses(plan)).toEqual(['new', 'The books are locked up to 8 Jan 2027.'])
 })
 
 test('a cashier cannot import', async () => {

@@ -7,7 +7,7 @@ import { createReportLedger, type ReportLedger } from '@dev/testing/report-ledge
 import { buildTestRequest, runReport } from '@dev/testing/report-runner'
 import { createTestContext, type TestContext } from '@dev/testing/test-context'
 
-import { matchesSearch, REPORTS } from './report-catalogue'
+import { REPORTS } from './report-catalogue'
 import { listColumns } from './report-format'
 import { listReportPage, loadReportSummary } from './report-repository'
 import { arrangeRowColumns } from './row-columns'
@@ -70,13 +70,4 @@ describe.each(REPORTS)('$id $option', ({ id, option, partyFilter, itemFilter }) 
 
     expect(steps.filter((step) => HISTORY_SCAN.test(step))).toEqual([])
   })
-})
-
-test.each([
-  ['UDHAAR old', true],
-  ['at risk', true],
-  ['receivables ageing', true],
-  ['stock', false],
-])('searching for "%s" matches receivables-ageing: %s', (searchText, expected) => {
-  expect(matchesSearch('receivables-ageing', searchText)).toBe(expected)
 })

@@ -3,7 +3,6 @@ import * as filing from '@/features/gst-returns/definitions/filing-reports'
 import * as gstr1 from '@/features/gst-returns/definitions/gstr1-reports'
 import * as tax from '@/features/gst-returns/definitions/tax-reports'
 import type * as messages from '@/i18n/en'
-import { translate } from '@/i18n/translate'
 import type { Tone } from '@/theme/tokens'
 
 import * as customers from './definitions/customers'
@@ -20,7 +19,7 @@ import * as salesSummaries from './definitions/sales-summaries'
 import * as stockAlerts from './definitions/stock-alerts'
 import * as stockLevels from './definitions/stock-levels'
 import * as stockMovements from './definitions/stock-movements'
-import type { Report, ReportId } from './report-types'
+import type { Report } from './report-types'
 
 export interface ReportGroup {
   id: keyof typeof messages.reports.groups
@@ -157,15 +156,4 @@ export function listDefinitions(id: string): Report[] {
 export function findReport(id: string, option?: string): Report | undefined {
   const definitions = listDefinitions(id)
   return definitions.find((report) => report.option === option) ?? definitions[0]
-}
-
-/** The id is searched too, because it is the accountant's name for the report. */
-export function matchesSearch(id: ReportId, searchText: string): boolean {
-  const title = translate(`reportTitles.${id}.title`)
-  const question = translate(`reportTitles.${id}.question`)
-  const text = `${title} ${question} ${id.replace(/-/g, '')}`.toLowerCase()
-  return searchText
-    .toLowerCase()
-    .split(/[\s-]+/)
-    .every((word) => text.includes(word))
 }

@@ -43,6 +43,10 @@ test('a month opens only the days that its row covers', async () => {
   expect(link).toContain('/reports/sales-register?from=2026-11-15&to=2026-11-30&')
 })
 
+test('the only month of a profit and loss opens nothing', async () => {
+  expect(await getLink('profit-and-loss', { date: '2027-01' }, 'month')).toBeNull()
+})
+
 test('a store opens its own profit and loss for the same period', async () => {
   expect(await getLink('store-comparison', { storeId: 's2' })).toBe(
     '/reports/profit-and-loss?period=month&storeId=s2',

@@ -1,4 +1,5 @@
 /** The route of a report, and where its rows lead. */
+import { isEqual } from 'es-toolkit'
 import { z } from 'zod'
 
 import { PERIOD_PRESETS, type DateRange, type Period } from '@/lib/date-ranges'
@@ -68,5 +69,7 @@ export function getRowLink(
   const period = row.date
     ? intersectRanges(getRowRange(String(row.date)), parameters.range)
     : filters.period
+  // The only month of a profit and loss would open the screen that it is on.
+  if (drillDownId === report.id && isEqual(period, parameters.range)) return null
   return buildLink(drillDownId, period, String(row.storeId ?? getStoreChoice(filters)))
 }

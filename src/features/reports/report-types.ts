@@ -93,6 +93,7 @@ export interface ReportRequest {
 
 export interface ShareAction {
   labelKey: TranslationKey
+  detailKey: TranslationKey
   icon: IconName
   /** The user must accept any of these before the content is created. */
   listWarnings?(context: ServiceContext, request: ReportRequest): Promise<string[]>

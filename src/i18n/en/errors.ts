@@ -7,7 +7,7 @@ export const errors = {
   rateLimited: 'Too many tries. Please wait a while and try again.',
   forbidden: 'Your role does not allow this. Ask the owner.',
   notFound: 'This record is no longer available.',
-  booksLocked: 'The books are locked through {{date}}.',
+  booksLocked: 'The books are locked up to {{date}}.',
   storageFull: 'This was not saved because the phone is full. Free some space and try again.',
   noNumbers: 'Connect to the internet once to get bill numbers for this phone.',
 }

@@ -64,7 +64,7 @@ export const exports = {
     billDiscountPaise: 'Bill discount',
     billNumber: 'Bill number',
     booksLockedAt: 'Locked on',
-    booksLockedThrough: 'Books locked through',
+    booksLockedThrough: 'Books locked up to',
     businessAddress: 'Business address',
     businessGstin: 'Business GSTIN',
     businessLegalName: 'Business legal name',

@@ -211,7 +211,7 @@ export const reportColumns = {
   unitCode: 'UQC',
   untaxedKind: 'Kind',
   billValuePaise: 'Bill value',
-  cashTaxPaise: 'To pay in cash',
+  cashTaxPaise: 'GST to pay',
   cgstPaise: 'CGST',
   expenseTaxPaise: 'GST on expenses',
   igstPaise: 'IGST',

@@ -213,7 +213,7 @@ export const reportColumns: typeof en.reportColumns = {
   unitCode: 'UQC',
   untaxedKind: 'किस्म',
   billValuePaise: 'बिल की रकम',
-  cashTaxPaise: 'कैश में भरना है',
+  cashTaxPaise: 'GST भरना है',
   cgstPaise: 'CGST',
   expenseTaxPaise: 'खर्चों पर GST',
   igstPaise: 'IGST',

@@ -5,7 +5,7 @@ import type { Report, ReportId } from '@/features/reports/report-types'
 import type { ReportScope } from '@/features/reports/sources/report-sql'
 
 import { GST_REPORT_FILTERS, TAX_HEAD_KEYS } from './shared-definitions'
-import { PORTAL_JSON_ACTION, PORTAL_WORKBOOK_ACTION } from '../exports/portal-actions'
+import { PORTAL_SHARE_ACTIONS } from '../exports/portal-actions'
 import { selectGstSales, selectSales, type DocumentSection } from '../sources/gst-documents'
 import { selectDocumentRates, selectSupplyTotals } from '../sources/gstr1-rows'
 import { addTaxTotal, NET_TAX_SUMS, selectSupplies, TAX_AMOUNT_KEYS } from '../sources/supply-rows'
@@ -26,7 +26,7 @@ export const gstr1Summary: Report = {
   columns: ['returnSection', 'documentCount', ...TAX_AMOUNT_KEYS],
   headline: ['taxablePaise', ...TAX_HEAD_KEYS],
   layout: { title: 'returnSection', value: 'taxablePaise', valueDetail: 'documentCount' },
-  extraShareActions: [PORTAL_JSON_ACTION, PORTAL_WORKBOOK_ACTION],
+  extraShareActions: PORTAL_SHARE_ACTIONS,
   order: sql`sectionIndex`,
   buildQuery: (scope) =>
     addTaxTotal(sql`

@@ -1,14 +1,12 @@
-import { hasStoreAccess } from '@/features/businesses/permissions'
 import { findReport } from '@/features/reports/report-catalogue'
 import type { ShareAction } from '@/features/reports/report-types'
 import { buildReportSheet, SHEET_ROW_LIMIT } from '@/features/reports/sharing/report-sheet'
 import { loadReportTable } from '@/features/reports/sharing/report-table'
 import { requireRecord } from '@/features/sync/record-repository'
+import { formatPeriod } from '@/i18n/date-format'
 import { translate } from '@/i18n/translate'
 import { createWorkbookFile, type WorkbookSheet } from '@/lib/workbook'
 
-import { listStoresIncludingDeleted } from '../business-stores'
-import { formatReturnPeriod } from '../return-periods'
 import { listExportWarnings } from './export-warnings'
 
 const SHEET_REPORT_IDS = [
@@ -31,16 +29,13 @@ const SHEET_REPORT_IDS = [
   'gst-data-errors',
 ] as const
 
-/** One workbook of a month's or quarter's returns and registers, for all of the member's stores. */
+/** One workbook of a month's or quarter's returns and registers. */
 export const ACCOUNTANT_WORKBOOK_ACTION: ShareAction = {
   labelKey: 'gstReports.share.accountant',
+  detailKey: 'gstReports.share.accountantDetail',
   icon: 'share-social-outline',
   listWarnings: listExportWarnings,
-  async createContent(context, request, reportProgress) {
-    const stores = (await listStoresIncludingDeleted(context)).filter(({ id }) =>
-      hasStoreAccess(context.membership, id),
-    )
-    const parameters = { ...request.parameters, stores, storeIds: stores.map(({ id }) => id) }
+  async createContent(context, { parameters }, reportProgress) {
     const sheets: WorkbookSheet[] = []
     for (const [index, id] of SHEET_REPORT_IDS.entries()) {
       const report = findReport(id)!
@@ -51,6 +46,6 @@ export const ACCOUNTANT_WORKBOOK_ACTION: ShareAction = {
       sheets.push({ ...sheet, name: translate(`gstReports.sheets.${id}`) })
     }
     const { name } = await requireRecord(context.database, 'business', context.businessId)
-    return createWorkbookFile(`GST ${formatReturnPeriod(parameters.range)} ${name}`, sheets)
+    return createWorkbookFile(`GST ${formatPeriod(parameters.range)} ${name}`, sheets)
   },
 }

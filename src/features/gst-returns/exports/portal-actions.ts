@@ -4,7 +4,6 @@ import type { ServiceContext } from '@/features/businesses/service-context'
 import type { ShareAction } from '@/features/reports/report-types'
 import type { ReportScope } from '@/features/reports/sources/report-sql'
 import { requireRecord } from '@/features/sync/record-repository'
-import type { TranslationKey } from '@/i18n/translate'
 import { buildFileName } from '@/lib/file-names'
 import { RuleError } from '@/lib/rule-error'
 import { createWorkbookFile } from '@/lib/workbook'
@@ -16,16 +15,18 @@ import { listExportWarnings } from './export-warnings'
 import { formatFilingPeriod, serializeGstr1 } from './portal-json'
 import { buildPortalSheets } from './portal-workbook'
 
+export type PortalRefusal = 'notRegular' | 'noGstin' | 'allStores' | 'wholePeriod'
+
 /** Why `scope` cannot be filed as a GSTR-1, or null if it can. */
 export async function findPortalRefusal(
   context: ServiceContext,
   business: Business,
   scope: ReportScope,
-): Promise<TranslationKey | null> {
-  if (business.registrationType !== 'regular') return 'gstReports.errors.notRegular'
-  if (business.gstin === null) return 'gstReports.errors.noGstin'
-  if (!(await coversWholeBusiness(context, scope.storeIds))) return 'gstReports.errors.allStores'
-  return isReturnPeriod(scope.range) ? null : 'gstReports.errors.wholePeriod'
+): Promise<PortalRefusal | null> {
+  if (business.registrationType !== 'regular') return 'notRegular'
+  if (business.gstin === null) return 'noGstin'
+  if (!(await coversWholeBusiness(context, scope.storeIds))) return 'allStores'
+  return isReturnPeriod(scope.range) ? null : 'wholePeriod'
 }
 
 async function loadPortalReturn(
@@ -34,8 +35,8 @@ async function loadPortalReturn(
 ): Promise<{ title: string; gstin: string; gstr1: Gstr1 }> {
   requirePermission(context.membership, 'view_reports')
   const business = await requireRecord(context.database, 'business', context.businessId)
-  const refusalKey = await findPortalRefusal(context, business, scope)
-  if (refusalKey) throw new RuleError(refusalKey)
+  const refusal = await findPortalRefusal(context, business, scope)
+  if (refusal) throw new RuleError(`gstReports.errors.${refusal}`)
   // The transaction keeps a sync from changing the books between one section and the next.
   const gstr1 = await context.database.runTransaction((transaction) =>
     loadGstr1(transaction, scope),
@@ -46,6 +47,7 @@ async function loadPortalReturn(
 
 export const PORTAL_JSON_ACTION: ShareAction = {
   labelKey: 'gstReports.share.portalJson',
+  detailKey: 'gstReports.share.portalJsonDetail',
   icon: 'cloud-upload-outline',
   listWarnings: listExportWarnings,
   async createContent(context, { parameters }) {
@@ -60,6 +62,7 @@ export const PORTAL_JSON_ACTION: ShareAction = {
 
 export const PORTAL_WORKBOOK_ACTION: ShareAction = {
   labelKey: 'gstReports.share.portalWorkbook',
+  detailKey: 'gstReports.share.portalWorkbookDetail',
   icon: 'grid-outline',
   listWarnings: listExportWarnings,
   async createContent(context, { parameters }) {
@@ -67,3 +70,5 @@ export const PORTAL_WORKBOOK_ACTION: ShareAction = {
     return createWorkbookFile(title, buildPortalSheets(gstin, gstr1))
   },
 }
+
+export const PORTAL_SHARE_ACTIONS = [PORTAL_JSON_ACTION, PORTAL_WORKBOOK_ACTION]

@@ -102,7 +102,7 @@ describe('the sale of a deleted store', () => {
   })
 
   test("is in the accountant's sales register", async () => {
-    const file = await createFile(ACCOUNTANT_WORKBOOK_ACTION, main, { storeIds: [main.storeId] })
+    const file = await createFile(ACCOUNTANT_WORKBOOK_ACTION, main)
     const { sheets } = await readXlsx(file.bytes)
 
     expect(sheets.find(({ name }) => name === 'Sales')?.rows.flat()).toContain('IN2/26-27/0001')

@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
@@ -18,34 +17,9 @@ import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 import { spacing } from '@/theme/tokens'
 
-import { matchesSearch, REPORT_GROUPS, type ReportGroup } from '../report-catalogue'
+import { listCatalogueEntries, type CatalogueEntry } from '../catalogue-search'
+import { REPORT_GROUPS, type ReportGroup } from '../report-catalogue'
 import { listFavouriteIds, toggleFavourite } from '../report-favourites'
-import type { ReportId } from '../report-types'
-
-interface CatalogueEntry {
-  id: ReportId
-  group: ReportGroup
-  /** True for the copy of a favourite at the top of the list. */
-  isPinned?: boolean
-}
-
-const ENTRIES: readonly CatalogueEntry[] = REPORT_GROUPS.flatMap((group) =>
-  uniqBy(group.reports, ({ id }) => id).map(({ id }) => ({ id, group })),
-)
-
-function listEntries(
-  favouriteIds: readonly ReportId[],
-  groupId: ReportGroup['id'] | null,
-  searchText: string,
-): CatalogueEntry[] {
-  if (groupId === null && searchText === '') {
-    const favourites = ENTRIES.filter(({ id }) => favouriteIds.includes(id))
-    return [...favourites.map((entry) => ({ ...entry, isPinned: true })), ...ENTRIES]
-  }
-  return ENTRIES.filter(
-    ({ id, group }) => (groupId ?? group.id) === group.id && matchesSearch(id, searchText),
-  )
-}
 
 export function CatalogueScreen(): ReactNode {
   const t = useTranslate()
@@ -66,7 +40,7 @@ export function CatalogueScreen(): ReactNode {
     <Screen title={t('reports.title')}>
       <DataList
         query={{
-          data: favouriteIds && listEntries(favouriteIds, groupId, searchText),
+          data: favouriteIds && listCatalogueEntries(favouriteIds, groupId, searchText),
           error,
           refetch,
         }}
@@ -101,7 +75,7 @@ export function CatalogueScreen(): ReactNode {
                 />
               ))}
             </ChipRow>
-            {(groupId ?? 'gst') === 'gst' && <FilingLink searchText={searchText} />}
+            {(groupId === null || groupId === 'gst') && <FilingLink searchText={searchText} />}
           </>
         }
         empty={{ icon: 'bar-chart-outline', title: t('reports.empty.title') }}

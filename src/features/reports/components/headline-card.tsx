@@ -18,7 +18,7 @@ import { getProfitMarginBps } from '../report-statement'
 import { buildTrend } from '../report-trend'
 import type { ColumnKey, Report, ReportRow } from '../report-types'
 import { getCellColor } from './cell-color'
-import { ShareBar } from './share-bar'
+import { ProportionBar } from './proportion-bar'
 
 /** The characters of the main figure that fit across a 360-point screen. */
 const MAIN_FIGURE_LENGTH = 15
@@ -114,7 +114,7 @@ function ColumnShares({
     .map((key) => (
       <Column key={key} gap="xs">
         <DetailRow {...formatFigure(getColumn(key), totals)} />
-        <ShareBar value={Number(totals[key])} maxValue={maxValue} />
+        <ProportionBar value={Number(totals[key])} maxValue={maxValue} />
       </Column>
     ))
 }

@@ -2,11 +2,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 
 import { DataList } from '@/components/data/data-list'
-import type { EmptyStateProps } from '@/components/data/empty-state'
 import { Screen } from '@/components/layout/screen'
 import { ItemPickerSheet } from '@/features/items/components/item-picker-sheet'
 import { PartyPickerSheet } from '@/features/parties/components/party-picker-sheet'
-import { translate } from '@/i18n/translate'
 import { useTranslate } from '@/i18n/use-translate'
 
 import { findReport } from '../report-catalogue'
@@ -14,18 +12,14 @@ import { formatCell } from '../report-format'
 import { getRowLink, parseReportLink, type LinkedFilters } from '../report-links'
 import type { ReportId } from '../report-types'
 import { arrangeRowColumns } from '../row-columns'
+import { ProportionBar } from './proportion-bar'
+import { buildEmptyState } from './report-empty-state'
 import { PICKER_KINDS, ReportFilterChips, type PickerKind } from './report-filter-chips'
 import { ReportListRow } from './report-list-row'
 import { ReportSummaryView } from './report-summary-view'
-import { ShareBar } from './share-bar'
 import { ShareReportButton } from './share-report-button'
 import { useReportData } from './use-report-data'
-import { useReportFilters, type ReportState } from './use-report-filters'
-
-const PICKER_PROMPTS = {
-  party: { icon: 'people-outline', labelKey: 'reports.chooseParty' },
-  item: { icon: 'cube-outline', labelKey: 'reports.chooseItem' },
-} as const
+import { useReportFilters } from './use-report-filters'
 
 export function ReportScreen(): ReactNode {
   const parameters = useLocalSearchParams()
@@ -78,7 +72,9 @@ function ReportView({
             link={getRowLink(request, filters, row)}
             bar={
               barKey &&
-              hasRows && <ShareBar value={Number(row[barKey])} maxValue={summary.maxChartValue} />
+              hasRows && (
+                <ProportionBar value={Number(row[barKey])} maxValue={summary.maxChartValue} />
+              )
             }
           />
         )}
@@ -99,41 +95,4 @@ function ReportView({
       )}
     </Screen>
   )
-}
-
-function buildEmptyState(
-  { request: { report }, filters, updateChoices }: ReportState,
-  openPicker: (kind: PickerKind) => void,
-): EmptyStateProps {
-  const missingKind = PICKER_KINDS.find(
-    (kind) => report[`${kind}Filter`] === 'required' && !filters[kind],
-  )
-  if (missingKind) {
-    const { icon, labelKey } = PICKER_PROMPTS[missingKind]
-    return {
-      icon,
-      title: translate(`reportTitles.${report.id}.question`),
-      action: { label: translate(labelKey), onPress: () => openPicker(missingKind) },
-    }
-  }
-  if (report.allClearKey) {
-    return {
-      icon: 'checkmark-circle-outline',
-      tone: 'inflow',
-      title: translate(report.allClearKey),
-    }
-  }
-  const state = { icon: 'bar-chart-outline', title: translate('reports.empty.title') } as const
-  const hasRange =
-    report.period !== 'asOf' && report.period !== 'none' && filters.period !== 'allTime'
-  if (!hasRange) return { ...state, message: translate('reports.empty.allTime') }
-  return {
-    ...state,
-    message: translate('reports.empty.period'),
-    action: {
-      label: translate('reports.empty.showAllTime'),
-      variant: 'secondary',
-      onPress: () => updateChoices({ period: 'allTime' }),
-    },
-  }
 }

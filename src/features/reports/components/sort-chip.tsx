@@ -21,6 +21,9 @@ export function SortChip({ request, onChange }: SortChipProps): ReactNode {
   const t = useTranslate()
   const [isOpen, setIsOpen] = useState(false)
   const { sort } = request
+  const columns = listColumns(request)
+  const sortedKind = columns.find(({ key }) => key === sort?.columnKey)?.kind
+  const orderKind = sortedKind === 'text' || sortedKind === 'date' ? sortedKind : 'number'
   const closeSheet = (): void => setIsOpen(false)
   return (
     <>
@@ -39,7 +42,7 @@ export function SortChip({ request, onChange }: SortChipProps): ReactNode {
               isSelected={!sort}
               onPress={() => onChange(null)}
             />
-            {listColumns(request).map(({ key, label, kind }) => (
+            {columns.map(({ key, label, kind }) => (
               <Chip
                 key={key}
                 role="radio"
@@ -51,7 +54,10 @@ export function SortChip({ request, onChange }: SortChipProps): ReactNode {
           </ChipRow>
           {sort && (
             <SegmentedControl
-              options={DIRECTIONS.map((value) => ({ value, label: t(`reports.sort.${value}`) }))}
+              options={DIRECTIONS.map((value) => ({
+                value,
+                label: t(`reports.sort.${orderKind}.${value}`),
+              }))}
               value={sort.isDescending ? 'descending' : 'ascending'}
               onChange={(direction) =>
                 onChange({ ...sort, isDescending: direction === 'descending' })

@@ -60,6 +60,7 @@ export const inactiveCustomers: Report[] = IDLE_PERIODS.map(({ option, dayCount 
   ],
   headline: ['pastSalesPaise', 'partyCount'],
   layout: { title: 'customer', subtitle: ['phone'], value: 'pastSalesPaise' },
+  allClearKey: 'reports.allClear.noInactiveCustomers',
   order: sql`pastSalesPaise DESC, recordId`,
   buildQuery: ({ asOfDate, ...scope }) => sql`
     SELECT 'party' AS recordType, id AS recordId, name AS customer, phone, 1 AS partyCount,

@@ -35,6 +35,7 @@ export const receivablesAgeing: Report = {
   headline: ['duePaise'],
   layout: { title: 'customer', value: 'duePaise' },
   chart: { kind: 'columnShares', columns: AGE_COLUMNS },
+  allClearKey: 'reports.allClear.nothingToCollect',
   order: sql`duePaise DESC, recordId`,
   buildQuery: (parameters) => sql`
     SELECT 'party' AS recordType, partyId AS recordId, customer,
@@ -68,6 +69,7 @@ export const overdueInvoices: Report = {
     value: 'overduePaise',
     details: ['lateDayCount', 'lastReminderDate'],
   },
+  allClearKey: 'reports.allClear.nothingOverdue',
   order: sql`lateDayCount DESC, recordId`,
   // A local reminder notifies the shopkeeper, not the customer.
   buildQuery: (parameters) => sql`
@@ -88,6 +90,7 @@ export const supplierBillsDue: Report = {
   headline: ['duePaise', 'overduePaise', 'dueThisWeekPaise'],
   layout: { title: 'supplier', subtitle: ['number', 'type'], value: 'duePaise' },
   hasFixedOrder: true,
+  allClearKey: 'reports.allClear.nothingToPay',
   order: sql`dueDate, entryId`,
   buildQuery: ({ asOfDate, ...scope }) => sql`
     SELECT *, party AS supplier, remainingPaise AS duePaise,
@@ -120,6 +123,7 @@ export const unallocatedCredits: Report = {
     value: 'unusedPaise',
     details: ['usedPaise', 'heldByThemPaise'],
   },
+  allClearKey: 'reports.allClear.noAdvances',
   order: sql`date DESC, entryId DESC`,
   buildQuery: (scope) => sql`
     SELECT *, amountPaise - remainingPaise AS usedPaise, remainingPaise AS unusedPaise,

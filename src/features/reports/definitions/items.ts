@@ -135,6 +135,7 @@ export const itemDataErrors: Report = {
   columns: ['item', 'problem', 'unit', 'stockMilli'],
   headline: ['problemCount'],
   layout: { section: 'problem', title: 'item', value: 'stockMilli' },
+  allClearKey: 'reports.allClear.noIncompleteItems',
   order: sql`problem, ${BY_ITEM_NAME}`,
   // A scanner reads a 12-digit UPC with or without a leading zero.
   buildQuery: (scope) => sql`

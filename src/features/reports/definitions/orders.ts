@@ -69,6 +69,7 @@ export const pendingSalesOrders: Report = {
     value: 'pendingValuePaise',
     details: ['pendingMilli', 'suppliedMilli', 'stockMilli'],
   },
+  allClearKey: 'reports.allClear.nothingToDeliver',
   order: OLDEST_LINE_FIRST,
   buildQuery: (scope) => sql`
     SELECT *, party AS customer, orderedMilli - pendingMilli AS suppliedMilli,
@@ -99,6 +100,7 @@ export const unbilledChallans: Report = {
     subtitle: ['customer', 'date'],
     value: 'pendingValuePaise',
   },
+  allClearKey: 'reports.allClear.nothingToBill',
   order: OLDEST_LINE_FIRST,
   buildQuery: (parameters) => sql`
     SELECT *, party AS customer, ${countDays(sql`date`, parameters.asOfDate)} AS ageDayCount
@@ -128,6 +130,7 @@ export const pendingPurchaseOrders: Report = {
     value: 'pendingValuePaise',
     details: ['pendingMilli', 'receivedMilli', 'ageDayCount'],
   },
+  allClearKey: 'reports.allClear.nothingToReceive',
   order: OLDEST_LINE_FIRST,
   buildQuery: (parameters) => sql`
     SELECT *, party AS supplier, orderedMilli - pendingMilli AS receivedMilli,

@@ -37,6 +37,7 @@ export const lowStock: Report = {
   ],
   headline: ['itemCount', 'outOfStockCount'],
   layout: { title: 'item', subtitle: ['lastSupplier'], value: 'stockMilli' },
+  allClearKey: 'reports.allClear.noLowStock',
   order: sql`stockDayCount NULLS LAST, ${BY_ITEM_NAME}`,
   buildQuery: ({ asOfDate, ...scope }) => sql`
     WITH low_items AS (
@@ -80,6 +81,7 @@ export const negativeStock: Report = {
   columns: ['item', 'store', 'unit', 'stockMilli', 'negativeSinceDate', 'type', 'number'],
   headline: ['problemCount'],
   layout: { title: 'item', subtitle: ['store', 'type', 'number'], value: 'stockMilli' },
+  allClearKey: 'reports.allClear.noNegativeStock',
   order: sql`negativeSinceDate, ${BY_ITEM_NAME}, storeId`,
   // The cause is the last movement that found the stock at or above zero.
   buildQuery: (scope) => sql`
@@ -101,6 +103,7 @@ export const unsoldStock: Report[] = IDLE_PERIODS.map(({ option, dayCount }) => 
   columns: ['item', 'unit', 'stockMilli', 'costValuePaise', 'lastSaleDate', 'idleDayCount'],
   headline: ['costValuePaise', 'itemCount'],
   layout: { title: 'item', value: 'costValuePaise' },
+  allClearKey: 'reports.allClear.noUnsoldStock',
   order: sql`costValuePaise DESC, ${BY_ITEM_NAME}`,
   // An item that has never sold is idle from the day it first came in.
   buildQuery: ({ asOfDate, ...scope }) => sql`

@@ -119,6 +119,7 @@ async function renderRows(table: ReportTable, reportProgress: ProgressCallback):
 
 export const PDF_SHARE_ACTION: ShareAction = {
   labelKey: 'reports.share.pdf',
+  detailKey: 'reports.share.pdfDetail',
   icon: 'document-text-outline',
   async createContent(context, request, reportProgress): Promise<PrintPage> {
     const table = await loadReportTable(context, request, PAGE_ROW_LIMIT)

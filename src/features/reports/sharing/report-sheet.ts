@@ -60,6 +60,7 @@ export async function buildReportSheet(
 
 export const EXCEL_SHARE_ACTION: ShareAction = {
   labelKey: 'reports.share.excel',
+  detailKey: 'reports.share.excelDetail',
   icon: 'grid-outline',
   async createContent(context, request, reportProgress) {
     const table = await loadReportTable(context, request, SHEET_ROW_LIMIT)

@@ -6,7 +6,7 @@ import { createStyles } from '@/theme/theme'
 import { radius } from '@/theme/tokens'
 
 /** One bar of a horizontal chart. The figure beside it is what a screen reader says. */
-export function ShareBar({ value, maxValue }: { value: number; maxValue: number }): ReactNode {
+export function ProportionBar({ value, maxValue }: { value: number; maxValue: number }): ReactNode {
   const styles = useStyles()
   const percent = maxValue > 0 ? clamp(value / maxValue, 0, 1) * 100 : 0
   return (
