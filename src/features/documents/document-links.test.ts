@@ -6,8 +6,9 @@ import { createLinkedDocument, editTestDocument } from '@dev/testing/linked-docu
 import { storeServerRecord, type TestContext } from '@dev/testing/test-context'
 import { createTradeScenario } from '@dev/testing/trade-scenario'
 
+import { listBrokenLinks } from './broken-links'
 import { loadDocumentDetail } from './document-detail'
-import { listBrokenLinks, listLockedLineIds } from './document-links'
+import { listLockedLineIds } from './document-links'
 import { cancelDocument } from './document-service'
 
 /** Stores a copy of `document` under a new id, as if another phone had saved it too. */
