@@ -14,7 +14,6 @@ import { spacing } from '@/theme/tokens'
 
 import type { MenuAction } from './menu-sheet'
 import { Sheet } from './sheet'
-import { useSheetFocus } from './use-sheet-focus'
 
 interface PickerSheetProps {
   title: string
@@ -37,14 +36,13 @@ export function PickerSheet(props: PickerSheetProps): ReactNode {
 function PickerContent({ placeholder, autoFocus, renderResults }: PickerSheetProps): ReactNode {
   const t = useTranslate()
   const [searchText, setSearchText] = useState('')
-  const inputRef = useSheetFocus(autoFocus === true)
   return (
     <>
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
         placeholder={placeholder ?? t('common.search')}
-        ref={inputRef}
+        autoFocus={autoFocus}
       />
       <View style={styles.results}>{renderResults(searchText.trim())}</View>
     </>
@@ -83,6 +81,7 @@ export function PickerList<Row>({
           onPress={onPress}
         />
       ))}
+      {actions.length > 0 && <Divider />}
       <QueryView query={query}>
         {(rows) => (
           <FlashList

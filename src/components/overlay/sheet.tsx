@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet'
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react'
+import { useLayoutEffect, useRef, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -18,7 +18,6 @@ import { MOTION_DURATION_MS, radius, spacing } from '@/theme/tokens'
 
 import { Backdrop } from './backdrop'
 import { Overlay } from './overlay-host'
-import { SheetOpenedContext } from './use-sheet-focus'
 
 const TALL_SNAP_POINTS = ['100%']
 const ANIMATION = { duration: MOTION_DURATION_MS }
@@ -60,8 +59,6 @@ function SheetFrame({
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null)
-  const [hasOpened, setHasOpened] = useState(false)
-  const content = <SheetOpenedContext value={hasOpened}>{children}</SheetOpenedContext>
   const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom
 
   const header = (
@@ -94,13 +91,12 @@ function SheetFrame({
         animationConfigs={ANIMATION}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        onChange={() => setHasOpened(true)}
         onClose={onClose}
       >
         {isTall ? (
           <View style={[styles.content, { flex: 1, paddingBottom: bottomInset }]}>
             {header}
-            {content}
+            {children}
           </View>
         ) : (
           <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
@@ -109,7 +105,7 @@ function SheetFrame({
               style={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
             >
               {header}
-              {content}
+              {children}
             </FieldScope>
           </BottomSheetScrollView>
         )}

@@ -57,11 +57,11 @@ export function ScannerSheet({
           action={{ label: t('common.openSettings'), onPress: links.openAppSettings }}
         />
       )}
-      {/* The key remounts the field, because Android opens the keyboard only on a new focus. */}
+      {/* A remount focuses the field again, and Android opens the keyboard only on a new focus. */}
       <TypedCodeField
-        key={problem}
+        key={`${problem}:${isPaused}`}
         onSubmit={acceptCode}
-        isPaused={isPaused}
+        autoFocus={!isPaused}
         opensKeyboard={problem !== null}
       />
       {children}

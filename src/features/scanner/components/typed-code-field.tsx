@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react'
+import { useRef, useState, type ReactNode } from 'react'
+import type { TextInput } from 'react-native'
 
 import { InputBox } from '@/components/form/input-box'
-import { useSheetFocus } from '@/components/overlay/use-sheet-focus'
 import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { useTranslate } from '@/i18n/use-translate'
@@ -9,7 +9,7 @@ import { MAX_SHORT_TEXT_LENGTH } from '@/lib/field-schemas'
 
 interface TypedCodeFieldProps {
   onSubmit(code: string): void
-  isPaused: boolean
+  autoFocus: boolean
   /** Otherwise the on-screen keyboard opens only on a tap, so that it leaves the camera in view. */
   opensKeyboard: boolean
 }
@@ -17,11 +17,11 @@ interface TypedCodeFieldProps {
 /** Keeps the focus, because a Bluetooth scanner is a keyboard that types a code and Enter. */
 export function TypedCodeField({
   onSubmit,
-  isPaused,
+  autoFocus,
   opensKeyboard,
 }: TypedCodeFieldProps): ReactNode {
   const t = useTranslate()
-  const inputRef = useSheetFocus(!isPaused)
+  const inputRef = useRef<TextInput>(null)
   const [text, setText] = useState('')
   const [wasTapped, setWasTapped] = useState(false)
 
@@ -34,6 +34,7 @@ export function TypedCodeField({
   return (
     <InputBox
       ref={inputRef}
+      autoFocus={autoFocus}
       aria-label={t('scanner.typeCode')}
       placeholder={t('scanner.typeCode')}
       value={text}
