@@ -1,7 +1,8 @@
-import { and, eq, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, type SQL } from 'drizzle-orm'
 import { range } from 'es-toolkit'
 
 import type { Executor } from '@/db/database'
+import { orderNewestFirst } from '@/db/date-paging'
 import {
   documents,
   numberBlocks,
@@ -10,8 +11,11 @@ import {
   type numberRequests,
 } from '@/db/schema'
 import { isOneOf } from '@/db/sql-helpers'
+import type { ServiceContext } from '@/features/businesses/service-context'
 
 import { formatDocumentNumber, getStartNumber, MAX_NUMBER_LENGTH } from './document-numbers'
+
+const RECENT_DOCUMENT_COUNT = 1000
 
 export interface SeriesKey {
   businessId: string
@@ -83,4 +87,31 @@ export async function findUsedNumbers(
     .from(documents)
     .where(isOneOf(documents.number, numbers))
   return new Set(rows.filter((row) => row.businessId === businessId).map((row) => row.number))
+}
+
+/** Whether this device has invoice numbers for the store, or its user made a recent invoice there. */
+export async function isBillingInStore(context: ServiceContext): Promise<boolean> {
+  const { database, businessId, storeId, userId } = context
+  const blockCount = await database.$count(
+    numberBlocks,
+    and(eq(numberBlocks.storeId, storeId), eq(numberBlocks.documentType, 'invoice')),
+  )
+  if (blockCount > 0) return true
+
+  const recentIds = database
+    .select({ id: documents.id })
+    .from(documents)
+    .where(eq(documents.businessId, businessId))
+    .orderBy(...orderNewestFirst(documents))
+    .limit(RECENT_DOCUMENT_COUNT)
+  const invoiceCount = await database.$count(
+    documents,
+    and(
+      inArray(documents.id, recentIds),
+      eq(documents.storeId, storeId),
+      eq(documents.type, 'invoice'),
+      eq(documents.createdBy, userId),
+    ),
+  )
+  return invoiceCount > 0
 }

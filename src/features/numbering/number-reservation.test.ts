@@ -64,6 +64,18 @@ test('an owner who only views a store reserves nothing', async () => {
   expect(await viewer.database.$count(numberBlocks)).toBe(0)
 })
 
+test('an owner who has billed in a store reserves a block on opening it on a new phone', async () => {
+  const oldPhone = await openOwnerDevice(server)
+  await issueNumber(oldPhone)
+  await oldPhone.syncNow()
+  const newPhone = await openAnotherDevice(server, oldPhone)
+
+  await prepareStoreForBilling(newPhone)
+  await newPhone.syncNow()
+
+  expect(await issueNumber(newPhone)).toMatch(/^INV\//)
+})
+
 test('a lost response wastes no block', async () => {
   const device = await openAnotherDevice(
     server,

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import { hasApiErrorCode } from '@/api/api-error'
 import type { Executor } from '@/db/database'
@@ -12,7 +12,12 @@ import type { SyncContext } from '@/features/sync/sync-context'
 import { addDaysToDate, getFiscalYear, getMonthNumber, type BusinessDate } from '@/lib/dates'
 
 import { BLOCK_SIZE } from './document-numbers'
-import { isInSeries, listAvailableNumbers, type SeriesKey } from './number-repository'
+import {
+  isBillingInStore,
+  isInSeries,
+  listAvailableNumbers,
+  type SeriesKey,
+} from './number-repository'
 
 const MARCH = 3
 const DAYS_IN_MARCH = 31
@@ -77,11 +82,7 @@ export async function requestInvoiceNumbers(context: StoreContext): Promise<void
 
 /** An owner who only views a store reserves nothing, which would leave a gap in its series. */
 export async function prepareStoreForBilling(context: ServiceContext): Promise<void> {
-  const invoiceBlocks = await context.database
-    .select()
-    .from(numberBlocks)
-    .where(and(eq(numberBlocks.storeId, context.storeId), eq(numberBlocks.documentType, 'invoice')))
-  if (context.membership.role !== 'owner' || invoiceBlocks.length > 0) {
+  if (context.membership.role !== 'owner' || (await isBillingInStore(context))) {
     await requestInvoiceNumbers(context)
   }
 }
