@@ -71,7 +71,7 @@ async function loadPlanner(
   const balances = await database
     .select()
     .from(openingBalances)
-    .where(and(isOneOf(openingBalances.partyId, partyIds), eq(openingBalances.storeId, storeId)))
+    .where(isOneOf(openingBalances.partyId, partyIds))
   const balancesByPartyId = groupBy(balances, ({ partyId }) => partyId)
 
   return (rowValues, partyId) => {
@@ -80,14 +80,20 @@ async function loadPlanner(
     const base = stored ?? { ...DEFAULT_PARTY_FIELDS, type: chooseType(values, defaults) }
     const fields = mergePartyFields(base, values)
 
-    const storedBalances = (stored && balancesByPartyId[stored.id]) ?? []
+    const partyBalances = (stored && balancesByPartyId[stored.id]) ?? []
+    const storedBalances = partyBalances.filter((balance) => balance.storeId === storeId)
     const storedPaise = sumBy(storedBalances, (balance) => balance.amountPaise)
     const amountPaise = resolveBalance(values, fields.type) ?? storedPaise
-    // The type decides which ledger holds the balance.
-    const changesLedger = storedPaise !== 0 && fields.type !== stored?.type
+    // The type decides which ledger holds the balance, in every store.
+    const movedBalances =
+      fields.type === stored?.type
+        ? []
+        : partyBalances.filter((balance) => balance.amountPaise !== 0)
+    for (const { date } of movedBalances) requireUnlockedDate(business, date)
+    const changesAmount = amountPaise !== storedPaise
+    if (changesAmount) requireUnlockedDate(business, storedBalances[0]?.date ?? getToday(context))
     const opening =
-      amountPaise !== storedPaise || changesLedger ? { amountPaise, partyType: fields.type } : null
-    if (opening) requireUnlockedDate(business, storedBalances[0]?.date ?? getToday(context))
+      changesAmount || movedBalances.length > 0 ? { amountPaise, partyType: fields.type } : null
 
     const storedGroupName = groupsById[stored?.groupId ?? '']?.name ?? ''
     const { groupName: rowGroupName = storedGroupName } = values
