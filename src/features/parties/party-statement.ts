@@ -43,8 +43,8 @@ export async function loadPartyStatement(
   storeIds: readonly string[],
 ): Promise<PartyStatement> {
   const filter = { partyId, range, storeIds }
-  const { party, balancePaise } = await requirePartySummary(context, partyId, storeIds)
-  const closingBalancePaise = balancePaise - (await sumChangesAfterRange(context, filter))
+  const { party } = await requirePartySummary(context, partyId, storeIds)
+  const closingBalancePaise = await getClosingBalance(context, filter)
   const ledgerRows = await selectLedgerRows(context.database, {
     where: and(isPartyEntry(context, filter), between(ledgerEntries.date, range.from, range.to)),
     orderBy: NEWEST_FIRST,
@@ -75,18 +75,11 @@ export async function listPartyLedgerPage(
 
 async function getClosingBalance(context: ServiceContext, filter: LedgerFilter): Promise<number> {
   const { balancePaise } = await requirePartySummary(context, filter.partyId, filter.storeIds)
-  return balancePaise - (await sumChangesAfterRange(context, filter))
-}
-
-async function sumChangesAfterRange(
-  context: ServiceContext,
-  filter: LedgerFilter,
-): Promise<number> {
-  const [row] = await context.database
+  const [laterEntries] = await context.database
     .select({ changePaise: sumIntegers(ledgerEntries.balanceChangePaise) })
     .from(ledgerEntries)
     .where(and(isPartyEntry(context, filter), gt(ledgerEntries.date, filter.range.to)))
-  return row!.changePaise
+  return balancePaise - laterEntries!.changePaise
 }
 
 /** `rows` are newest first, and `closingBalancePaise` is the balance after the first of them. */

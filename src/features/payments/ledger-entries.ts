@@ -30,6 +30,11 @@ export function getPaymentRole(ledgerType: LedgerType, direction: PaymentDirecti
   return direction === getSettlingDirection(ledgerType, 'debit') ? 'credit' : 'debit'
 }
 
+/** The role of the entries that such a payment settles. */
+export function getSettledRole(ledgerType: LedgerType, direction: PaymentDirection): LedgerRole {
+  return getOppositeRole(getPaymentRole(ledgerType, direction))
+}
+
 /** Money in lowers what the party owes, on either ledger. */
 export function getPaymentDirection(paymentEntry: LedgerEntry): PaymentDirection {
   return paymentEntry.balanceChangePaise < 0 ? 'in' : 'out'

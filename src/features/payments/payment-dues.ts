@@ -6,7 +6,7 @@ import type { ServiceContext } from '@/features/businesses/service-context'
 
 import { prioritizeEntry } from './allocations'
 import { getUsableCredit } from './credit-service'
-import { getOppositeRole, getPaymentRole } from './ledger-entries'
+import { getSettledRole } from './ledger-entries'
 import { isOpenPartyEntry, listOpenEntries } from './ledger-repository'
 import type { LedgerRow } from './ledger-rows'
 
@@ -26,7 +26,7 @@ export const NO_DUES: Dues = { openEntries: [], netPaise: 0 }
 
 export async function loadDues(context: ServiceContext, filter: DuesFilter): Promise<Dues> {
   const { database, businessId } = context
-  const role = getOppositeRole(getPaymentRole(filter.ledgerType, filter.direction))
+  const role = getSettledRole(filter.ledgerType, filter.direction)
   const entries = await listOpenEntries(database, { ...filter, businessId, role })
   const offsetPaise = await getUsableCredit(context, { ...filter, storeIds: [filter.storeId] })
   return {
@@ -50,7 +50,7 @@ export async function choosePaymentStore(
     .where(
       and(
         isOpenPartyEntry(context.businessId, partyId, storeIds),
-        eq(ledgerEntries.role, getOppositeRole(getPaymentRole(ledgerType, direction))),
+        eq(ledgerEntries.role, getSettledRole(ledgerType, direction)),
         eq(ledgerEntries.ledgerType, ledgerType),
       ),
     )

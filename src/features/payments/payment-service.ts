@@ -17,7 +17,7 @@ import {
   writeAllocations,
   type AllocationTarget,
 } from './allocations'
-import { getOppositeRole, getPaymentRole } from './ledger-entries'
+import { getPaymentRole, getSettledRole } from './ledger-entries'
 import { listOpenEntries } from './ledger-repository'
 
 type PaymentFields = RecordFields<'payment'>
@@ -56,7 +56,7 @@ export async function recordPayment(
   const { businessId, storeId } = context
   return commitChange(context, async (change) => {
     await requireUnlockedDates(change.transaction, businessId, [input.date])
-    const role = getOppositeRole(getPaymentRole(input.ledgerType, input.direction))
+    const role = getSettledRole(input.ledgerType, input.direction)
     const openEntries = await listOpenEntries(change.transaction, {
       ...input,
       businessId,
