@@ -45,6 +45,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors()
   const { text, background, border } = VARIANTS[variant]
+  // A one-word label could wrap only in the middle of its word.
+  const flexShrink = label.includes(' ') ? 1 : 0
   return (
     <Touchable
       aria-label={label}
@@ -55,7 +57,7 @@ export function Button({
         styles.button,
         background && { backgroundColor: colors[background] },
         border && { borderColor: colors[border], borderWidth: 1 },
-        grow !== undefined && { flexGrow: grow, flexShrink: 1, paddingHorizontal: spacing.md },
+        grow !== undefined && { flexGrow: grow, flexShrink, paddingHorizontal: spacing.md },
         style,
       ]}
     >
