@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { useTranslate } from '@/i18n/use-translate'
+import { spacing } from '@/theme/tokens'
 
 import { FieldFrame, type FieldFrameProps } from './field-frame'
 import { useFieldStyles } from './field-styles'
@@ -42,8 +43,8 @@ export function PickerField({
         >
           <Text
             color={valueLabel === null ? 'mutedForeground' : 'foreground'}
-            numberOfLines={1}
-            style={{ flex: 1 }}
+            numberOfLines={2}
+            style={{ flex: 1, paddingVertical: spacing.xs }}
           >
             {text}
           </Text>
