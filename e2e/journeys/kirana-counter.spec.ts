@@ -121,7 +121,7 @@ test('a kirana counter runs a week offline', async ({ page, shop, openDevice }) 
 
     await startSale(page)
     await tapButton(page, 'On hold · 1')
-    await tapButton(page, /^Walk-in customer Basmati Rice/)
+    await tapButton(page, /^Walk-in customer ₹\S+ Basmati Rice/)
     await expectFigure(page, 'Total', '₹620.00')
     await tapButton(page, 'Split / Credit')
     await fillFields(page, { UPI: '200', 'Cash given': '500' })

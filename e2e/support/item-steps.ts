@@ -29,8 +29,8 @@ export async function addItem(page: Page, item: NewItemValues): Promise<void> {
   await expect(getItemRow(page, item.name)).toBeVisible()
 }
 
-export function getItemRow(scope: Page | Locator, name: string): Locator {
-  return getButton(scope, new RegExp(`^${escapeRegExp(name)} ₹`))
+export function getItemRow(page: Page, name: string): Locator {
+  return getButton(page, /₹/).filter({ has: page.getByText(name, { exact: true }) })
 }
 
 /** Starts on any tab and ends on the item's screen. */

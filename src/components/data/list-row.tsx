@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Column } from '@/components/layout/flex'
+import { Column, Row } from '@/components/layout/flex'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
@@ -27,31 +27,11 @@ export interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, titleColor, subtitle, value, valueColor, isValueStruck, valueDetail, onPress } =
-    props
+  const { onPress } = props
   const content = (
     <>
       {props.leading}
-      <Column flex={1}>
-        <Text variant="bodyMedium" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {renderDetail(subtitle)}
-      </Column>
-      {(value !== undefined || valueDetail !== undefined) && (
-        <View style={styles.values}>
-          {value !== undefined && (
-            <Text
-              variant="heading"
-              color={isValueStruck ? 'mutedForeground' : valueColor}
-              style={isValueStruck && styles.struck}
-            >
-              {value}
-            </Text>
-          )}
-          {renderDetail(valueDetail)}
-        </View>
-      )}
+      <RowTexts {...props} />
       {props.trailing}
       {props.hasChevron && <Icon name="chevron-forward" size={18} color="mutedForeground" />}
     </>
@@ -69,11 +49,61 @@ export function ListRow(props: ListRowProps): ReactNode {
   )
 }
 
-function renderDetail(detail: ReactNode): ReactNode {
+function RowTexts(props: ListRowProps): ReactNode {
+  const title = (
+    <Text variant="bodyMedium" color={props.titleColor} numberOfLines={2}>
+      {props.title}
+    </Text>
+  )
+  const value = props.value !== undefined && (
+    <Text
+      variant="heading"
+      align="right"
+      color={props.isValueStruck ? 'mutedForeground' : props.valueColor}
+      style={props.isValueStruck && styles.struck}
+    >
+      {props.value}
+    </Text>
+  )
+  const subtitle = renderDetail(props.subtitle, 'left')
+  const valueDetail = renderDetail(props.valueDetail, 'right')
+
+  // Each line divides its own width, so a wide `valueDetail` does not wrap the title.
+  if (subtitle && value && valueDetail) {
+    return (
+      <Column flex={1}>
+        <Row gap="md" align="flex-end">
+          <Column flex={1}>{title}</Column>
+          <View style={styles.lineValue}>{value}</View>
+        </Row>
+        <Row gap="md" align="flex-start">
+          <Column flex={1}>{subtitle}</Column>
+          <View style={styles.lineValue}>{valueDetail}</View>
+        </Row>
+      </Column>
+    )
+  }
+  return (
+    <>
+      <Column flex={1}>
+        {title}
+        {subtitle}
+      </Column>
+      {(value || valueDetail) && (
+        <View style={styles.values}>
+          {value}
+          {valueDetail}
+        </View>
+      )}
+    </>
+  )
+}
+
+function renderDetail(detail: ReactNode, align: 'left' | 'right'): ReactNode {
   if (typeof detail !== 'string') return detail
   if (detail === '') return null
   return (
-    <Text variant="caption" numberOfLines={2}>
+    <Text variant="caption" align={align} numberOfLines={2}>
       {detail}
     </Text>
   )
@@ -89,5 +119,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   values: { maxWidth: '55%', alignItems: 'flex-end', gap: 1 },
+  lineValue: { maxWidth: '70%' },
   struck: { textDecorationLine: 'line-through' },
 })

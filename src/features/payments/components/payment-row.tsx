@@ -28,7 +28,7 @@ export function PaymentRow({ summary }: { summary: PaymentSummary }): ReactNode 
       value={formatMoneyShort(payment.amountPaise)}
       valueColor={payment.direction === 'in' ? 'inflow' : 'outflow'}
       isValueStruck={unallocatedPaise === null}
-      valueDetail={<PaymentBadge unallocatedPaise={unallocatedPaise} />}
+      valueDetail={unallocatedPaise !== 0 && <PaymentBadge unallocatedPaise={unallocatedPaise} />}
       onPress={() => router.push(`/payments/${payment.id}`)}
     />
   )
@@ -36,7 +36,6 @@ export function PaymentRow({ summary }: { summary: PaymentSummary }): ReactNode 
 
 function PaymentBadge({ unallocatedPaise }: Pick<PaymentSummary, 'unallocatedPaise'>): ReactNode {
   const t = useTranslate()
-  if (unallocatedPaise === 0) return null
   if (unallocatedPaise === null)
     return <Badge label={t('payments.cancelledLabel')} tone="neutral" />
   const amount = formatMoneyShort(unallocatedPaise)
