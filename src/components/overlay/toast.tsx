@@ -52,17 +52,17 @@ export function ToastHost(): ReactNode {
   }, [toast])
 
   if (!toast) return null
+  // At the bottom, an error would cover the fields of the sheet that failed to save.
+  const isError = toast.kind === 'error'
+  const position = isError
+    ? { top: insets.top + spacing.sm }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }
   return (
-    <View
-      style={[
-        styles.container,
-        { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET },
-      ]}
-    >
+    <View style={[styles.container, position]}>
       <Animated.View
         role="status"
         entering={FadeIn.duration(MOTION_DURATION_MS)}
-        style={styles.toast}
+        style={[styles.toast, isError && styles.error]}
       >
         <Icon name={TOAST_KINDS[toast.kind].icon} size={20} color="background" />
         <Text variant="bodyMedium" color="background">
@@ -92,4 +92,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.foreground,
     boxShadow: shadows.floating,
   },
+  error: { backgroundColor: colors.destructive },
 }))
