@@ -38,10 +38,13 @@ export function EmptyState({
           </Text>
         )}
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button style={styles.action} {...action} />}
       {children}
     </Column>
   )
 }
 
-const styles = StyleSheet.create({ state: { flexGrow: 1, padding: spacing.xxxl } })
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, padding: spacing.xxxl },
+  action: { minWidth: 140 },
+})

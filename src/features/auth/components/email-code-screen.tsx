@@ -53,9 +53,13 @@ export function EmailCodeScreen({ email, onBack }: { email: string; onBack(): vo
 
   const seconds = countdown.remainingSeconds
   return (
-    <Screen title={t('auth.codeTitle')} onLeave={onBack}>
+    <Screen
+      isNavy
+      title={t('auth.codeTitle')}
+      summary={<Text color="onNavigationMuted">{t('auth.codeSent', { email })}</Text>}
+      onLeave={onBack}
+    >
       <ScrollContent>
-        <Text color="mutedForeground">{t('auth.codeSent', { email })}</Text>
         <OtpInput
           ref={inputRef}
           type="numeric"
@@ -87,7 +91,7 @@ export function EmailCodeScreen({ email, onBack }: { email: string; onBack(): vo
 }
 
 const useInputTheme = createStyles((colors) => ({
-  containerStyle: { gap: spacing.sm, marginVertical: spacing.sm },
+  containerStyle: { gap: spacing.sm, marginTop: spacing.xl, marginBottom: spacing.sm },
   pinCodeContainerStyle: {
     flex: 1,
     borderColor: colors.border,

@@ -4,10 +4,12 @@ import { useState, type ReactNode } from 'react'
 
 import { DataList } from '@/components/data/data-list'
 import { ListRow } from '@/components/data/list-row'
+import { Row } from '@/components/layout/flex'
 import { Screen } from '@/components/layout/screen'
 import { Badge } from '@/components/ui/badge'
 import type { ButtonProps } from '@/components/ui/button'
 import { IconTile } from '@/components/ui/icon-tile'
+import { Text } from '@/components/ui/text'
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
 import { useTranslate } from '@/i18n/use-translate'
 import type { Tone } from '@/theme/tokens'
@@ -73,11 +75,15 @@ function StaffRow({ member, onPress }: { member: StaffMember; onPress(): void })
   return (
     <ListRow
       title={title}
-      subtitle={compact([t(`common.role.${member.role}`), storeNames.join(', ')]).join(' · ')}
-      leading={member.name ? <IconTile name={member.name} /> : <IconTile icon="mail-outline" />}
-      trailing={
-        <Badge tone={STATUS_TONES[member.status]} label={t(`staff.status.${member.status}`)} />
+      subtitle={
+        <Row justify="space-between" align="flex-start">
+          <Text variant="caption" numberOfLines={2}>
+            {compact([t(`common.role.${member.role}`), storeNames.join(', ')]).join(' · ')}
+          </Text>
+          <Badge tone={STATUS_TONES[member.status]} label={t(`staff.status.${member.status}`)} />
+        </Row>
       }
+      leading={member.name ? <IconTile name={member.name} /> : <IconTile icon="mail-outline" />}
       onPress={isOwner ? undefined : onPress}
     />
   )
