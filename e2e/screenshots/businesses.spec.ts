@@ -40,6 +40,10 @@ test('stores and staff', async ({ page, shop }) => {
   await captureScreen(page, 'staff/list')
   await tapButton(page, /^sunita/)
   await captureScreen(page, 'staff/menu')
+  await tapButton(page, 'Cancel invitation')
+  await captureScreen(page, 'staff/remove')
+  await tapButton(page, 'Cancel')
+  await tapButton(page, /^sunita/)
   await tapButton(page, 'Change role or stores')
   await captureScreen(page, 'staff/editor')
 })
@@ -79,6 +83,12 @@ test('profile and account', async ({ page, shop }) => {
   await captureScreen(page, 'businesses/profile-error')
   await tapButton(page, 'Delete business')
   await captureScreen(page, 'businesses/delete')
+
+  await page.goto('/businesses/new')
+  await fillField(page, 'Business name', 'Gupta Fashions')
+  await captureScreen(page, 'businesses/new')
+  await tapButton(page, 'Close')
+  await captureScreen(page, 'businesses/discard')
 
   await page.goto('/account')
   await tapButton(page, 'Change name')

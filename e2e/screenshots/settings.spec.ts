@@ -49,6 +49,9 @@ test('a cashier’s settings and app lock', async ({ page, shop }) => {
   await tapButton(page, 'Continue')
   await enterPin(page, '4829')
   await captureScreen(page, 'app-lock/on')
+  await tapButton(page, 'Turn off app lock')
+  await captureScreen(page, 'app-lock/turn-off')
+  await tapButton(page, 'Close')
   await tapButton(page, 'Back')
   await captureScreen(page, 'settings/cashier')
 
@@ -61,9 +64,15 @@ test('a cashier’s settings and app lock', async ({ page, shop }) => {
   await captureScreen(page, 'app-lock/locked-forgot-pin')
 })
 
-test('failures', async ({ page, shop, expectedErrors }) => {
+test('loading and failures', async ({ page, shop, expectedErrors }) => {
   expectedErrors.push(/Simulated SQLite failure|Failed query/)
   await signIn(page, shop.email)
+  await setPreviewSetting(page, 'stalledSql', 'from "number_series"')
+  await page.goto('/settings/numbering')
+  await expect(page.getByRole('heading', { name: 'Bill numbers' })).toBeVisible()
+  await captureScreen(page, 'numbering/loading')
+  await setPreviewSetting(page, 'stalledSql', null)
+
   for (const { name, sql, action } of [
     { name: 'numbering/error', sql: 'from "number_series"', action: 'Retry' },
     { name: 'crash/screen', sql: 'left join "sync_cursors"', action: 'Go to Home' },

@@ -15,7 +15,7 @@ test('drawer, More and an unknown link', async ({ page, demoShop }) => {
   await captureScreen(page, 'shell/not-found')
 })
 
-test.describe(() => {
+test.describe('on a small phone in Hindi', () => {
   test.use(SMALL_HINDI_PHONE)
 
   test('drawer and More as a cashier, in Hindi', async ({ page, demoShop }) => {

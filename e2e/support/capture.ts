@@ -10,6 +10,11 @@ import { expect } from './fixtures'
 const SETTLE_DELAY_MS = 300
 const SKELETON_LABEL = /^(Loading|लोड हो रहा है)$/
 
+/** Scales text but not icons, as a phone's font size setting does. It needs mobile emulation. */
+const LARGE_TEXT_CSS = `
+  body { text-size-adjust: 130% }
+  [style*='ionicons' i] { text-size-adjust: 100% }`
+
 /** Labels, roles and contrast. Axe's other rules concern web pages, not a phone's screens. */
 const ACCESSIBILITY_RULES = [
   'aria-command-name',
@@ -42,19 +47,14 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await saveScreenshot(page, `${name}.${colorScheme}`)
     expect.soft(await findAccessibilityViolations(page), `${name} (${colorScheme})`).toEqual([])
   }
-  await setFontScale(page, '130%')
+  const largeTextStyle = await page.addStyleTag({ content: LARGE_TEXT_CSS })
   await saveScreenshot(page, `${name}.large-text`)
-  await setFontScale(page, '100%')
+  await largeTextStyle.evaluate((element: Element) => element.remove())
 }
 
 async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_DELAY_MS)
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'screenshots', `${name}.png`) })
-}
-
-/** Scales font sizes and line heights, as a phone's setting does. It needs mobile emulation. */
-function setFontScale(page: Page, scale: string): Promise<void> {
-  return page.evaluate((value) => document.body.style.setProperty('text-size-adjust', value), scale)
 }
 
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
