@@ -102,6 +102,19 @@ test('a ₹463 bill paid with ₹200 UPI and a ₹500 note is stored once after 
   })
 })
 
+test('closing the payment sheet asks before it discards a typed amount', async ({ page, shop }) => {
+  const item = await createTestItem(shop.context)
+  await openShop(page, shop)
+  await enterSale(page, { itemName: item.name })
+  await tapButton(page, 'Split / Credit')
+  await fillField(page, 'UPI', '200')
+
+  await tapButton(page, 'Close')
+  await tapButton(page, 'Keep editing')
+
+  await expect(page.getByRole('textbox', { name: 'UPI' })).toHaveValue('200')
+})
+
 test('a walk-in sale of ₹50,000 asks for the buyer before it saves and prints', async ({
   page,
   shop,
@@ -133,6 +146,7 @@ test('a party’s advance is used on the next invoice', async ({ page, shop }) =
   await enterSale(page, { itemName: item.name, partyName: party.name, quantity: '3' })
   await expectFigure(page, 'IGST', '₹540.00')
   await expect(page.getByRole('switch', { name: 'Use ₹500 advance' })).toBeChecked()
+  await expect(page.getByText('₹3,040 left to pay')).toBeVisible()
   const number = await saveBill(page)
 
   await expectSyncedTrade(shop).toMatchObject({ documents: [{ number }] })
@@ -172,7 +186,7 @@ test('one of two held bills is resumed and saved, and the other stays held', asy
   await tapButton(page, 'Hold')
 
   await tapButton(page, 'On hold · 2')
-  await tapButton(page, /^Walk-in customer Toor Dal/)
+  await tapButton(page, /^Walk-in customer ₹\S+ Toor Dal/)
   await expectFigure(page, 'Total', '₹140.00')
   await saveBill(page, 'Cash')
   await startSale(page)

@@ -1,12 +1,13 @@
-import { useStore, type AnyFormApi } from '@tanstack/react-form'
+import type { AnyFormApi } from '@tanstack/react-form'
 import type { ReactNode } from 'react'
 
 import { Row } from '@/components/layout/flex'
 import { Sheet, type SheetProps } from '@/components/overlay/sheet'
 import { Button, type ButtonProps } from '@/components/ui/button'
+import { spacing } from '@/theme/tokens'
 
 import { SubmitButton } from './submit-button'
-import { confirmDiscard } from './use-discard-guard'
+import { useSheetDiscardGuard } from './use-discard-guard'
 
 interface FormSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'children'> {
   form: AnyFormApi
@@ -24,16 +25,11 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactNode {
-  const isEdited = useStore(form.store, (state) => !state.isDefaultValue)
-
-  async function requestClose(): Promise<void> {
-    if (!isEdited || (await confirmDiscard())) onClose()
-  }
-
+  const discardGuard = useSheetDiscardGuard(form, onClose)
   return (
-    <Sheet title={title} onClose={requestClose} isDragDisabled={isEdited}>
+    <Sheet title={title} {...discardGuard}>
       {children}
-      <Row align="stretch">
+      <Row align="stretch" style={{ marginTop: spacing.xs }}>
         {secondaryAction && <Button grow={1} variant="secondary" {...secondaryAction} />}
         <SubmitButton grow={2} form={form} label={submitLabel} />
       </Row>

@@ -1,6 +1,11 @@
 /** Edits of a draft. Each returns a new value and keeps the identity of the untouched lines. */
-import type { DocumentType } from '@/db/schema'
-import type { DocumentDraft, DraftCharge, DraftLine } from '@/features/documents/document-draft'
+import type { Business, DocumentType, Party } from '@/db/schema'
+import {
+  setDraftParty,
+  type DocumentDraft,
+  type DraftCharge,
+  type DraftLine,
+} from '@/features/documents/document-draft'
 import { DOCUMENT_RULES, MAX_LINE_COUNT } from '@/features/documents/document-rules'
 import { findSourceLine, type DraftSource } from '@/features/documents/draft-source'
 import { DEFAULT_ITEM_FIELDS } from '@/features/items/item-service'
@@ -126,6 +131,17 @@ export function updateDefaultPlaceOfSupply(
     DOCUMENT_RULES[draft.type].ledgerType === 'sales' && draft.partyStateCode !== null
   if (isPartyState || draft.placeOfSupply !== previousStateCode) return draft
   return { ...draft, placeOfSupply: stateCode }
+}
+
+/** A supplier without a GSTIN cannot charge GST, so choosing one also switches GST off. */
+export function changeDraftParty(
+  draft: DocumentDraft,
+  party: Party | null,
+  business: Business,
+): DocumentDraft {
+  const updated = setDraftParty(draft, party, business)
+  if (DOCUMENT_RULES[draft.type].ledgerType === 'sales' || party === null) return updated
+  return { ...updated, isGst: party.gstin !== null }
 }
 
 /** Changes to another type of the same ledger, and clears the fields that `type` lacks. */

@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit'
 
 import type { DocumentLine, DocumentType, PaymentDirection } from '@/db/schema'
 import type { DocumentContent } from '@/features/documents/document-content'
+import type { DocumentDraft } from '@/features/documents/document-draft'
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
 import { getSettlingDirection } from '@/features/payments/ledger-entries'
 
@@ -19,6 +20,15 @@ export function isLinkedReturn({ source }: LineLimits): boolean {
 export function canChangeParty({ source, lockedLineIds }: LineLimits): boolean {
   if (lockedLineIds.length > 0) return false
   return source === null || (source.kind === 'conversion' && source.document.partyId === null)
+}
+
+/** Without lines, the only typed text of a draft is the number of the bill that it refers to. */
+export function hasUserInput({
+  lines,
+  supplierBillNumber,
+  originalNumber,
+}: DocumentDraft): boolean {
+  return lines.length > 0 || supplierBillNumber !== null || originalNumber !== null
 }
 
 /** Returns null for a type that takes no payment. */

@@ -8,7 +8,6 @@ import {
   createDraft,
   type DocumentDraft,
   isReturnFromBill,
-  setDraftParty,
 } from '@/features/documents/document-draft'
 import { listLockedLineIds } from '@/features/documents/document-links'
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
@@ -21,7 +20,7 @@ import { loadDraftSource, type DraftSource } from '@/features/documents/draft-so
 import { findRecord, requireRecord } from '@/features/sync/record-repository'
 import { getBusinessDate } from '@/lib/dates'
 
-import { advanceDraftDate } from './draft-edits'
+import { advanceDraftDate, changeDraftParty } from './draft-edits'
 import { findRouteDraft } from './draft-repository'
 import type { NewDocumentRequest } from './route-parameters'
 import { listFrequentItemIds, listSuggestedItems } from './suggestion-repository'
@@ -91,7 +90,7 @@ async function refreshPartyTaxDetails(
   const isCurrent = party?.gstin === draft.partyGstin && party.stateCode === draft.partyStateCode
   if (party === null || isCurrent) return draft
   const business = await requireRecord(database, 'business', businessId)
-  return { ...setDraftParty(draft, party, business), dueDate: draft.dueDate }
+  return { ...changeDraftParty(draft, party, business), dueDate: draft.dueDate }
 }
 
 async function loadRequestedDraft(
@@ -105,7 +104,7 @@ async function loadRequestedDraft(
   const draft = createDraft(context.generateId(), type, business, getToday(context))
   if (!partyId) return draft
   const party = await requireBusinessRecord(context.database, context.businessId, 'party', partyId)
-  return setDraftParty(draft, party, business)
+  return changeDraftParty(draft, party, business)
 }
 
 async function buildSession(

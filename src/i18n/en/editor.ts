@@ -24,7 +24,6 @@ export const editor = {
   party: {
     choose: 'Choose party',
     change: 'Change',
-    noSupplier: 'Cash purchase',
     due: 'Due {{date}}',
   },
   items: {
@@ -132,19 +131,20 @@ export const editor = {
     remainder: 'Rest',
     remainderBy: 'Pay the rest by {{mode}}',
     showQr: 'Show QR',
+    dueAfterAdvance: '{{amount}} left to pay',
     useAdvance: 'Use {{amount}} advance',
   },
   buyer: {
     title: 'Buyer’s details',
     reason: 'A GST invoice of ₹50,000 or more must show the buyer’s name and address.',
-    skip: 'Save without',
+    skip: 'Skip',
   },
   release: {
     title: 'This bill is already paid',
-    message: '{{amount}} paid on it will stay in {{name}}’s account as an advance.',
+    message: '{{amount}} paid on it will stay as an advance in the account of {{name}}.',
   },
-  reservationNotice: 'Getting bill numbers. Until then, series {{prefix}}.',
-  overflowNotice: 'Offline: this bill gets a number in series {{prefix}}.',
+  reservationNotice: 'Getting the next bill number…',
+  overflowNotice: 'Offline: this bill’s number will start with {{prefix}}.',
   gstin: {
     missing: 'Your GSTIN is missing from this bill.',
     fix: 'Fix',

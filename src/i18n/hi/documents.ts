@@ -99,7 +99,7 @@ export const documents: typeof en.documents = {
     openParty: 'पार्टी देखें',
     createChallan: 'डिलीवरी चालान बनाएँ',
     duplicate: 'कॉपी बनाएँ',
-    history: 'बदलाव देखें',
+    history: 'बिल की हिस्ट्री',
     cancelledOn: '{{date}} को रद्द हुआ',
   },
   cancel: {

@@ -26,7 +26,6 @@ export const editor: typeof en.editor = {
   party: {
     choose: 'पार्टी चुनें',
     change: 'बदलें',
-    noSupplier: 'नकद खरीद',
     due: '{{date}} तक',
   },
   items: {
@@ -134,6 +133,7 @@ export const editor: typeof en.editor = {
     remainder: 'बाकी',
     remainderBy: 'बाकी रकम {{mode}} से',
     showQr: 'QR दिखाएँ',
+    dueAfterAdvance: '{{amount}} बाकी रहेगा',
     useAdvance: '{{amount}} एडवांस से काटें',
   },
   buyer: {
@@ -145,8 +145,8 @@ export const editor: typeof en.editor = {
     title: 'इस बिल पर पेमेंट हो चुका है',
     message: 'इस पर आए {{amount}} {{name}} के खाते में एडवांस रहेंगे।',
   },
-  reservationNotice: 'बिल नंबर आ रहे हैं। तब तक {{prefix}} सीरीज़।',
-  overflowNotice: 'ऑफ़लाइन: इस बिल का नंबर {{prefix}} सीरीज़ में होगा।',
+  reservationNotice: 'अगला बिल नंबर आ रहा है…',
+  overflowNotice: 'ऑफ़लाइन: इस बिल का नंबर {{prefix}} से शुरू होगा।',
   gstin: {
     missing: 'इस बिल पर आपका GSTIN नहीं है।',
     fix: 'ठीक करें',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Column, Row } from '@/components/layout/flex'
 import { AmountText } from '@/components/ui/amount-text'
@@ -36,8 +36,8 @@ export function BalanceCard({ detail }: { detail: DocumentDetail }): ReactNode {
 
   return (
     <Card gap="sm">
-      <Row>
-        <Column flex={1} accessible role="group" aria-label={`${label}: ${amount}`}>
+      <Row justify="space-between" style={styles.headline}>
+        <Column accessible role="group" aria-label={`${label}: ${amount}`} style={styles.amount}>
           <Text variant="caption">{caption}</Text>
           <AmountText variant="display" fullSizeLength={10}>
             {amount}
@@ -72,3 +72,9 @@ function SettlementProgress({ detail }: { detail: DocumentDetail }): ReactNode {
     </>
   )
 }
+
+// The badge moves below an amount that needs the whole width.
+const styles = StyleSheet.create({
+  headline: { flexWrap: 'wrap', rowGap: 0 },
+  amount: { maxWidth: '100%' },
+})

@@ -9,19 +9,25 @@ import { hasBalances, type DocumentFilter } from '../document-filter'
 import { getDocumentTotals } from '../document-list-repository'
 import { getLinkKind } from '../document-rules'
 
+/** Keeps the strip's height while the totals load, so that the rows below it do not move. */
+const PENDING_VALUE = '–'
+
+function formatTotal(amountPaise: number | undefined): string {
+  return amountPaise === undefined ? PENDING_VALUE : formatMoneyShort(amountPaise)
+}
+
 export function BillTotals({ filter }: { filter: DocumentFilter }): ReactNode {
   const t = useTranslate()
   const { data: totals } = useLocalQuery(['documentTotals', filter], (context) =>
     getDocumentTotals(context, filter),
   )
-  if (totals === undefined) return null
 
-  const total: Figure = { label: t('common.total'), value: formatMoneyShort(totals.totalPaise) }
+  const total: Figure = { label: t('common.total'), value: formatTotal(totals?.totalPaise) }
   const count: Figure = {
     label: t('documents.list.count'),
-    value: formatCount(totals.documentCount),
+    value: totals ? formatCount(totals.documentCount) : PENDING_VALUE,
   }
-  const balance = formatMoneyShort(totals.balancePaise)
+  const balance = formatTotal(totals?.balancePaise)
   if (!hasBalances(filter)) return <SummaryStrip figures={[total, count]} />
   if (filter.type && getLinkKind(filter.type) === 'return') {
     return (
@@ -37,8 +43,8 @@ export function BillTotals({ filter }: { filter: DocumentFilter }): ReactNode {
         { label: t('documents.status.unpaid'), value: balance },
         {
           label: t('documents.status.overdue'),
-          value: formatMoneyShort(totals.overduePaise),
-          color: totals.overduePaise > 0 ? 'destructive' : undefined,
+          value: formatTotal(totals?.overduePaise),
+          color: totals?.overduePaise ? 'destructive' : undefined,
         },
       ]}
     />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { z } from 'zod'
 
 import { SubmitButton } from '@/components/form/submit-button'
+import { useSheetDiscardGuard } from '@/components/form/use-discard-guard'
 import { useSchemaForm } from '@/components/form/use-schema-form'
 import { Row } from '@/components/layout/flex'
 import { Sheet } from '@/components/overlay/sheet'
@@ -40,8 +41,9 @@ export function CancelDocumentSheet({ detail, onClose }: CancelDocumentSheetProp
       onClose()
     },
   })
+  const discardGuard = useSheetDiscardGuard(form, onClose)
   return (
-    <Sheet title={t('documents.cancel.title', { number })} onClose={onClose}>
+    <Sheet title={t('documents.cancel.title', { number })} {...discardGuard}>
       <Text color="mutedForeground">{describeEffects(detail)}</Text>
       <form.AppField name="reason">
         {(field) => <field.TextField label={t('documents.cancel.reason')} />}

@@ -1,6 +1,6 @@
 import type { BadgeProps } from '@/components/ui/badge'
 import type { IconName } from '@/components/ui/icon'
-import type { DocumentType } from '@/db/schema'
+import type { DocumentType, LedgerType } from '@/db/schema'
 import { translate } from '@/i18n/translate'
 import { countDaysBetween, type BusinessDate } from '@/lib/dates'
 import { formatMoneyShort } from '@/lib/number-format'
@@ -23,9 +23,12 @@ export const DOCUMENT_ICONS: Record<DocumentType, IconName> = {
   debit_note: 'reader-outline',
 }
 
+export function getNoPartyLabel(ledgerType: LedgerType): string {
+  return translate(ledgerType === 'sales' ? 'common.walkIn' : 'payments.cashPurchase')
+}
+
 export function getPartyLabel({ partyName, type }: DocumentSummary): string {
-  const isSale = DOCUMENT_RULES[type].ledgerType === 'sales'
-  return partyName ?? translate(isSale ? 'common.walkIn' : 'payments.cashPurchase')
+  return partyName ?? getNoPartyLabel(DOCUMENT_RULES[type].ledgerType)
 }
 
 export function getStatusBadge(summary: DocumentSummary, today: BusinessDate): BadgeProps {

@@ -9,8 +9,10 @@ import { formatMoneyShort, formatPercent } from '@/lib/number-format'
 
 import { createCharge } from '../draft-edits'
 import { isLinkedReturn } from '../editor-rules'
-import { DiscountSheet, NotesSheet, RoundOffSheet } from './adjustment-sheets'
 import { ChargeSheet } from './charge-sheet'
+import { DiscountSheet } from './discount-sheet'
+import { NotesSheet } from './notes-sheet'
+import { RoundOffSheet } from './round-off-sheet'
 import { useDraftFields, useEditor, useEditorState, useLedgerType } from './use-editor'
 
 /** Returns an empty string for no discount. */

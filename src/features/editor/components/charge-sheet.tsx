@@ -1,3 +1,4 @@
+import { useStore } from '@tanstack/react-form'
 import type { ReactNode } from 'react'
 
 import { FormSheet } from '@/components/form/form-sheet'
@@ -37,6 +38,7 @@ export function ChargeSheet({ charge, onClose }: ChargeSheetProps): ReactNode {
     },
     onSubmit: (values) => applyUpdate({ charges: upsertEntry(charges, { ...charge, ...values }) }),
   })
+  const currentLabel = useStore(form.store, (state) => state.values.label)
 
   function removeCharge(): void {
     applyUpdate({ charges: charges.filter(({ id }) => id !== charge.id) })
@@ -58,7 +60,12 @@ export function ChargeSheet({ charge, onClose }: ChargeSheetProps): ReactNode {
     >
       <ChipRow wraps>
         {COMMON_CHARGES.map((name) => t(`editor.charges.${name}`)).map((label) => (
-          <Chip key={label} label={label} onPress={() => form.setFieldValue('label', label)} />
+          <Chip
+            key={label}
+            label={label}
+            isSelected={label === currentLabel}
+            onPress={() => form.setFieldValue('label', label)}
+          />
         ))}
       </ChipRow>
       <Row gap="md" align="flex-start">

@@ -17,7 +17,7 @@ import { translate } from '@/i18n/translate'
 import { useTranslate } from '@/i18n/use-translate'
 
 import { deleteDraft } from '../draft-repository'
-import { isLinkedReturn } from '../editor-rules'
+import { hasUserInput, isLinkedReturn } from '../editor-rules'
 import type { EditorSession } from '../editor-session'
 import { createEditorStore } from '../editor-store'
 import { AdjustmentChips } from './adjustment-chips'
@@ -76,7 +76,7 @@ function EditorFrame({ children }: PropsWithChildren): ReactNode {
   const { type, date, placeOfSupply } = useDraftFields('type', 'date', 'placeOfSupply')
   const isGst = useEditorState(({ content }) => content.isGst)
   const hasUnsavedChanges = useEditorState(
-    ({ draft, isEdited, isClosing }) => isEdited && !isClosing && draft.lines.length > 0,
+    ({ draft, isEdited, isClosing }) => isEdited && !isClosing && hasUserInput(draft),
   )
 
   useDiscardGuard(hasUnsavedChanges, async () => {

@@ -1,26 +1,22 @@
 import type { ReactNode } from 'react'
 
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
-import { setDraftParty } from '@/features/documents/document-draft'
+import { getNoPartyLabel } from '@/features/documents/components/document-labels'
 import { PartyPickerSheet } from '@/features/parties/components/party-picker-sheet'
-import { useTranslate } from '@/i18n/use-translate'
 
+import { changeDraftParty } from '../draft-edits'
 import { useEditor, useLedgerType } from './use-editor'
-
-export function useNoPartyLabel(): string {
-  const t = useTranslate()
-  return t(useLedgerType() === 'sales' ? 'common.walkIn' : 'editor.party.noSupplier')
-}
 
 export function DraftPartyPicker({ onClose }: { onClose(): void }): ReactNode {
   const { business } = useWorkspace()
   const { updateDraft } = useEditor()
+  const ledgerType = useLedgerType()
   return (
     <PartyPickerSheet
       canCreate
-      ledgerType={useLedgerType()}
-      noPartyLabel={useNoPartyLabel()}
-      onSelect={(party) => updateDraft((draft) => setDraftParty(draft, party, business))}
+      ledgerType={ledgerType}
+      noPartyLabel={getNoPartyLabel(ledgerType)}
+      onSelect={(party) => updateDraft((draft) => changeDraftParty(draft, party, business))}
       onClose={onClose}
     />
   )

@@ -7,8 +7,6 @@ import type { PaymentMode } from '@/db/schema'
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
 import type { CounterPayment } from '@/features/documents/document-draft'
 import { DOCUMENT_RULES } from '@/features/documents/document-rules'
-import { getPartyAdvance } from '@/features/payments/ledger-repository'
-import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatMoneyShort } from '@/lib/number-format'
 
@@ -20,24 +18,7 @@ import { TotalSummary } from './totals'
 import { UpiSheet } from './upi-sheet'
 import { useDocumentSaving, type AfterSave } from './use-document-saving'
 import { useDraftFields, useEditor, useEditorState } from './use-editor'
-
-/** Only a new bill is offered the party's advance. Returns null while it loads. */
-function useAdvance(): number | null {
-  const { storeId, savedDocument } = useEditor().session
-  const { type, partyId } = useDraftFields('type', 'partyId')
-  const { ledgerType, ledgerRole } = DOCUMENT_RULES[type]
-  const isOffered = partyId !== null && ledgerRole === 'debit' && savedDocument === null
-  const filter = isOffered ? { storeId, partyId, ledgerType } : null
-  const {
-    data: advancePaise = 0,
-    isPending,
-    isPlaceholderData,
-  } = useLocalQuery(['partyAdvance', filter], async ({ database, businessId }) =>
-    filter ? getPartyAdvance(database, { ...filter, businessId }) : 0,
-  )
-  if (!isOffered) return 0
-  return isPending || isPlaceholderData ? null : advancePaise
-}
+import { usePartyAdvance } from './use-party-advance'
 
 export function EditorFooter(): ReactNode {
   const t = useTranslate()
@@ -46,7 +27,7 @@ export function EditorFooter(): ReactNode {
   const { savedDocument, walkInPayments } = session
   const { type, partyId } = useDraftFields('type', 'partyId')
   const totalPaise = useEditorState(({ content }) => content.grandTotalPaise)
-  const availableAdvancePaise = useAdvance()
+  const availableAdvancePaise = usePartyAdvance()
   const isDisabled =
     useEditorState(({ draft, isClosing }) => isClosing || draft.lines.length === 0) ||
     availableAdvancePaise === null
@@ -57,6 +38,7 @@ export function EditorFooter(): ReactNode {
 
   const advancePaise = Math.min(availableAdvancePaise ?? 0, totalPaise)
   const creditPaise = usesAdvance ? advancePaise : 0
+  const duePaise = totalPaise - creditPaise
   const direction = getTenderDirection(type)
   const hasQr = direction === 'in' && upiId !== null
 
@@ -112,6 +94,7 @@ export function EditorFooter(): ReactNode {
       {advancePaise > 0 && (
         <SwitchField
           label={t('editor.payment.useAdvance', { amount: formatMoneyShort(advancePaise) })}
+          hint={t('editor.payment.dueAfterAdvance', { amount: formatMoneyShort(duePaise) })}
           value={usesAdvance}
           onChange={setUsesAdvance}
         />
@@ -139,7 +122,7 @@ export function EditorFooter(): ReactNode {
       )}
       {openSheet === 'tender' && direction !== null && (
         <TenderSheet
-          duePaise={totalPaise - creditPaise}
+          duePaise={duePaise}
           direction={direction}
           hasQr={hasQr}
           onSave={saveDocument}

@@ -6,6 +6,7 @@ import { Sheet } from '@/components/overlay/sheet'
 import { SheetRows } from '@/components/overlay/sheet-rows'
 import { IconButton } from '@/components/ui/icon-button'
 import { useServiceContext, useWorkspace } from '@/features/businesses/components/use-workspace'
+import { getNoPartyLabel } from '@/features/documents/components/document-labels'
 import { buildDocumentContent, copyBusiness } from '@/features/documents/document-content'
 import type { DocumentDraft } from '@/features/documents/document-draft'
 import { loadDraftSource } from '@/features/documents/draft-source'
@@ -17,7 +18,7 @@ import { formatMoneyShort } from '@/lib/number-format'
 import { spacing } from '@/theme/tokens'
 
 import { deleteDraft, type StoredDraft } from '../draft-repository'
-import { useNoPartyLabel } from './draft-party-picker'
+import { useLedgerType } from './use-editor'
 
 interface HeldBillsSheetProps {
   heldDrafts: readonly StoredDraft[]
@@ -27,7 +28,7 @@ interface HeldBillsSheetProps {
 
 export function HeldBillsSheet({ heldDrafts, onResume, onClose }: HeldBillsSheetProps): ReactNode {
   const t = useTranslate()
-  const noPartyLabel = useNoPartyLabel()
+  const noPartyLabel = getNoPartyLabel(useLedgerType())
   return (
     <Sheet title={t('editor.hold.title')} onClose={onClose}>
       <SheetRows>

@@ -72,9 +72,7 @@ export function ItemEntry({ opensScanner }: { opensScanner: boolean }): ReactNod
       <Row align="stretch">
         <Touchable onPress={() => setIsSearching(true)} style={[fieldStyles.box, styles.search]}>
           <Icon name="search-outline" size={20} color="mutedForeground" />
-          <Text color="mutedForeground" numberOfLines={1}>
-            {t('editor.items.search')}
-          </Text>
+          <Text color="mutedForeground">{t('editor.items.search')}</Text>
         </Touchable>
         <Button
           icon="barcode-outline"
@@ -114,6 +112,6 @@ export function ItemEntry({ opensScanner }: { opensScanner: boolean }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  search: { flex: 1 },
+  search: { flex: 1, paddingVertical: spacing.xs },
   scan: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
 })

@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   summary: { flex: 1, alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  inlineFigures: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  inlineFigures: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
-  amount: { minWidth: 76 },
+  amount: { minWidth: 72 },
 })

@@ -154,11 +154,11 @@ function FreeTextFields({ form }: LineFieldsProps): ReactNode {
   return (
     <Row gap="md" align="flex-start">
       <form.AppField name="description">
-        {(field) => <field.TextField flex={2} label={t('editor.line.description')} />}
+        {(field) => <field.TextField flex={3} label={t('editor.line.description')} />}
       </form.AppField>
       <form.AppField name="unit">
         {(field) => (
-          <field.SelectField flex={1} label={t('editor.line.unit')} options={listUnitOptions()} />
+          <field.SelectField flex={2} label={t('editor.line.unit')} options={listUnitOptions()} />
         )}
       </form.AppField>
     </Row>

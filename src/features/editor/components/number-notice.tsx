@@ -31,13 +31,13 @@ export function NumberNotice(): ReactNode {
   if (hasNumber) return null
   const { deviceCode } = context.membership
   if (deviceCode === null) return <Notice message={t('errors.noNumbers')} />
+  if (!isSyncFailing)
+    return <Notice tone="neutral" icon="sync-outline" message={t('editor.reservationNotice')} />
   return (
     <Notice
       tone="neutral"
-      icon={isSyncFailing ? 'cloud-offline-outline' : 'sync-outline'}
-      message={t(isSyncFailing ? 'editor.overflowNotice' : 'editor.reservationNotice', {
-        prefix: getOverflowPrefix(type, deviceCode),
-      })}
+      icon="cloud-offline-outline"
+      message={t('editor.overflowNotice', { prefix: getOverflowPrefix(type, deviceCode) })}
     />
   )
 }

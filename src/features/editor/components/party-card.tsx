@@ -8,6 +8,7 @@ import { RowCard } from '@/components/ui/card'
 import { IconTile } from '@/components/ui/icon-tile'
 import { Text } from '@/components/ui/text'
 import { useWorkspace } from '@/features/businesses/components/use-workspace'
+import { getNoPartyLabel } from '@/features/documents/components/document-labels'
 import { DOCUMENT_RULES, isNoteType } from '@/features/documents/document-rules'
 import { applyOriginalTerms } from '@/features/documents/return-totals'
 import { formatBalance } from '@/features/parties/party-labels'
@@ -18,10 +19,10 @@ import { useTranslate } from '@/i18n/use-translate'
 import { spacing } from '@/theme/tokens'
 
 import { canChangeParty } from '../editor-rules'
-import { DraftPartyPicker, useNoPartyLabel } from './draft-party-picker'
+import { DraftPartyPicker } from './draft-party-picker'
 import { ReferenceRow } from './reference-row'
 import { RowAction } from './row-action'
-import { useDraftFields, useEditor } from './use-editor'
+import { useDraftFields, useEditor, useLedgerType } from './use-editor'
 
 /** Who the document is for, and the other bills that it refers to. */
 export function PartyCard(): ReactNode {
@@ -48,7 +49,7 @@ export function PartyCard(): ReactNode {
 function PartyRow(): ReactNode {
   const t = useTranslate()
   const { session } = useEditor()
-  const noPartyLabel = useNoPartyLabel()
+  const noPartyLabel = getNoPartyLabel(useLedgerType())
   const { partyId, partyName } = useDraftFields('partyId', 'partyName')
   const [isOpen, setIsOpen] = useState(false)
   const { data: summary } = useLocalQuery(
@@ -84,7 +85,9 @@ function PartyTerms({ summary }: { summary: PartySummary }): ReactNode {
     summary.balancePaise !== 0 && formatBalance(membership, summary),
     dueDate && t('editor.party.due', { date: formatDate(dueDate, 'd MMM') }),
   ])
-  return terms.length > 0 && <Text variant="caption">{terms.join(' · ')}</Text>
+  // No-break spaces let the text wrap only between its parts.
+  const text = terms.map((term) => term.replaceAll(' ', '\u00a0')).join(' · ')
+  return text !== '' && <Text variant="caption">{text}</Text>
 }
 
 function GoodsReturnedSwitch(): ReactNode {
