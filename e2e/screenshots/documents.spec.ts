@@ -1,7 +1,9 @@
-import type { Page } from '@playwright/test'
+import type { Page, Route } from '@playwright/test'
+import { noop } from 'es-toolkit'
 
 import { getToday } from '@/features/businesses/service-context'
 import { cancelDocument } from '@/features/documents/document-service'
+import { requestNumbers } from '@/features/numbering/number-reservation'
 import { addDaysToDate } from '@/lib/dates'
 import { addStaffMember } from '@dev/node/staff'
 import {
@@ -22,11 +24,17 @@ import {
   tapButton,
 } from '../support/app'
 import { captureScreen, SMALL_HINDI_PHONE } from '../support/capture'
-import { cancelOpenDocument, getDocumentRow, openDocument } from '../support/document-steps'
-import { createGroceries } from '../support/editor-steps'
+import {
+  cancelOpenDocument,
+  chooseDocumentAction,
+  getDocumentRow,
+  openDocument,
+} from '../support/document-steps'
+import { addGroceries, createGroceries, saveBill } from '../support/editor-steps'
 import { createUniqueEmail, expect, getApiTransport, test, type Shop } from '../support/fixtures'
 
 const DOCUMENT_QUERY_FRAGMENT = 'partlyConverted'
+const HISTORY_URL = '**/businesses/*/documents/*/history*'
 
 async function createTrade({ context }: Shop) {
   const lines = (await createGroceries(context)).map((item) => ({ item, quantityMilli: 12_000 }))
@@ -37,6 +45,9 @@ async function createTrade({ context }: Shop) {
   })
   const khan = await createTestParty(context, { name: 'Khan Tea House' })
   const hotel = await createTestParty(context, { name: 'Hotel Annapurna', creditDays: 15 })
+  await requestNumbers(context, 'sales_order', today)
+  await requestNumbers(context, 'sales_return', today)
+  await context.syncNow()
 
   await createTestInvoice(context, {
     party: khan,
@@ -59,8 +70,12 @@ async function createTrade({ context }: Shop) {
 }
 
 async function captureDocument(page: Page, name: string) {
-  await page.frameLocator('iframe').getByRole('table').first().waitFor()
+  await page.locator('iframe:visible').contentFrame().getByRole('table').first().waitFor()
   await captureScreen(page, `documents/${name}`)
+}
+
+function failRequest(route: Route): Promise<void> {
+  return route.fulfill({ status: 500 })
 }
 
 test('bills list', async ({ page, shop }) => {
@@ -102,8 +117,16 @@ test('bills list without rows', async ({ page, shop, expectedErrors }) => {
 test('invoice', async ({ page, context, shop }) => {
   const { invoice } = await createTrade(shop)
   await signIn(page, shop.email)
-  await openDocument(page, invoice.number)
+  await openTab(page, 'Bills')
+  await getDocumentRow(page, invoice.number).waitFor()
+  await setPreviewSetting(page, 'stalledSql', DOCUMENT_QUERY_FRAGMENT)
+  await getDocumentRow(page, invoice.number).click()
+  await captureScreen(page, 'documents/view-loading')
+  await setPreviewSetting(page, 'stalledSql', null)
   await captureDocument(page, 'invoice')
+  await tapButton(page, 'Create return or note')
+  await captureScreen(page, 'documents/return-types')
+  await tapButton(page, 'Close')
   await tapButton(page, 'More options')
   await captureScreen(page, 'documents/menu')
   await tapButton(page, 'Cancel bill')
@@ -129,6 +152,51 @@ test('linked documents', async ({ page, shop }) => {
   await captureScreen(page, 'documents/order-links')
   await tapButton(page, 'Convert')
   await captureScreen(page, 'documents/convert')
+})
+
+test('exchange', async ({ page, shop: { context, email } }) => {
+  const [item] = await createGroceries(context)
+  const party = await createTestParty(context, { name: 'Asha Patil' })
+  const invoice = await createTestInvoice(context, { party, item })
+  await recordTestPayment(context, party, invoice.grandTotalPaise)
+  const salesReturn = await createLinkedDocument(context, invoice, 'sales_return')
+  await context.syncNow()
+  await signIn(page, email)
+  await openDocument(page, salesReturn.number)
+  await captureDocument(page, 'exchange')
+  await tapButton(page, 'Exchange for other items')
+  await addGroceries(page)
+  await captureScreen(page, 'documents/exchange-bill')
+  await saveBill(page)
+  await captureDocument(page, 'just-saved')
+})
+
+test('history that is loading, failed or not synced', async ({ page, shop, expectedErrors }) => {
+  // The server answers 404 for the history of a bill that it has not received.
+  expectedErrors.push(/status of (404|500)/)
+  const invoice = await createTestInvoice(shop.context)
+  await shop.context.syncNow()
+  await signIn(page, shop.email)
+  await openDocument(page, invoice.number)
+  await page.route('**/sync/push', failRequest)
+  await cancelOpenDocument(page)
+  await chooseDocumentAction(page, 'History')
+  await expect(page.getByText(/^Your latest change/)).toBeVisible()
+  await captureScreen(page, 'documents/history-unsynced')
+  await tapButton(page, 'Back')
+  await chooseDocumentAction(page, 'Duplicate')
+  await saveBill(page, 'Cash')
+  await chooseDocumentAction(page, 'History')
+  await expect(page.getByText('Not synced yet')).toBeVisible()
+  await captureScreen(page, 'documents/history-empty')
+  await page.route(HISTORY_URL, failRequest)
+  await page.reload()
+  await getButton(page, 'Retry').waitFor()
+  await captureScreen(page, 'documents/history-error')
+  await page.route(HISTORY_URL, noop)
+  await page.reload()
+  await page.getByRole('heading', { name: 'History' }).waitFor()
+  await captureScreen(page, 'documents/history-loading')
 })
 
 test('as a cashier', async ({ page, shop }) => {
