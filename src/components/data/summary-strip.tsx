@@ -28,7 +28,7 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }): ReactNod
         const props = { 'aria-label': `${label}: ${value}`, style: styles.figure }
         const content = (
           <>
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={2}>
               {label}
             </Text>
             <AmountText color={color} fullSizeLength={ROW_LENGTH / figures.length}>
@@ -66,6 +66,6 @@ export function SummaryStrip({ figures }: { figures: readonly Figure[] }): React
 
 const useStyles = createStyles((colors) => ({
   strip: { paddingVertical: 10 },
-  figure: { flex: 1 },
+  figure: { flex: 1, justifyContent: 'space-between' },
   separator: { width: 1, backgroundColor: colors.border },
 }))
