@@ -44,6 +44,10 @@ test('every report on the demo shop', async ({ page, demoShop }) => {
     await applyFilters(page, report)
     await captureScreen(page, `reports/all/${report.id}${report.option ? `.${report.option}` : ''}`)
     await expect(getButton(page, 'Retry')).toBeHidden()
+    if (report.statement) {
+      await page.getByText('In detail').evaluate((heading) => heading.scrollIntoView())
+      await captureScreen(page, `reports/all/${report.id}.detail`)
+    }
     await tapButton(page, 'Back')
   }
 })
@@ -130,7 +134,7 @@ test('a new business', async ({ page, shop }) => {
   await expect(getButton(page, 'Show all time')).toBeVisible()
   await captureScreen(page, 'reports/empty')
   await pickRecord(page, 'Party', 'Sharma Traders')
-  await captureScreen(page, 'reports/no-match')
+  await captureScreen(page, 'reports/empty-for-party')
 })
 
 test.describe('on a small phone in Hindi', () => {

@@ -34,7 +34,7 @@ export const RETURN_COLUMN_FORMATS = {
   expenseTaxPaise: AMOUNT,
   igstPaise: AMOUNT,
   inputCreditPaise: AMOUNT,
-  outputTaxPaise: AMOUNT,
+  outputTaxPaise: { ...AMOUNT, barColor: 'tax' },
   purchaseTaxPaise: AMOUNT,
   purchaseTaxablePaise: AMOUNT,
   remainingCreditPaise: AMOUNT,

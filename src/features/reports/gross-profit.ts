@@ -3,7 +3,9 @@ import { sql } from 'drizzle-orm'
 import type { Executor } from '@/db/database'
 import type { StockMovement } from '@/db/schema'
 import { sumIntegers } from '@/db/sql-helpers'
+import { BPS_PER_WHOLE, divideProduct } from '@/lib/money'
 
+import type { ColumnKey, ReportRow } from './report-types'
 import { COST_SUMS, selectCostedDocuments } from './sources/profit-rows'
 import type { ReportScope } from './sources/report-sql'
 
@@ -26,4 +28,13 @@ export async function getGrossProfit(executor: Executor, scope: ReportScope): Pr
     SELECT ${sumIntegers(sql`profitPaise`)} AS profitPaise, ${COST_SUMS}
     FROM (${selectCostedDocuments(scope)})`)
   return { profitPaise: totals!.profitPaise, costStatus: getCostStatus(totals!) }
+}
+
+/** A total profit as a share of the sales whose cost is known. Null for any other column. */
+export function getProfitMarginBps(columnKey: ColumnKey, totals: ReportRow): number | null {
+  if (columnKey !== 'profitPaise' && columnKey !== 'netProfitPaise') return null
+  const salesPaise = Number(totals.netSalesPaise) - Number(totals.uncostedSalesPaise)
+  return salesPaise > 0
+    ? divideProduct([Number(totals[columnKey]), BPS_PER_WHOLE], salesPaise)
+    : null
 }

@@ -1,6 +1,9 @@
+import { compact } from 'es-toolkit'
+
 import { formatUnitQuantity } from '@/features/items/units'
 import { translate } from '@/i18n/translate'
 import { formatCount, formatMoneyShort, formatPercent } from '@/lib/number-format'
+import type { ColorName } from '@/theme/tokens'
 
 import { COLUMN_FORMATS } from './report-columns'
 import { formatRowDate } from './report-dates'
@@ -26,6 +29,7 @@ function formatBalance(paise: number): string {
 export function formatCell(column: ReportColumn, row: ReportRow): string {
   const value = row[column.key] ?? null
   if (value === null) return column.nullKey ? translate(column.nullKey) : ''
+  if (column.formatNumber) return column.formatNumber(Number(value))
   switch (column.kind) {
     case 'text':
       return column.formatCode?.(String(value)) ?? String(value)
@@ -39,9 +43,20 @@ export function formatCell(column: ReportColumn, row: ReportRow): string {
       return formatUnitQuantity(Number(value), String(row.unit ?? ''))
     case 'count':
       return formatCount(Number(value))
+    case 'days':
+      return translate('reports.dayCount', { count: Number(value) })
     case 'percent':
       return formatPercent(Number(value))
   }
+}
+
+export function getCellColor(column: ReportColumn, row: ReportRow): ColorName | undefined {
+  return column.getColor?.(Number(row[column.key] ?? 0), row)
+}
+
+/** The cells that have a value, on one line. */
+export function joinCells(columns: readonly ReportColumn[], row: ReportRow): string {
+  return compact(columns.map((column) => formatCell(column, row))).join(' · ')
 }
 
 /** A prominent figure. A balance says in its label which way it is owed. */

@@ -1,7 +1,6 @@
 import { translate } from '@/i18n/translate'
-import { BPS_PER_WHOLE, divideProduct } from '@/lib/money'
 
-import type { ColumnKey, ReportId, ReportRow, StatementLine } from './report-types'
+import type { ReportId, ReportRow, StatementLine } from './report-types'
 
 export interface StatementRow {
   label: string
@@ -23,13 +22,4 @@ export function listStatementRows(
       isSubtotal: role === 'subtotal',
       reportId,
     }))
-}
-
-/** A total profit as a share of the sales whose cost is known. Null for any other column. */
-export function getProfitMarginBps(columnKey: ColumnKey, totals: ReportRow): number | null {
-  if (columnKey !== 'profitPaise' && columnKey !== 'netProfitPaise') return null
-  const salesPaise = Number(totals.netSalesPaise) - Number(totals.uncostedSalesPaise)
-  return salesPaise > 0
-    ? divideProduct([Number(totals[columnKey]), BPS_PER_WHOLE], salesPaise)
-    : null
 }

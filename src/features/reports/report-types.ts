@@ -10,6 +10,7 @@ import type { PeriodPreset } from '@/lib/date-ranges'
 import type { BusinessDate } from '@/lib/dates'
 import type { ProgressCallback } from '@/lib/progress'
 import type { SharedFile } from '@/platform/file-sharing'
+import type { ColorName } from '@/theme/tokens'
 
 import type { ReportScope } from './sources/report-sql'
 
@@ -25,16 +26,19 @@ export type ReportRow = Record<string, string | number | null>
 
 export interface ColumnFormat {
   /** A `balance` is money that is positive when the party owes it. */
-  kind: 'text' | 'date' | 'money' | 'balance' | 'quantity' | 'count' | 'percent'
+  kind: 'text' | 'date' | 'money' | 'balance' | 'quantity' | 'count' | 'days' | 'percent'
   isSummed?: boolean
   /** Left out of a PDF or workbook in which it is 0 throughout. */
   isOptional?: boolean
   /** A row's details leave out other columns when they are 0. */
   showsZero?: boolean
-  /** A negative value is a loss or a shortage. */
-  warnsWhenNegative?: boolean
+  getColor?(value: number, row: ReportRow): ColorName | undefined
+  /** Of the column's bars in a chart. Defaults to `inflow`. */
+  barColor?: ColorName
   /** Turns a stored code into the user's words. */
   formatCode?(code: string): string
+  /** Replaces the text that `kind` gives a number. A workbook keeps the number. */
+  formatNumber?(value: number): string
   /** Shown in place of NULL. */
   nullKey?: TranslationKey
 }
@@ -54,11 +58,13 @@ export interface ReportParameters extends ReportScope {
 
 /** Where a row's columns go on the phone. A PDF or workbook is a table of all of them. */
 export interface RowLayout {
-  /** Heads the consecutive rows that share its value in the report's own order. */
-  section?: ColumnKey
+  /** Heads the consecutive rows that share these values in the report's own order. */
+  section?: readonly ColumnKey[]
   title: ColumnKey
   subtitle?: readonly ColumnKey[]
   value: ColumnKey
+  /** For a value that the report's title and main figure do not explain. */
+  showsValueLabel?: boolean
   valueDetail?: ColumnKey
   /** Labelled figures under the row. Defaults to every other column. */
   details?: readonly ColumnKey[]
@@ -144,7 +150,14 @@ interface ReportPresentation {
 }
 
 type RowSource =
-  | { buildQuery(parameters: ReportParameters, context: ServiceContext): SQL | Promise<SQL> }
+  | {
+      buildQuery(parameters: ReportParameters, context: ServiceContext): SQL | Promise<SQL>
+      /**
+       * The same rows with only the summed and filtered columns. SQLite computes every column of a
+       * grouped subquery, even one that the totals do not read.
+       */
+      buildSummaryQuery?(parameters: ReportParameters): SQL
+    }
   /** For a report computed in TypeScript. Each row also gets its `rowIndex`. */
   | { loadRows(context: ServiceContext, parameters: ReportParameters): Promise<ReportRow[]> }
 

@@ -3,11 +3,11 @@ import { sql } from 'drizzle-orm'
 import { NEWEST_FIRST } from '@/features/reports/definitions/shared-definitions'
 import type { Report } from '@/features/reports/report-types'
 
-import { GST_REPORT_FILTERS, defineUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
 import { NUMBER_RUN_ORDER, selectNumberRuns } from '../sources/gstr1-rows'
 import { HSN_ORDER, selectHsnTotals } from '../sources/hsn-rows'
 import { buildProblemQuery } from '../sources/problem-rows'
 import { addTaxTotal, TAX_AMOUNT_KEYS } from '../sources/supply-rows'
+import { GST_REPORT_FILTERS, defineUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
 
 export const hsnSummary: Report = {
   ...GST_REPORT_FILTERS,
@@ -23,7 +23,7 @@ export const hsnSummary: Report = {
   ],
   headline: ['taxablePaise', 'taxPaise'],
   layout: {
-    section: 'isRegistered',
+    section: ['isRegistered'],
     title: 'hsnSac',
     subtitle: ['description'],
     value: 'taxablePaise',
@@ -41,7 +41,7 @@ export const documentsIssued: Report = {
   columns: ['type', 'series', 'firstNumber', 'lastNumber', 'issuedCount', 'cancelledCount'],
   headline: ['issuedCount', 'cancelledCount'],
   layout: {
-    section: 'type',
+    section: ['type'],
     title: 'numberRange',
     value: 'issuedCount',
     details: ['cancelledCount'],
@@ -59,7 +59,7 @@ export const gstDataErrors: Report = {
   columns: ['number', 'date', 'party', 'filingProblem', defineUnsummedColumns(['taxablePaise'])],
   headline: ['problemCount'],
   layout: {
-    section: 'filingProblem',
+    section: ['filingProblem'],
     title: 'party',
     subtitle: ['number', 'date'],
     value: 'taxablePaise',

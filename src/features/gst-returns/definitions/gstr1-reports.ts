@@ -4,11 +4,11 @@ import { NEWEST_FIRST } from '@/features/reports/definitions/shared-definitions'
 import type { Report, ReportId } from '@/features/reports/report-types'
 import type { ReportScope } from '@/features/reports/sources/report-sql'
 
-import { GST_REPORT_FILTERS, TAX_HEAD_KEYS } from './shared-definitions'
 import { PORTAL_SHARE_ACTIONS } from '../exports/portal-actions'
 import { selectGstSales, selectSales, type DocumentSection } from '../sources/gst-documents'
 import { selectDocumentRates, selectSupplyTotals } from '../sources/gstr1-rows'
 import { addTaxTotal, NET_TAX_SUMS, selectSupplies, TAX_AMOUNT_KEYS } from '../sources/supply-rows'
+import { GST_REPORT_FILTERS, TAX_HEAD_KEYS } from './shared-definitions'
 
 /** In the order of the form, with the report that lists each. */
 const SECTION_REPORTS: readonly [string, ReportId][] = [
@@ -25,7 +25,7 @@ export const gstr1Summary: Report = {
   id: 'gstr1-summary',
   columns: ['returnSection', 'documentCount', ...TAX_AMOUNT_KEYS],
   headline: ['taxablePaise', ...TAX_HEAD_KEYS],
-  layout: { title: 'returnSection', value: 'taxablePaise', valueDetail: 'documentCount' },
+  layout: { title: 'returnSection', value: 'taxablePaise' },
   extraShareActions: PORTAL_SHARE_ACTIONS,
   order: sql`sectionIndex`,
   buildQuery: (scope) =>
@@ -65,7 +65,7 @@ export const gstr1B2b: Report = {
   ],
   headline: ['taxablePaise', 'billCount', 'taxPaise'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'customer',
     subtitle: ['number', 'gstin'],
     value: 'taxablePaise',
@@ -114,7 +114,12 @@ export const gstr1B2cSmall: Report = {
   id: 'gstr1-b2c-small',
   columns: ['placeOfSupply', 'taxRateBps', ...TAX_AMOUNT_KEYS],
   headline: ['taxablePaise', 'taxPaise'],
-  layout: { section: 'placeOfSupply', title: 'taxRateBps', value: 'taxablePaise' },
+  layout: {
+    section: ['placeOfSupply'],
+    title: 'taxRateBps',
+    value: 'taxablePaise',
+    showsValueLabel: true,
+  },
   order: sql`isInterState, placeOfSupply, taxRateBps`,
   buildQuery: (scope) =>
     addTaxTotal(sql`SELECT * FROM (${selectSupplyTotals(scope)}) WHERE taxRateBps > 0`),
@@ -126,7 +131,7 @@ export const untaxedSales: Report = {
   columns: ['untaxedKind', 'isRegistered', 'isInterState', 'netPaise'],
   headline: ['netPaise'],
   layout: {
-    section: 'untaxedKind',
+    section: ['untaxedKind'],
     title: 'isRegistered',
     subtitle: ['isInterState'],
     value: 'netPaise',

@@ -4,11 +4,11 @@ import { sumIntegers } from '@/db/sql-helpers'
 import { NEWEST_FIRST } from '@/features/reports/definitions/shared-definitions'
 import type { Report } from '@/features/reports/report-types'
 
-import { GST_REPORT_FILTERS, defineUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
 import { loadGstr3bRows } from '../gstr3b'
 import { selectGstPurchases, selectGstSales } from '../sources/gst-documents'
 import { selectGstExpenses, selectInputRecords } from '../sources/input-rows'
 import { addTaxTotal, selectSupplies, TAX_AMOUNT_KEYS, TAX_PAISE } from '../sources/supply-rows'
+import { GST_REPORT_FILTERS, defineUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
 
 export const gstr3bSummary: Report = {
   ...GST_REPORT_FILTERS,
@@ -16,7 +16,7 @@ export const gstr3bSummary: Report = {
   columns: ['returnSection', 'returnLine', 'placeOfSupply', defineUnsummedColumns(TAX_AMOUNT_KEYS)],
   headline: ['cashTaxPaise'],
   layout: {
-    section: 'returnSection',
+    section: ['returnSection'],
     title: 'returnLine',
     subtitle: ['placeOfSupply'],
     value: 'entryValuePaise',
@@ -50,7 +50,7 @@ export const inputTaxRegister: Report = {
   ],
   headline: ['inputCreditPaise', 'purchaseTaxPaise', 'expenseTaxPaise'],
   layout: {
-    section: 'type',
+    section: ['type'],
     title: 'supplier',
     subtitle: ['date', 'supplierBillNumber', 'gstin'],
     value: 'inputCreditPaise',
@@ -76,7 +76,7 @@ export const gstByRate: Report = {
     'inputCreditPaise',
   ],
   headline: ['outputTaxPaise', 'inputCreditPaise'],
-  layout: { title: 'taxRateBps', value: 'outputTaxPaise' },
+  layout: { title: 'taxRateBps', value: 'outputTaxPaise', showsValueLabel: true },
   chart: { kind: 'rowShares', column: 'outputTaxPaise' },
   order: sql`taxRateBps`,
   buildQuery: (scope) => sql`

@@ -1,7 +1,7 @@
 import type { Business } from '@/db/schema'
 import { requirePermission } from '@/features/businesses/permissions'
 import type { ServiceContext } from '@/features/businesses/service-context'
-import type { ShareAction } from '@/features/reports/report-types'
+import type { ReportRequest, ShareAction } from '@/features/reports/report-types'
 import type { ReportScope } from '@/features/reports/sources/report-sql'
 import { requireRecord } from '@/features/sync/record-repository'
 import { buildFileName } from '@/lib/file-names'
@@ -29,19 +29,33 @@ export async function findPortalRefusal(
   return isReturnPeriod(scope.range) ? null : 'wholePeriod'
 }
 
-async function loadPortalReturn(
-  context: ServiceContext,
-  scope: ReportScope,
-): Promise<{ title: string; gstin: string; gstr1: Gstr1 }> {
+/** Returns the business's GSTIN, or throws the reason why `scope` cannot be filed. */
+async function requireFilingGstin(context: ServiceContext, scope: ReportScope): Promise<string> {
   requirePermission(context.membership, 'view_reports')
   const business = await requireRecord(context.database, 'business', context.businessId)
   const refusal = await findPortalRefusal(context, business, scope)
   if (refusal) throw new RuleError(`gstReports.errors.${refusal}`)
+  return business.gstin!
+}
+
+/** Refuses first, so that nobody accepts warnings about a file that cannot be made. */
+async function listPortalWarnings(
+  context: ServiceContext,
+  request: ReportRequest,
+): Promise<string[]> {
+  await requireFilingGstin(context, request.parameters)
+  return listExportWarnings(context, request)
+}
+
+async function loadPortalReturn(
+  context: ServiceContext,
+  scope: ReportScope,
+): Promise<{ title: string; gstin: string; gstr1: Gstr1 }> {
+  const gstin = await requireFilingGstin(context, scope)
   // The transaction keeps a sync from changing the books between one section and the next.
   const gstr1 = await context.database.runTransaction((transaction) =>
     loadGstr1(transaction, scope),
   )
-  const gstin = business.gstin!
   return { title: `GSTR1 ${gstin} ${formatFilingPeriod(gstr1)}`, gstin, gstr1 }
 }
 
@@ -49,7 +63,7 @@ export const PORTAL_JSON_ACTION: ShareAction = {
   labelKey: 'gstReports.share.portalJson',
   detailKey: 'gstReports.share.portalJsonDetail',
   icon: 'cloud-upload-outline',
-  listWarnings: listExportWarnings,
+  listWarnings: listPortalWarnings,
   async createContent(context, { parameters }) {
     const { title, gstin, gstr1 } = await loadPortalReturn(context, parameters)
     return {
@@ -64,7 +78,7 @@ export const PORTAL_WORKBOOK_ACTION: ShareAction = {
   labelKey: 'gstReports.share.portalWorkbook',
   detailKey: 'gstReports.share.portalWorkbookDetail',
   icon: 'grid-outline',
-  listWarnings: listExportWarnings,
+  listWarnings: listPortalWarnings,
   async createContent(context, { parameters }) {
     const { title, gstin, gstr1 } = await loadPortalReturn(context, parameters)
     return createWorkbookFile(title, buildPortalSheets(gstin, gstr1))

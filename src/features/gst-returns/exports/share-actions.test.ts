@@ -45,6 +45,14 @@ describe("the portal's JSON", () => {
     )
   })
 
+  test('is refused before any warning is shown', async () => {
+    const request = await buildRequest(ledger.main, { period: 'allTime' })
+
+    await expect(PORTAL_JSON_ACTION.listWarnings!(ledger.main, request)).rejects.toThrow(
+      'wholePeriod',
+    )
+  })
+
   test('is refused for one store of two', async () => {
     await expect(
       createFile(PORTAL_JSON_ACTION, ledger.main, { storeIds: [ledger.main.storeId] }),

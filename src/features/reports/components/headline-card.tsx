@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { DetailRow } from '@/components/data/detail-row'
-import { FigureRow } from '@/components/data/summary-strip'
+import { FigureRow, type Figure } from '@/components/data/summary-strip'
 import { TrendChart } from '@/components/data/trend-chart'
 import { Column, Row } from '@/components/layout/flex'
 import { AmountText } from '@/components/ui/amount-text'
@@ -10,14 +10,13 @@ import { Badge } from '@/components/ui/badge'
 import { Card, Divider } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
 import { useTranslate } from '@/i18n/use-translate'
-import { formatPercent } from '@/lib/number-format'
 
-import { formatFigure, getColumn } from '../report-format'
+import { formatRatio } from '../column-formats'
+import { getProfitMarginBps } from '../gross-profit'
+import { formatFigure, getCellColor, getColumn } from '../report-format'
 import type { ReportSummary } from '../report-repository'
-import { getProfitMarginBps } from '../report-statement'
 import { buildTrend } from '../report-trend'
 import type { ColumnKey, Report, ReportRow } from '../report-types'
-import { getCellColor } from './cell-color'
 import { ProportionBar } from './proportion-bar'
 
 /** The characters of the main figure that fit across a 360-point screen. */
@@ -42,14 +41,18 @@ export function HeadlineCard({ report, summary }: HeadlineCardProps): ReactNode 
       {chart?.kind === 'columnShares' && (
         <ColumnShares columnKeys={chart.columns} totals={totals} />
       )}
-      {figures.length > 0 && (
-        <>
-          <Divider />
-          <FigureRow figures={figures} />
-        </>
-      )}
+      {figures.length > 0 && <Divider />}
+      <OtherFigures figures={figures} />
     </Card>
   )
+}
+
+/** Three amounts with paise are too wide to sit side by side. */
+function OtherFigures({ figures }: { figures: readonly Figure[] }): ReactNode {
+  if (figures.length === 2) return <FigureRow figures={figures} />
+  return figures.map(({ label, value, color }) => (
+    <DetailRow key={label} label={label} value={value} valueColor={color} />
+  ))
 }
 
 function MainFigure({ columnKey, totals }: { columnKey: ColumnKey; totals: ReportRow }): ReactNode {
@@ -74,7 +77,7 @@ function MainFigure({ columnKey, totals }: { columnKey: ColumnKey; totals: Repor
         </Column>
         {marginBps !== null && (
           <Badge
-            label={t('reports.shareOfSales', { percent: formatPercent(marginBps) })}
+            label={t('reports.shareOfSales', { percent: formatRatio(marginBps) })}
             tone={marginBps < 0 ? 'destructive' : 'inflow'}
           />
         )}
@@ -114,7 +117,7 @@ function ColumnShares({
     .map((key) => (
       <Column key={key} gap="xs">
         <DetailRow {...formatFigure(getColumn(key), totals)} />
-        <ProportionBar value={Number(totals[key])} maxValue={maxValue} />
+        <ProportionBar columnKey={key} row={totals} maxValue={maxValue} />
       </Column>
     ))
 }

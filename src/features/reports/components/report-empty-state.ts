@@ -4,10 +4,7 @@ import { translate } from '@/i18n/translate'
 import { PICKER_KINDS, type PickerKind } from './report-filter-chips'
 import type { ReportState } from './use-report-filters'
 
-const PICKER_PROMPTS = {
-  party: { icon: 'people-outline', labelKey: 'reports.chooseParty' },
-  item: { icon: 'cube-outline', labelKey: 'reports.chooseItem' },
-} as const
+const PICKER_ICONS = { party: 'people-outline', item: 'cube-outline' } as const
 
 export function buildEmptyState(
   { request: { report }, filters, updateChoices }: ReportState,
@@ -17,11 +14,13 @@ export function buildEmptyState(
     (kind) => report[`${kind}Filter`] === 'required' && !filters[kind],
   )
   if (missingKind) {
-    const { icon, labelKey } = PICKER_PROMPTS[missingKind]
     return {
-      icon,
-      title: translate(`reportTitles.${report.id}.question`),
-      action: { label: translate(labelKey), onPress: () => openPicker(missingKind) },
+      icon: PICKER_ICONS[missingKind],
+      title: translate(`reports.choose.${missingKind}.title`),
+      action: {
+        label: translate(`reports.choose.${missingKind}.action`),
+        onPress: () => openPicker(missingKind),
+      },
     }
   }
   if (report.allClearKey) {

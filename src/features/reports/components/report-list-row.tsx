@@ -10,47 +10,34 @@ import { useTranslate } from '@/i18n/use-translate'
 import { spacing } from '@/theme/tokens'
 
 import { getCostStatus } from '../gross-profit'
-import { formatCell, formatFigure } from '../report-format'
+import { formatCell, formatFigure, getCellColor, joinCells } from '../report-format'
 import type { ReportColumn, ReportRow } from '../report-types'
 import type { RowColumns } from '../row-columns'
-import { getCellColor } from './cell-color'
 
-interface ReportListRowProps {
+interface RowProps {
   row: ReportRow
   columns: RowColumns
+  showsValueLabel?: boolean
+}
+
+interface ReportListRowProps extends RowProps {
   link: string | null
   bar?: ReactNode
 }
 
-export function ReportListRow({ row, columns, link, bar }: ReportListRowProps): ReactNode {
-  const hasText = (column: ReportColumn): boolean => formatCell(column, row) !== ''
-  const subtitle = columns.subtitle.filter(hasText).map((column) => formatCell(column, row))
-  const details = columns.details.filter(
-    (column) => hasText(column) && (row[column.key] !== 0 || column.showsZero),
-  )
+function isCellShown(column: ReportColumn, row: ReportRow): boolean {
+  return row[column.key] === 0 ? column.showsZero === true : formatCell(column, row) !== ''
+}
+
+export function ReportListRow({ link, bar, ...props }: ReportListRowProps): ReactNode {
   const content = (
     <>
-      <Row gap="md" align="flex-start">
-        <Column flex={1}>
-          <Text variant="bodyMedium" numberOfLines={2}>
-            {formatCell(columns.title, row)}
-          </Text>
-          {subtitle.length > 0 && (
-            <Text variant="caption" numberOfLines={2}>
-              {subtitle.join(' · ')}
-            </Text>
-          )}
-        </Column>
-        <RowValue row={row} columns={columns} />
-      </Row>
+      <View>
+        <TitleLine {...props} />
+        <SubtitleLine {...props} />
+      </View>
       {bar}
-      {details.length > 0 && (
-        <View style={styles.details}>
-          {details.map((column) => (
-            <LabelledCell key={column.key} column={column} row={row} />
-          ))}
-        </View>
-      )}
+      <DetailLines {...props} />
     </>
   )
   if (link === null) return <View style={styles.row}>{content}</View>
@@ -61,23 +48,60 @@ export function ReportListRow({ row, columns, link, bar }: ReportListRowProps): 
   )
 }
 
-function RowValue({ row, columns }: Pick<ReportListRowProps, 'row' | 'columns'>): ReactNode {
-  const t = useTranslate()
+function TitleLine({ row, columns, showsValueLabel }: RowProps): ReactNode {
+  const { label, value } = formatFigure(columns.value, row)
+  return (
+    <Row gap="md" align="flex-start">
+      <Column flex={1}>
+        <Text variant="bodyMedium" numberOfLines={3}>
+          {formatCell(columns.title, row)}
+        </Text>
+      </Column>
+      <View style={styles.value}>
+        {showsValueLabel && <Text variant="caption">{label}</Text>}
+        <Text variant="heading" color={getCellColor(columns.value, row)}>
+          {value}
+        </Text>
+      </View>
+    </Row>
+  )
+}
+
+function SubtitleLine({ row, columns }: RowProps): ReactNode {
   const { value, valueDetail } = columns
-  const figure = formatFigure(value, row)
+  const subtitle = joinCells(columns.subtitle, row)
+  const hasBalance = value.kind === 'balance' && row[value.key] !== 0
+  return (
+    <View style={styles.wrappingLine}>
+      {subtitle !== '' && (
+        <Text variant="caption" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      )}
+      <View style={styles.valueDetail}>
+        {hasBalance && <Text variant="caption">{formatFigure(value, row).label}</Text>}
+        {valueDetail && isCellShown(valueDetail, row) && (
+          <LabelledCell column={valueDetail} row={row} />
+        )}
+      </View>
+    </View>
+  )
+}
+
+function DetailLines({ row, columns }: RowProps): ReactNode {
+  const t = useTranslate()
+  const details = columns.details.filter((column) => isCellShown(column, row))
   const costStatus = getCostStatus(row)
   // Nearly every customer, store or month includes an estimate, which the report's notice covers.
   const marksEstimate = row.recordType === 'document' || row.recordType === 'item'
+  const hasBadge = costStatus === 'missing' || (costStatus === 'estimated' && marksEstimate)
+  if (details.length === 0 && !hasBadge) return null
   return (
-    <View style={styles.value}>
-      <Text variant="heading" color={getCellColor(value, row)}>
-        {figure.value}
-      </Text>
-      {figure.label !== value.label && <Text variant="caption">{figure.label}</Text>}
-      {valueDetail && row[valueDetail.key] !== null && (
-        <LabelledCell column={valueDetail} row={row} />
-      )}
-      {(costStatus === 'missing' || (costStatus === 'estimated' && marksEstimate)) && (
+    <View style={styles.wrappingLine}>
+      {details.map((column) => (
+        <LabelledCell key={column.key} column={column} row={row} />
+      ))}
+      {hasBadge && (
         <Badge
           label={t(`reports.costBadge.${costStatus}`)}
           tone={costStatus === 'missing' ? 'warning' : 'neutral'}
@@ -106,6 +130,19 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  value: { maxWidth: '55%', alignItems: 'flex-end' },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  value: {
+    maxWidth: '65%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+  },
+  valueDetail: { marginLeft: 'auto', maxWidth: '100%' },
+  wrappingLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+  },
 })

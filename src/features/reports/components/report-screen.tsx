@@ -8,13 +8,13 @@ import { PartyPickerSheet } from '@/features/parties/components/party-picker-she
 import { useTranslate } from '@/i18n/use-translate'
 
 import { findReport } from '../report-catalogue'
-import { formatCell } from '../report-format'
+import { joinCells } from '../report-format'
 import { getRowLink, parseReportLink, type LinkedFilters } from '../report-links'
 import type { ReportId } from '../report-types'
 import { arrangeRowColumns } from '../row-columns'
 import { ProportionBar } from './proportion-bar'
 import { buildEmptyState } from './report-empty-state'
-import { PICKER_KINDS, ReportFilterChips, type PickerKind } from './report-filter-chips'
+import { ReportFilterChips, type PickerKind } from './report-filter-chips'
 import { ReportListRow } from './report-list-row'
 import { ReportSummaryView } from './report-summary-view'
 import { ShareReportButton } from './share-report-button'
@@ -53,9 +53,6 @@ function ReportView({
   const { section } = columns
   const barKey = report.chart?.kind === 'rowShares' ? report.chart.column : null
   const hasRows = summary !== undefined && summary.rowCount > 0
-  const isFiltered = PICKER_KINDS.some(
-    (kind) => report[`${kind}Filter`] === 'optional' && filters[kind],
-  )
   return (
     <Screen
       title={t(`reportTitles.${id}.title`)}
@@ -64,16 +61,17 @@ function ReportView({
       <DataList
         query={rows}
         getKey={(row) => String(row.rowIndex)}
-        getSectionTitle={section && ((row) => formatCell(section, row))}
+        getSectionTitle={section.length > 0 ? (row) => joinCells(section, row) : undefined}
         renderRow={(row) => (
           <ReportListRow
             row={row}
             columns={columns}
+            showsValueLabel={report.layout.showsValueLabel}
             link={getRowLink(request, filters, row)}
             bar={
               barKey &&
               hasRows && (
-                <ProportionBar value={Number(row[barKey])} maxValue={summary.maxChartValue} />
+                <ProportionBar columnKey={barKey} row={row} maxValue={summary.maxChartValue} />
               )
             }
           />
@@ -85,7 +83,6 @@ function ReportView({
           </>
         }
         empty={buildEmptyState(state, setOpenPicker)}
-        onClearFilters={isFiltered ? () => updateChoices({ party: null, item: null }) : undefined}
       />
       {openPicker === 'party' && (
         <PartyPickerSheet onSelect={(party) => updateChoices({ party })} onClose={closePicker} />

@@ -1,22 +1,20 @@
 import { router } from 'expo-router'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 
-import { DetailRow } from '@/components/data/detail-row'
 import { Column, Row } from '@/components/layout/flex'
-import { Sheet } from '@/components/overlay/sheet'
-import { Chip, ChipRow } from '@/components/ui/chip'
+import { ChipRow } from '@/components/ui/chip'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatCount } from '@/lib/number-format'
 
 import { getCostStatus } from '../gross-profit'
-import { formatCell, listColumns } from '../report-format'
 import { buildReportLink } from '../report-links'
 import type { ReportSummary } from '../report-repository'
 import { HeadlineCard } from './headline-card'
 import { SortChip } from './sort-chip'
 import { StatementCard } from './statement-card'
+import { TotalsChip } from './totals-chip'
 import type { ReportState } from './use-report-filters'
 
 interface SummaryProps {
@@ -43,11 +41,13 @@ export function ReportSummaryView({ state, summary }: SummaryProps): ReactNode {
       <Row>
         <Column flex={1}>
           <Text variant="caption">
-            {t('reports.rowCount', { count: rowCount, formattedCount: formatCount(rowCount) })}
+            {report.statement
+              ? t('reports.breakdown')
+              : t('reports.rowCount', { count: rowCount, formattedCount: formatCount(rowCount) })}
           </Text>
         </Column>
         <ChipRow wraps>
-          {!report.statement && <TotalsChip state={state} summary={summary} />}
+          {!report.statement && <TotalsChip request={request} totals={totals} />}
           {!report.hasFixedOrder && rowCount > 1 && (
             <SortChip request={request} onChange={(sort) => updateChoices({ sort })} />
           )}
@@ -73,29 +73,5 @@ function CostNotice({ state, summary }: SummaryProps): ReactNode {
       icon="information-circle-outline"
       message={t('reports.costNotice.estimated')}
     />
-  )
-}
-
-function TotalsChip({ state, summary }: SummaryProps): ReactNode {
-  const t = useTranslate()
-  const [isOpen, setIsOpen] = useState(false)
-  const columns = listColumns(state.request).filter((column) => column.isSummed)
-  const headlineKeys: readonly string[] = state.request.report.headline
-  if (columns.every(({ key }) => headlineKeys.includes(key))) return null
-  return (
-    <>
-      <Chip icon="calculator-outline" label={t('reports.totals')} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <Sheet title={t('reports.totals')} onClose={() => setIsOpen(false)}>
-          {columns.map((column) => (
-            <DetailRow
-              key={column.key}
-              label={column.label}
-              value={formatCell(column, summary.totals)}
-            />
-          ))}
-        </Sheet>
-      )}
-    </>
   )
 }

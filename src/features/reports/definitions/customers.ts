@@ -4,7 +4,6 @@ import { sumIntegers } from '@/db/sql-helpers'
 import { addDaysToDate } from '@/lib/dates'
 
 import type { Report } from '../report-types'
-import { IDLE_PERIODS, PARTY_NAME } from './shared-definitions'
 import { APPLIED_ALLOCATIONS } from '../sources/balance-rows'
 import { SALES_TYPES, selectDocuments } from '../sources/document-rows'
 import { selectPayments } from '../sources/money-rows'
@@ -16,6 +15,7 @@ import {
   divideRounded,
   includeHistory,
 } from '../sources/report-sql'
+import { IDLE_PERIODS, PARTY_NAME } from './shared-definitions'
 
 export const salesByCustomer: Report = {
   id: 'sales-by-customer',
@@ -86,8 +86,9 @@ export const customerPaymentSpeed: Report = {
   headline: ['allocatedPaise', 'paidLatePaise'],
   layout: {
     title: 'customer',
-    value: 'allocatedPaise',
-    details: ['paymentDayCount', 'creditDayCount', 'lateBps'],
+    value: 'paymentDayCount',
+    showsValueLabel: true,
+    details: ['creditDayCount', 'lateBps', 'allocatedPaise'],
   },
   order: sql`lateBps, allocatedPaise DESC, recordId`,
   // An advance pays its invoice in 0 days.

@@ -117,7 +117,7 @@ export const unallocatedCredits: Report = {
   ],
   headline: ['unusedPaise', 'heldForThemPaise', 'heldByThemPaise'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'party',
     subtitle: ['type', 'number'],
     value: 'unusedPaise',

@@ -1,7 +1,6 @@
-import { sql } from 'drizzle-orm'
+import { sql, type SQL } from 'drizzle-orm'
 
 import type { Report } from '../report-types'
-import { BY_ITEM_NAME, ITEM_NAME, PARTY_NAME, selectItemTotals } from './shared-definitions'
 import {
   PURCHASE_RATE,
   SALE_RATE,
@@ -9,8 +8,14 @@ import {
   selectLastRate,
   selectLines,
 } from '../sources/document-rows'
-import { calculateBps, calculateRate, includeHistory } from '../sources/report-sql'
+import {
+  calculateBps,
+  calculateRate,
+  includeHistory,
+  type ReportScope,
+} from '../sources/report-sql'
 import { selectItems } from '../sources/stock-rows'
+import { BY_ITEM_NAME, ITEM_NAME, PARTY_NAME, selectItemTotals } from './shared-definitions'
 
 export const salesByItem: Report = {
   id: 'sales-by-item',
@@ -35,6 +40,18 @@ export const salesByItem: Report = {
     FROM (${selectItemTotals(scope, SALES_TYPES)})`,
 }
 
+const CUSTOMER_ITEM_SUMS = sql`
+  partyId, itemId, unit, sum(sign * quantityMilli) AS quantityMilli,
+  sum(sign * taxablePaise) AS netSalesPaise`
+
+function groupByCustomerItem(scope: ReportScope): SQL {
+  // SQLite sorts faster when the first key is never NULL.
+  return sql`
+    FROM (${selectLines(scope, SALES_TYPES)})
+    WHERE itemId IS NOT NULL
+    GROUP BY itemId, partyId, unit`
+}
+
 export const customerItemRates: Report = {
   id: 'customer-item-rates',
   period: 'month',
@@ -52,22 +69,20 @@ export const customerItemRates: Report = {
   ],
   headline: ['netSalesPaise'],
   layout: {
-    section: 'customer',
+    section: ['customer'],
     title: 'item',
-    subtitle: ['quantityMilli'],
-    value: 'netSalesPaise',
-    valueDetail: 'lastRatePaise',
+    value: 'lastRatePaise',
+    showsValueLabel: true,
+    details: ['lowestRatePaise', 'highestRatePaise', 'quantityMilli'],
   },
   order: sql`customer COLLATE NOCASE NULLS LAST, partyId, ${BY_ITEM_NAME}, unit`,
   buildQuery: (scope) => sql`
-    SELECT 'item' AS recordType, itemId AS recordId, itemId, ${ITEM_NAME} AS item, unit,
-      partyId, ${PARTY_NAME} AS customer, sum(sign * quantityMilli) AS quantityMilli,
-      sum(sign * taxablePaise) AS netSalesPaise, ${selectLastRate(SALE_RATE)} AS lastRatePaise,
+    SELECT ${CUSTOMER_ITEM_SUMS}, 'item' AS recordType, itemId AS recordId, ${ITEM_NAME} AS item,
+      ${PARTY_NAME} AS customer, ${selectLastRate(SALE_RATE)} AS lastRatePaise,
       min(${SALE_RATE}) FILTER (WHERE sign > 0) AS lowestRatePaise,
       max(${SALE_RATE}) FILTER (WHERE sign > 0) AS highestRatePaise
-    FROM (${selectLines(scope, SALES_TYPES)})
-    WHERE itemId IS NOT NULL
-    GROUP BY partyId, itemId, unit`,
+    ${groupByCustomerItem(scope)}`,
+  buildSummaryQuery: (scope) => sql`SELECT ${CUSTOMER_ITEM_SUMS} ${groupByCustomerItem(scope)}`,
 }
 
 export const purchasePriceChanges: Report = {
@@ -83,7 +98,13 @@ export const purchasePriceChanges: Report = {
     'marginBps',
   ],
   headline: ['itemCount', 'costRiseCount', 'costFallCount'],
-  layout: { title: 'item', subtitle: ['date'], value: 'latestCostPaise', valueDetail: 'changeBps' },
+  layout: {
+    title: 'item',
+    subtitle: ['date'],
+    value: 'latestCostPaise',
+    showsValueLabel: true,
+    valueDetail: 'changeBps',
+  },
   order: sql`changeBps DESC, recordId`,
   buildQuery: (scope) => sql`
     WITH purchases AS (
@@ -121,6 +142,7 @@ export const priceList: Report = {
     value: 'priceWithTaxPaise',
     valueDetail: 'taxRateBps',
   },
+  noticeKey: 'reports.priceNotice',
   order: BY_ITEM_NAME,
   buildQuery: (scope) => sql`
     SELECT recordType, recordId, item, coalesce(sku, barcode) AS code, unit, taxRateBps,
@@ -134,7 +156,7 @@ export const itemDataErrors: Report = {
   period: 'none',
   columns: ['item', 'problem', 'unit', 'stockMilli'],
   headline: ['problemCount'],
-  layout: { section: 'problem', title: 'item', value: 'stockMilli' },
+  layout: { section: ['problem'], title: 'item', value: 'stockMilli', showsValueLabel: true },
   allClearKey: 'reports.allClear.noIncompleteItems',
   order: sql`problem, ${BY_ITEM_NAME}`,
   // A scanner reads a 12-digit UPC with or without a leading zero.

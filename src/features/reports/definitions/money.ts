@@ -3,11 +3,11 @@ import { sql, type SQL } from 'drizzle-orm'
 import { DOCUMENT_TYPES } from '@/features/documents/document-rules'
 
 import type { Report } from '../report-types'
-import { NEWEST_FIRST } from './shared-definitions'
 import { APPLIED_ALLOCATIONS } from '../sources/balance-rows'
 import { selectDocuments } from '../sources/document-rows'
 import { selectExpenses, selectMoneyMovements, selectPayments } from '../sources/money-rows'
 import { getPriorScope, type ReportScope } from '../sources/report-sql'
+import { NEWEST_FIRST } from './shared-definitions'
 
 const MONEY_SUMS = sql`
   sum(receivedPaise) AS receivedPaise, sum(paidPaise) AS paidPaise,
@@ -44,7 +44,7 @@ export const dayBook: Report[] = [
     ],
     headline: ['entryCount', 'moneyInPaise', 'moneyOutPaise'],
     layout: {
-      section: 'date',
+      section: ['date'],
       title: 'name',
       subtitle: ['type', 'mode', 'number'],
       value: 'entryValuePaise',
@@ -81,7 +81,7 @@ export const cashBook: Report = {
     'carriedForwardPaise',
   ],
   headline: ['cashInHandPaise', 'receivedPaise', 'paidPaise', 'expensesPaise'],
-  layout: { title: 'date', value: 'carriedForwardPaise' },
+  layout: { title: 'date', value: 'carriedForwardPaise', showsValueLabel: true },
   hasFixedOrder: true,
   drillDownId: 'day-book',
   order: sql`date DESC`,
@@ -131,7 +131,7 @@ export const paymentRegister: Report = {
   ],
   headline: ['netPaise', 'receivedPaise', 'paidPaise'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'party',
     subtitle: ['mode', 'reference', 'bills'],
     value: 'netPaise',

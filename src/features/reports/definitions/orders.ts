@@ -3,10 +3,10 @@ import { sql } from 'drizzle-orm'
 import { DOCUMENT_STATUS } from '@/features/documents/document-sql'
 
 import type { Report } from '../report-types'
-import { NEWEST_FIRST, OLDEST_LINE_FIRST } from './shared-definitions'
 import { selectPendingLines } from '../sources/document-rows'
 import { countDays, isInScope } from '../sources/report-sql'
 import { selectStockBalances } from '../sources/stock-rows'
+import { NEWEST_FIRST, OLDEST_LINE_FIRST } from './shared-definitions'
 
 export const quotationOutcomes: Report = {
   id: 'quotation-outcomes',
@@ -23,7 +23,7 @@ export const quotationOutcomes: Report = {
   ],
   headline: ['totalPaise'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'customer',
     subtitle: ['number', 'outcome'],
     value: 'totalPaise',
@@ -63,9 +63,8 @@ export const pendingSalesOrders: Report = {
   ],
   headline: ['pendingValuePaise'],
   layout: {
-    section: 'number',
+    section: ['customer', 'number', 'date'],
     title: 'item',
-    subtitle: ['customer', 'date'],
     value: 'pendingValuePaise',
     details: ['pendingMilli', 'suppliedMilli', 'stockMilli'],
   },
@@ -95,9 +94,8 @@ export const unbilledChallans: Report = {
   ],
   headline: ['pendingValuePaise'],
   layout: {
-    section: 'number',
+    section: ['customer', 'number', 'date'],
     title: 'item',
-    subtitle: ['customer', 'date'],
     value: 'pendingValuePaise',
   },
   allClearKey: 'reports.allClear.nothingToBill',
@@ -124,9 +122,8 @@ export const pendingPurchaseOrders: Report = {
   ],
   headline: ['pendingValuePaise'],
   layout: {
-    section: 'number',
+    section: ['supplier', 'number', 'date'],
     title: 'item',
-    subtitle: ['supplier', 'date'],
     value: 'pendingValuePaise',
     details: ['pendingMilli', 'receivedMilli', 'ageDayCount'],
   },

@@ -46,7 +46,7 @@ export const partyStatement: Report = {
   columns: ['date', 'entry', 'number', 'debitPaise', 'creditPaise', 'balancePaise'],
   headline: ['netBalancePaise', 'debitPaise', 'creditPaise'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'entry',
     subtitle: ['number'],
     value: 'amountPaise',

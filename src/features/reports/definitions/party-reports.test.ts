@@ -22,7 +22,7 @@ test('party-statement runs on from the balance brought forward', async () => {
 
 test('party-balances goes from the opening balance to the closing one', async () => {
   expect(await listReportCells(ledger.main, 'party-balances', { period: 'month' })).toEqual([
-    ['Sharma', '9000000001', 2860, 8655, 2945, 8570, 0],
+    ['Sharma', '90000 00001', 2860, 8655, 2945, 8570, 0],
     ['Agarwal', null, -6938, 0, 0, 0, 6938],
     ['Bharat', null, 0, 0, 2772, 0, 2772],
     ['Mehta', null, 1360, 0, 300, 1060, 0],
@@ -50,7 +50,7 @@ test('receivables-ageing on a past date ignores later payments', async () => {
 test('overdue-invoices gives the last reminder', async () => {
   expect(await listReportCells(ledger.main, 'overdue-invoices')).toEqual([
     ['Mehta', null, 'INV/26-27/0001', '2026-11-03', 66, 1360, '2027-01-07'],
-    ['Sharma', '9000000001', 'INV/26-27/0002', '2027-01-05', 3, 2360, 'Never'],
+    ['Sharma', '90000 00001', 'INV/26-27/0002', '2027-01-05', 3, 2360, 'Never'],
   ])
 })
 
@@ -76,10 +76,10 @@ test('sales-by-customer has one row for walk-ins', async () => {
   ])
 })
 
-test('party-group-summary puts walk-ins under No group', async () => {
+test('party-group-summary puts walk-ins with the parties that have no group', async () => {
   expect(await listReportCells(ledger.main, 'party-group-summary')).toEqual([
     ['Wholesale', 1, 9030, 2000, 8570],
-    ['No group', 3, 3100, 2580, -8650],
+    ['Walk-ins and no group', 3, 3100, 2580, -8650],
   ])
 })
 
@@ -93,7 +93,7 @@ test('inactive-customers averages the gap between visits', async () => {
   const inMarch = { ...ledger.main, getTime: () => Date.parse('2027-03-01T12:00:00+05:30') }
 
   expect(await listReportCells(inMarch, 'inactive-customers')).toEqual([
-    ['Sharma', '9000000001', '2027-01-05', 55, 15, 9030],
+    ['Sharma', '90000 00001', '2027-01-05', 55, 15, 9030],
     ['Mehta', null, '2026-11-03', 118, null, 2000],
   ])
 })

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm'
 
 import type { Report, StatementLine } from '../report-types'
-import { ITEM_NAME, NEWEST_FIRST } from './shared-definitions'
 import { selectIncomeStatements } from '../sources/income-rows'
 import { COST_SUMS, selectCostedDocuments, selectCostedLines } from '../sources/profit-rows'
 import { calculateBps, calculateShareBps, selectName } from '../sources/report-sql'
+import { ITEM_NAME, NEWEST_FIRST } from './shared-definitions'
 
 /** Over the sales whose cost is known. NULL when there are none, and for a credit. */
 const MARGIN_BPS = calculateBps(sql`profitPaise`, sql`max(netSalesPaise - uncostedSalesPaise, 0)`)
@@ -69,12 +69,12 @@ export const profitByInvoice: Report = {
   ],
   headline: ['profitPaise', 'netSalesPaise', 'costPaise'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'customer',
-    subtitle: ['number', 'netSalesPaise'],
+    subtitle: ['number'],
     value: 'profitPaise',
     valueDetail: 'marginBps',
-    details: [],
+    details: ['netSalesPaise'],
   },
   hasCosts: true,
   order: NEWEST_FIRST,
@@ -97,7 +97,7 @@ export const profitByItem: Report = {
     'shareBps',
   ],
   headline: ['profitPaise', 'netSalesPaise', 'costPaise'],
-  layout: { title: 'item', value: 'profitPaise', details: ['costPaise', 'marginBps', 'shareBps'] },
+  layout: { title: 'item', value: 'profitPaise', details: ['marginBps', 'shareBps'] },
   chart: { kind: 'rowShares', column: 'profitPaise' },
   hasCosts: true,
   order: sql`profitPaise DESC, recordId`,

@@ -1,15 +1,6 @@
 import { sql } from 'drizzle-orm'
 
 import type { Report } from '../report-types'
-import { salesRegister, salesReturnsRegister } from './sales-registers'
-import {
-  ITEM_NAME,
-  PARTY_NAME,
-  selectItemTotals,
-  selectRegister,
-  sumBills,
-  sumCredits,
-} from './shared-definitions'
 import {
   PURCHASE_COST,
   PURCHASE_CREDIT_TYPES,
@@ -20,6 +11,15 @@ import {
   selectLines,
 } from '../sources/document-rows'
 import { calculateRate, calculateShareBps } from '../sources/report-sql'
+import { salesRegister, salesReturnsRegister } from './sales-registers'
+import {
+  ITEM_NAME,
+  PARTY_NAME,
+  selectItemTotals,
+  selectRegister,
+  sumBills,
+  sumCredits,
+} from './shared-definitions'
 
 export const purchaseRegister: Report = {
   ...salesRegister,
@@ -96,6 +96,7 @@ export const purchasesByItem: Report = {
   ],
   headline: ['boughtPaise', 'itemCount', 'returnedPaise'],
   layout: { title: 'item', value: 'boughtPaise' },
+  chart: { kind: 'rowShares', column: 'boughtPaise' },
   order: sql`boughtPaise DESC, recordId, unit`,
   buildQuery: (scope) => sql`
     SELECT *, billedMilli AS boughtMilli, billedPaise AS boughtPaise,
@@ -120,10 +121,11 @@ export const supplierPriceComparison: Report = {
   ],
   headline: ['boughtPaise'],
   layout: {
-    section: 'item',
+    section: ['item'],
     title: 'supplier',
     subtitle: ['lastBillDate'],
     value: 'lastRatePaise',
+    showsValueLabel: true,
     details: ['lowestRatePaise', 'averageRatePaise', 'boughtMilli'],
   },
   order: sql`item COLLATE NOCASE, itemId, lastRatePaise, recordId, unit`,

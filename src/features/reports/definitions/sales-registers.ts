@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm'
 
 import type { Report } from '../report-types'
-import { NEWEST_FIRST, selectRegister } from './shared-definitions'
 import { SALES_CREDIT_TYPES, selectDocuments } from '../sources/document-rows'
 import { calculateBps, isInScope, selectStaffName, toBusinessDate } from '../sources/report-sql'
+import { NEWEST_FIRST, selectRegister } from './shared-definitions'
 
 export const salesRegister: Report = {
   id: 'sales-register',
@@ -21,13 +21,14 @@ export const salesRegister: Report = {
     'settledPaise',
     'duePaise',
   ],
-  headline: ['totalPaise', 'taxablePaise', 'taxPaise', 'duePaise'],
+  headline: ['totalPaise', 'taxPaise', 'duePaise'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'customer',
     subtitle: ['number', 'store'],
     value: 'totalPaise',
-    details: ['duePaise'],
+    valueDetail: 'duePaise',
+    details: [],
   },
   order: NEWEST_FIRST,
   buildQuery: (scope) => selectRegister(scope, ['invoice']),
@@ -49,7 +50,7 @@ export const salesReturnsRegister: Report = {
   ],
   headline: ['totalPaise', 'taxablePaise', 'taxPaise'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'customer',
     subtitle: ['number', 'type'],
     value: 'totalPaise',
@@ -75,7 +76,7 @@ export const discountsGiven: Report = {
   ],
   headline: ['discountPaise', 'lineDiscountPaise', 'billDiscountPaise'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'customer',
     subtitle: ['number', 'staff'],
     value: 'discountPaise',
@@ -104,7 +105,7 @@ export const cancelledDocuments: Report = {
   period: 'month',
   columns: ['date', 'number', 'type', 'party', 'totalPaise', 'creator', 'lastChangeDate', 'reason'],
   headline: ['totalPaise', 'billCount'],
-  layout: { section: 'date', title: 'party', subtitle: ['number', 'type'], value: 'totalPaise' },
+  layout: { section: ['date'], title: 'party', subtitle: ['number', 'type'], value: 'totalPaise' },
   order: NEWEST_FIRST,
   buildQuery: (scope) => sql`
     SELECT 'document' AS recordType, id AS recordId, date, number, type, party_name AS party,

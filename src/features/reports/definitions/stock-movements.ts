@@ -3,10 +3,10 @@ import { sql, type SQL } from 'drizzle-orm'
 import { isOneOf, sumIntegers } from '@/db/sql-helpers'
 
 import type { ColumnKey, Report } from '../report-types'
-import { BY_ITEM_NAME, NEWEST_FIRST, STORE_NAME } from './shared-definitions'
 import { PURCHASE_CREDIT_TYPES, SALES_CREDIT_TYPES } from '../sources/document-rows'
 import { getPriorScope, selectName, type ReportScope } from '../sources/report-sql'
 import { selectMovements, selectStockBalances } from '../sources/stock-rows'
+import { BY_ITEM_NAME, NEWEST_FIRST, STORE_NAME } from './shared-definitions'
 
 /** Each flow has a quantity column, `<name>Milli`, and a value column, `<name>Paise`. */
 const FLOWS = [
@@ -54,7 +54,7 @@ export const stockMovementSummary: Report[] = [
     period: 'month',
     columns: ['item', 'unit', ...listFlowColumns('Milli'), 'closingMilli'],
     headline: ['closingPaise', 'itemCount'],
-    layout: { title: 'item', value: 'closingMilli' },
+    layout: { title: 'item', value: 'closingMilli', showsValueLabel: true },
     order: BY_ITEM_NAME,
     buildQuery: (scope) => selectFlows(scope, 'Milli'),
   },
@@ -77,10 +77,11 @@ export const stockAdjustments: Report = {
   columns: ['date', 'store', 'item', 'unit', 'quantityMilli', 'costValuePaise', 'type', 'note'],
   headline: ['stockLossPaise', 'entryCount'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'item',
     subtitle: ['type', 'store', 'note'],
     value: 'quantityMilli',
+    valueDetail: 'costValuePaise',
   },
   order: sql`${NEWEST_FIRST}, itemId, dayIndex`,
   buildQuery: (scope) => sql`
@@ -107,7 +108,7 @@ export const stockTransfers: Report = {
     'costValuePaise',
   ],
   headline: ['costValuePaise', 'entryCount'],
-  layout: { section: 'date', title: 'item', subtitle: ['transferId'], value: 'quantityMilli' },
+  layout: { section: ['date', 'transferId'], title: 'item', value: 'quantityMilli' },
   order: sql`${NEWEST_FIRST}, lineId`,
   buildQuery: ({ businessId, storeIds, range }) => sql`
     SELECT 'stock_entry' AS recordType, entry.id AS recordId, entry.id AS transferId, entry.date,
@@ -142,7 +143,7 @@ export const itemLedger: Report = {
   ],
   headline: ['closingStockMilli', 'inMilli', 'outMilli'],
   layout: {
-    section: 'date',
+    section: ['date'],
     title: 'type',
     subtitle: ['number', 'partyName', 'store'],
     value: 'quantityMilli',

@@ -19,7 +19,7 @@ const CSS = `
   h1 { font-size: 1.6rem; color: ${lightColors.primary}; }
   .figures { display: flex; gap: 3rem; margin: 1rem 0; }
   .figures strong { display: block; font-size: 1.25rem; }
-  .notice { margin-bottom: 1rem; color: ${lightColors.warning}; }
+  .notice { margin-bottom: 1rem; color: ${lightColors.mutedForeground}; }
   .statement { max-width: 36rem; margin-bottom: 1.5rem; }
   table { font-size: 0.88rem; }
   table.dense { font-size: 0.72rem; }
@@ -36,6 +36,7 @@ const MAX_UNBROKEN_LENGTH = 18
 function formatPageCell(column: ReportColumn, row: ReportRow): string {
   const value = row[column.key]
   if (typeof value === 'number' && column.kind === 'money') return formatAmount(value)
+  if (value === 0 && column.kind === 'balance') return formatAmount(0)
   if (typeof value === 'number' && column.kind === 'quantity') return formatQuantity(value)
   return formatCell(column, row)
 }

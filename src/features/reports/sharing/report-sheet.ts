@@ -1,3 +1,4 @@
+import { translate } from '@/i18n/translate'
 import { BPS_PER_WHOLE, MILLI_PER_UNIT, PAISE_PER_RUPEE } from '@/lib/money'
 import { convertRows, type ProgressCallback } from '@/lib/progress'
 import {
@@ -28,7 +29,14 @@ const CELL_FORMATS: Record<
   balance: { format: 'money', divisor: PAISE_PER_RUPEE },
   quantity: { format: 'number', divisor: MILLI_PER_UNIT },
   count: { format: 'number', divisor: 1 },
+  days: { format: 'number', divisor: 1 },
   percent: { format: 'number', divisor: BPS_PER_WHOLE / 100 },
+}
+
+/** A numeric cell has no unit, so its header names it. */
+function formatHeader({ label, kind }: ReportColumn): string {
+  if (kind === 'days') return translate('reports.inDays', { label })
+  return kind === 'percent' ? `${label} %` : label
 }
 
 function convertCell(column: ReportColumn, row: ReportRow): WorkbookCell {
@@ -49,9 +57,9 @@ export async function buildReportSheet(
   return {
     name: title,
     titleLines: [`${title} · ${businessName}`, filters, notice ?? ''],
-    columns: columns.map(({ label, kind }) => ({
-      header: kind === 'percent' ? `${label} %` : label,
-      format: CELL_FORMATS[kind].format,
+    columns: columns.map((column) => ({
+      header: formatHeader(column),
+      format: CELL_FORMATS[column.kind].format,
     })),
     rows: await convertRows(table.rows, convertRow, reportProgress),
     totalRow: buildTotalRow(table, convertCell),
