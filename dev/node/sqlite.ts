@@ -49,9 +49,11 @@ export function openNodeConnection(filePath = ':memory:'): SqliteConnection {
 /** Databases are files in `directory`, or without one last until they are closed. */
 export function createNodeSqlite(directory?: string): Sqlite {
   return {
-    openConnections: async (fileName) => ({
-      primary: openNodeConnection(directory && path.join(directory, fileName)),
-    }),
+    async openConnections(fileName) {
+      if (!directory) return { primary: openNodeConnection() }
+      const filePath = path.join(directory, fileName)
+      return { primary: openNodeConnection(filePath), reader: openNodeConnection(filePath) }
+    },
     async deleteDatabase(fileName) {
       if (directory) rmSync(path.join(directory, fileName))
     },

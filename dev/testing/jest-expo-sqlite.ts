@@ -11,8 +11,8 @@ import type { SqliteConnection } from '@/db/database'
 
 import { openNodeConnection } from '../node/sqlite'
 
-const directory = mkdtempSync(path.join(tmpdir(), 'tarazu-'))
-afterAll(() => rmSync(directory, { recursive: true }))
+export const defaultDatabaseDirectory = mkdtempSync(path.join(tmpdir(), 'tarazu-'))
+afterAll(() => rmSync(defaultDatabaseDirectory, { recursive: true }))
 
 /** Android binds a whole number as INTEGER. iOS, like libsql, binds every number as REAL. */
 function toBoundValue(value: unknown): unknown {
@@ -33,7 +33,7 @@ function prepareStatement(connection: SqliteConnection, sql: string): object {
 }
 
 export async function openDatabaseAsync(fileName: string): Promise<object> {
-  const connection = openNodeConnection(path.join(directory, fileName))
+  const connection = openNodeConnection(path.join(defaultDatabaseDirectory, fileName))
   return {
     execAsync: (sql: string) => connection.execute(sql, []),
     prepareAsync: async (sql: string) => prepareStatement(connection, sql),
@@ -42,5 +42,5 @@ export async function openDatabaseAsync(fileName: string): Promise<object> {
 }
 
 export async function deleteDatabaseAsync(fileName: string): Promise<void> {
-  rmSync(path.join(directory, fileName))
+  rmSync(path.join(defaultDatabaseDirectory, fileName))
 }

@@ -27,14 +27,14 @@ function pauseForever(): Promise<never> {
 
 async function migrateAndSave(task: PausingTask): Promise<void> {
   const connection = openNodeConnection(task.filePath)
-  // With a small cache, SQLite writes uncommitted pages to the log before the pause.
-  await connection.execute('PRAGMA cache_size = 1', [])
   const primary = {
     ...connection,
-    execute: (sql: string, parameters: unknown[]) =>
-      task.pauseSql !== null && sql.trimStart().startsWith(task.pauseSql)
-        ? pauseForever()
-        : connection.execute(sql, parameters),
+    execute(sql: string, parameters: unknown[]) {
+      if (task.pauseSql !== null && sql.trimStart().startsWith(task.pauseSql)) return pauseForever()
+      // With a small cache, SQLite writes uncommitted pages to the log before the pause.
+      const isCacheSetting = sql.startsWith('PRAGMA cache_size')
+      return connection.execute(isCacheSetting ? 'PRAGMA cache_size = 1' : sql, parameters)
+    },
   }
   const context: ServiceContext = {
     ...task.store,

@@ -58,7 +58,7 @@ async function killAppBefore(pauseSql: string | null, migrationScripts = readMig
 
 test.each([
   ['its outbox entry', 'insert into "outbox_changes"'],
-  ['its stock movements', 'INSERT OR REPLACE INTO "stock_movements"'],
+  ['its stock movements', 'INSERT INTO "stock_movements"'],
   ['the commit', 'COMMIT'],
 ])('a save that is killed before %s leaves no trace', async (_name, pauseSql) => {
   const { originalDatabase, reopenDatabase } = await killAppBefore(pauseSql)

@@ -8,9 +8,6 @@ import {
   type SqliteConnection,
 } from './database'
 
-// 16 MiB. One pulled page, or a month of bills, touches more than the default 2 MB.
-const SET_CACHE_SIZE = sql`PRAGMA cache_size = -16384`
-
 export interface SqliteConnections {
   primary: SqliteConnection
   /** A second connection to the same file, where the platform supports one. */
@@ -29,22 +26,36 @@ export async function openDatabases(
   migrationScripts: readonly string[],
 ): Promise<UserDatabases> {
   const database = createDatabase(connections.primary)
-  await database.run(sql`PRAGMA journal_mode = WAL`)
-  // In WAL mode, only FULL keeps a committed bill through a power cut.
-  await database.run(sql`PRAGMA synchronous = FULL`)
-  // A demoted member's phone must not keep purchase prices in the file's free space.
-  await database.run(sql`PRAGMA secure_delete = ON`)
-  await database.run(SET_CACHE_SIZE)
+  await configurePrimary(database)
   await migrateDatabase(database, migrationScripts)
   await truncateWriteAheadLog(database)
 
   const reader = connections.reader && createDatabase(connections.reader)
-  await reader?.run(SET_CACHE_SIZE)
+  if (reader) await configureReader(reader)
   async function closeDatabases(): Promise<void> {
     await reader?.close()
     await database.close()
   }
   return { database, reportDatabase: reader ?? database, closeDatabases }
+}
+
+async function configurePrimary(database: Database): Promise<void> {
+  await database.run(sql`PRAGMA journal_mode = WAL`)
+  // In WAL mode, only FULL keeps a committed bill through a power cut.
+  await database.run(sql`PRAGMA synchronous = FULL`)
+  // A demoted member's phone must not keep purchase prices in the file's free space.
+  await database.run(sql`PRAGMA secure_delete = ON`)
+  // 32 MiB holds what one pulled page of a large shop reads and writes.
+  await database.run(sql`PRAGMA cache_size = -32768`)
+  // 64 MiB of log. At the default 4 MB, every pulled page is followed by a checkpoint.
+  await database.run(sql`PRAGMA wal_autocheckpoint = 16384`)
+}
+
+async function configureReader(reader: Database): Promise<void> {
+  // 4 MiB: every commit on the primary empties this cache. A sort also works in runs of this size.
+  await reader.run(sql`PRAGMA cache_size = -4096`)
+  // expo-sqlite defaults to MEMORY, where a sort has no size limit and allocates each row.
+  await reader.run(sql`PRAGMA temp_store = FILE`)
 }
 
 /** Until this runs, the log and the main file can hold the earlier content of deleted rows. */

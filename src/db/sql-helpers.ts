@@ -1,6 +1,6 @@
 import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
+import { getTableConfig, type SQLiteTable } from 'drizzle-orm/sqlite-core'
 
 import type { Executor } from './database'
 
@@ -34,8 +34,20 @@ export async function replaceRows<Table extends SQLiteTable>(
   const names = columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', ')
   const extractions = columns.map((_, index) => `value ->> ${index}`).join(', ')
   // Without MATERIALIZED, json_each serializes a row again for each column that is read from it.
+  // Without a WHERE clause, SQLite parses ON as the start of a join condition.
   await executor.run(sql`
-    INSERT OR REPLACE INTO ${table} (${sql.raw(names)})
+    INSERT INTO ${table} (${sql.raw(names)})
     WITH new_rows AS MATERIALIZED (SELECT value FROM json_each(${JSON.stringify(values)}))
-    SELECT ${sql.raw(extractions)} FROM new_rows`)
+    SELECT ${sql.raw(extractions)} FROM new_rows WHERE TRUE
+    ON CONFLICT DO UPDATE SET ${buildNonKeyAssignments(table)}`)
+}
+
+/** Assigning the key, or INSERT OR REPLACE, would rewrite a page of its index for each row. */
+function buildNonKeyAssignments(table: SQLiteTable): SQL {
+  const { columns, primaryKeys } = getTableConfig(table)
+  const keyColumns = primaryKeys.flatMap((key) => key.columns)
+  const names = columns
+    .filter((column) => !column.primary && !keyColumns.includes(column))
+    .map((column) => `"${toSnakeCase(column.name)}"`)
+  return sql.raw(names.map((name) => `${name} = excluded.${name}`).join(', '))
 }

@@ -40,6 +40,14 @@ test('the reader sees only committed rows during a transaction', async () => {
   expect(rows).toEqual([{ body: 'committed' }])
 })
 
+test('the reader’s temporary files go to the database directory', async () => {
+  const { reportDatabase } = await openNotes('sort.db')
+
+  expect(await reportDatabase.selectRows(sql`PRAGMA temp_store_directory`)).toEqual([
+    { temp_store_directory: ExpoSqlite.defaultDatabaseDirectory },
+  ])
+})
+
 test('a statement that fails is finalized', async () => {
   const statement = {
     executeForRawResultAsync: () => Promise.reject(new Error('database or disk is full')),

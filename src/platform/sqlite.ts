@@ -1,4 +1,9 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite'
+import {
+  defaultDatabaseDirectory,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteBindValue,
+} from 'expo-sqlite'
 
 import type { SqliteConnection } from '@/db/database'
 import type { SqliteConnections } from '@/db/open-database'
@@ -31,9 +36,11 @@ export async function openSqliteConnection(fileName: string): Promise<SqliteConn
 }
 
 export const sqlite: Sqlite = {
-  openConnections: async (fileName) => ({
-    primary: await openSqliteConnection(fileName),
-    reader: await openSqliteConnection(fileName),
-  }),
+  async openConnections(fileName) {
+    const primary = await openSqliteConnection(fileName)
+    // A large sort spills to a file, and Android has none of SQLite's default directories for it.
+    await primary.execute(`PRAGMA temp_store_directory = '${defaultDatabaseDirectory}'`, [])
+    return { primary, reader: await openSqliteConnection(fileName) }
+  },
   deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
 }

@@ -95,7 +95,6 @@ CREATE TABLE `document_lines` (
 	PRIMARY KEY(`document_id`, `position`)
 );
 --> statement-breakpoint
-CREATE INDEX `document_lines_by_item` ON `document_lines` (`item_id`);--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`business_id` text NOT NULL,

@@ -96,10 +96,7 @@ export const documentLines = sqliteTable(
     ...taxColumns,
     stockChangeMilli: integer().notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.documentId, table.position] }),
-    index('document_lines_by_item').on(table.itemId),
-  ],
+  (table) => [primaryKey({ columns: [table.documentId, table.position] })],
 )
 
 export const documentCharges = sqliteTable(

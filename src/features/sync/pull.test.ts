@@ -1,10 +1,16 @@
+import { statSync } from 'node:fs'
+import path from 'node:path'
+
 import { describe, expect, test, vi } from 'vitest'
 
+import { getDatabaseFileName } from '@/features/auth/user-session'
 import { loadWorkspaceState } from '@/features/businesses/workspace'
 import { updateParty } from '@/features/parties/party-service'
 import { openNodeDevice } from '@dev/node/device'
+import { createNodeSqlite } from '@dev/node/sqlite'
 import { loadAllRecords } from '@dev/testing/derived-tables'
 import { createTestInvoice, createTestItem, createTestParty } from '@dev/testing/factories'
+import { createTemporaryDirectory } from '@dev/testing/temporary-directory'
 import {
   assignRole,
   openAnotherDevice,
@@ -76,6 +82,16 @@ describe('a first sync', () => {
 
     expect(receivedCount).toBe(expectedRecords.length - 6)
     expect(await loadAllRecords(context.database)).toEqual(expectedRecords)
+  })
+
+  test('leaves no write-ahead log for a sale to checkpoint', async () => {
+    const { email, businessId, userId } = await openOwnerDevice(server)
+    const directory = createTemporaryDirectory()
+    const { context } = await openNodeDevice(server, email, { sqlite: createNodeSqlite(directory) })
+
+    await pullBusiness(context, businessId)
+
+    expect(statSync(path.join(directory, `${getDatabaseFileName(userId)}-wal`)).size).toBe(0)
   })
 
   test('halves its page size after a timeout', async () => {

@@ -59,7 +59,9 @@ async function pullPage(context: SyncContext, businessId: string, limit: number)
     storePage(context, transaction, businessId, page, stored),
   )
   context.notifyChange('data')
-  if (page.reset) await truncateWriteAheadLog(database)
+  // A download leaves a long log, which a later sale would otherwise have to checkpoint.
+  const completesDownload = !stored?.isInitialPullComplete && isLastPage(page)
+  if (page.reset || completesDownload) await truncateWriteAheadLog(database)
   return page
 }
 
