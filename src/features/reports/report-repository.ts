@@ -16,6 +16,8 @@ export const REPORT_PAGE_SIZE = 200
 
 const COST_KEYS = ['missingCostCount', 'estimatedCostCount']
 
+type QueryPurpose = 'rows' | 'summary'
+
 export interface ReportSummary {
   rowCount: number
   totals: ReportRow
@@ -50,14 +52,26 @@ function selectValues(request: ReportRequest, rows: readonly ReportRow[]): SQL {
     FROM json_each(${JSON.stringify(rows)}) row`
 }
 
-async function buildFromClause(context: ServiceContext, request: ReportRequest): Promise<SQL> {
+async function buildRowQuery(
+  context: ServiceContext,
+  request: ReportRequest,
+  purpose: QueryPurpose,
+): Promise<SQL> {
+  const { report, parameters } = request
+  if ('loadRows' in report) return selectValues(request, await report.loadRows(context, parameters))
+  if (purpose === 'summary' && report.buildSummaryQuery) return report.buildSummaryQuery(parameters)
+  return report.buildQuery(parameters, context)
+}
+
+async function buildFromClause(
+  context: ServiceContext,
+  request: ReportRequest,
+  purpose: QueryPurpose,
+): Promise<SQL> {
   requirePermission(context.membership, 'view_reports')
   const { report, parameters } = request
   const { party, item } = parameters
-  const query =
-    'buildQuery' in report
-      ? await report.buildQuery(parameters, context)
-      : selectValues(request, await report.loadRows(context, parameters))
+  const query = await buildRowQuery(context, request, purpose)
   const condition = and(
     report.partyFilter === 'optional' && party ? sql`partyId = ${party.id}` : undefined,
     report.itemFilter === 'optional' && item ? sql`itemId = ${item.id}` : undefined,
@@ -87,7 +101,7 @@ export async function loadReportSummary(
   ])
   // Grouping by date gives the chart and the totals in one pass.
   const groups = await context.reportDatabase.selectRows<ReportRow>(sql`
-    SELECT ${sql.join(aggregates, sql`, `)} ${await buildFromClause(context, request)}
+    SELECT ${sql.join(aggregates, sql`, `)} ${await buildFromClause(context, request, 'summary')}
     ${sql`GROUP BY date ORDER BY date`.if(isTrend)}`)
 
   const sumGroups = (key: string): number => sumBy(groups, (group) => Number(group[key] ?? 0))
@@ -111,7 +125,7 @@ export async function listReportRows(
   offset = 0,
 ): Promise<ReportRow[]> {
   return context.reportDatabase.selectRows<ReportRow>(sql`
-    SELECT * ${await buildFromClause(context, request)} ${buildOrderClause(request)}
+    SELECT * ${await buildFromClause(context, request, 'rows')} ${buildOrderClause(request)}
     LIMIT ${limit} OFFSET ${offset}`)
 }
 
