@@ -31,18 +31,18 @@ export function LabelItemList({ form, items }: LabelItemListProps): ReactNode {
           align="flex-start"
           style={{ paddingLeft: spacing.lg, paddingVertical: spacing.md }}
         >
-          <Column flex={2}>
+          <Column flex={3}>
             <Text variant="bodyMedium" numberOfLines={2}>
               {item.name}
             </Text>
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={2}>
               {item.barcode ?? missingBarcodeText}
             </Text>
           </Column>
           <form.AppField name={`rows[${index}].count`}>
             {(field) => (
               <field.TextField
-                flex={1}
+                flex={2}
                 isLabelHidden
                 kind="integer"
                 label={t('printing.labels.countFor', { name: item.name })}

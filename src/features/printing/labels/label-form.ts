@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import type { Item } from '@/db/schema'
 import { rejectField } from '@/lib/field-schemas'
+import { formatCount } from '@/lib/number-format'
 import { parseDecimal } from '@/lib/number-parsing'
 
 import { LABELS_PER_SHEET } from './label-page'
@@ -29,7 +30,7 @@ export const labelFormSchema = z
     if (sumBy(rows, (row) => row.count) > MAX_LABEL_COUNT) {
       const counts = rows.map((row) => row.count)
       const path = ['rows', counts.indexOf(Math.max(...counts)), 'count']
-      rejectField(context, 'printing.labels.tooMany', { limit: MAX_LABEL_COUNT }, path)
+      rejectField(context, 'printing.labels.tooMany', { limit: formatCount(MAX_LABEL_COUNT) }, path)
     }
     if (skippedCount >= labelsPerSheet)
       rejectField(context, 'printing.labels.tooManySkipped', { labelsPerSheet }, ['skippedCount'])

@@ -106,6 +106,6 @@ function buildSheetCss(labelsPerSheet: LabelsPerSheet): string {
     }
     svg { flex: 1; min-height: 0; }
     strong, p { flex: none; padding: 0 2mm; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
-    p { font-size: 0.85em; }
+    p { margin-top: 0.3mm; font-size: 0.85em; }
   `
 }

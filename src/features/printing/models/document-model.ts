@@ -164,6 +164,6 @@ function formatBankDetails({ bankName, bankAccountNumber, bankIfsc }: BusinessFi
   return compact([
     bankName,
     bankAccountNumber && translate('printing.accountNumber', { number: bankAccountNumber }),
-    bankIfsc && `IFSC ${bankIfsc}`,
+    bankIfsc && `IFSC\u00a0${bankIfsc}`,
   ]).join(', ')
 }

@@ -39,7 +39,11 @@ function formatHeadRate(head: TaxHead, taxRateBps: number): string {
 
 type LineColumn =
   'item' | 'hsnSac' | 'quantity' | 'rate' | 'discount' | 'taxRate' | 'taxable' | 'tax' | 'amount'
-type LineCells = Record<LineColumn, string>
+
+interface LineCells extends Record<LineColumn, string> {
+  /** True when `amount` has tax that `rate` lacks. */
+  isTaxAdded: boolean
+}
 
 function hasInclusiveRate(document: TradeDocument, line: DocumentLine): boolean {
   return document.isGst && line.priceIncludesTax && line.taxRateBps > 0
@@ -64,6 +68,7 @@ function formatLineCells(document: TradeDocument, line: DocumentLine): LineCells
     quantity: formatUnitQuantity(line.quantityMilli, line.unit),
     rate: formatAmount(line.ratePaise) + (hasInclusiveRate(document, line) ? '*' : ''),
     discount: discountPaise > 0 ? formatAmount(discountPaise) : '',
+    isTaxAdded: !line.priceIncludesTax && getTaxPaise(line) > 0,
     ...formatTaxCells(line),
   }
 }
@@ -75,6 +80,7 @@ function formatChargeCells(charge: DocumentCharge): LineCells {
     quantity: '',
     rate: '',
     discount: '',
+    isTaxAdded: false,
     ...formatTaxCells(charge),
   }
 }
@@ -82,7 +88,8 @@ function formatChargeCells(charge: DocumentCharge): LineCells {
 function buildLineReceiptRows(cells: LineCells, isGst: boolean): ReceiptField[] {
   const details = compact([
     cells.hsnSac && `HSN ${cells.hsnSac}`,
-    isGst && `GST ${cells.taxRate}`,
+    isGst &&
+      translate(cells.isTaxAdded ? 'printing.addedTax' : 'items.gstRate', { rate: cells.taxRate }),
     cells.discount && `${translate('printing.column.discount')} ${cells.discount}`,
   ])
   const labels = compact([

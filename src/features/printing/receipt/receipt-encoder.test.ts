@@ -50,7 +50,7 @@ describe.each([
         'Place of supply Maharashtra (27)',
         'Reverse charge No',
         'Bill to: Sharma Traders',
-        'HSN 1006, GST 5%',
+        'HSN 1006, GST 5% extra',
         '4 bags x 2,400.00 10,080.00',
         'CGST 2.5% on 9,600.00 240.00',
         'Total Rs.12,676.00',

@@ -78,7 +78,8 @@ export function buildReceiptRows(model: PrintModel): ReceiptRow[] {
       ...model.totals.map(({ emphasis, ...field }) =>
         createFieldLine(field, { isBold: emphasis !== undefined, isLarge: emphasis === 'total' }),
       ),
-      model.amountInWords && createLine(model.amountInWords),
+      model.amountInWords &&
+        createLine(translate('printing.totalInWords', { words: model.amountInWords })),
     ],
     createFieldLines(model.taxSummary?.receiptRows),
     upi ? [{ kind: 'qr', content: upi.uri }, createCenteredLine(upi.caption)] : [],

@@ -1,6 +1,7 @@
 /** Defaults for the parts in sections.ts. Lengths are in rem, so one font size scales a page. */
 export const SECTION_CSS = `
-  article { position: relative; }
+  /* Chromium rounds the page's width up and then clips the excess, which can hold a border. */
+  article { position: relative; padding-right: 2px; }
   article + article { break-before: page; }
   h3 { font-size: 0.92rem; font-weight: 400; color: #576172; }
   dl > div { display: flex; justify-content: space-between; gap: 0 1.2rem; }
@@ -20,6 +21,7 @@ export const SECTION_CSS = `
   .totals > div { padding: 0.2rem 0.55rem; white-space: nowrap; }
   .totals .total { font-size: 1.2rem; font-weight: 600; }
   .totals .balance { font-weight: 600; }
+  .amount-in-words { text-wrap: balance; }
   .tax-summary { font-size: 0.92rem; break-inside: avoid; }
   .tax-summary th, .tax-summary td { padding-top: 0.25rem; padding-bottom: 0.25rem; }
   .upi { flex: none; width: 10.5rem; font-size: 0.85rem; text-align: center; }
