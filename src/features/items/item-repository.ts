@@ -59,9 +59,8 @@ export function buildLowStockCondition(businessId: string, storeIds: readonly st
 }
 
 export function isLowStock(item: Item, quantityMilli: number): boolean {
-  return (
-    !item.isService && item.lowStockLevelMilli !== null && quantityMilli <= item.lowStockLevelMilli
-  )
+  if (item.isService || item.deletedAt !== null) return false
+  return item.lowStockLevelMilli !== null && quantityMilli <= item.lowStockLevelMilli
 }
 
 function buildSearchCondition(searchText: string): SQL | undefined {

@@ -33,7 +33,7 @@ export const stock = {
   mode: {
     add: 'Add',
     remove: 'Remove',
-    count: 'Set to count',
+    count: 'Count',
   },
   quantity: 'Quantity',
   countedQuantity: 'Counted quantity',
@@ -51,7 +51,7 @@ export const stock = {
   adjusted: 'Stock adjusted',
   transferred: 'Stock transferred',
   oneStoreTitle: 'A transfer needs a second store',
-  oneStoreMessage: 'The owner can add another shop or a godown.',
+  oneStoreMessage: 'A store can be another shop or a godown. Only the owner can add one.',
   editOpening: 'Edit the item to change its opening stock.',
   emptyTitle: 'No adjustments yet',
   emptyMessage: 'Record damaged goods, correct a count, or move stock between stores.',

@@ -30,7 +30,7 @@ export function ExportScreen(): ReactNode {
     return (
       <Screen title={t('exports.title')}>
         <ProgressState
-          icon="grid-outline"
+          icon="document-text-outline"
           title={t('exports.preparing')}
           message={t('imports.keepOpen')}
           fraction={task.fraction}
@@ -44,7 +44,7 @@ export function ExportScreen(): ReactNode {
     <Screen title={t('exports.title')} actions={<SyncWarningButton />}>
       <ScrollContent>
         <EmptyState
-          icon="grid-outline"
+          icon="document-text-outline"
           title={t('exports.heading')}
           message={t('exports.message', { name: business.name })}
         />

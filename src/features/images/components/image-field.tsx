@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { FieldFrame } from '@/components/form/field-frame'
-import { Row } from '@/components/layout/flex'
+import { Column, Row } from '@/components/layout/flex'
 import { MenuSheet } from '@/components/overlay/menu-sheet'
 import { IconButton } from '@/components/ui/icon-button'
 import { IconTile } from '@/components/ui/icon-tile'
@@ -45,39 +45,41 @@ export function ImageField({ label, businessId, value, onChange }: ImageFieldPro
 
   return (
     <FieldFrame label={label}>
-      <Row>
-        <Touchable
-          aria-label={t('images.choose', { label })}
-          aria-busy={pickImage.isRunning}
-          disabled={pickImage.isRunning}
-          onPress={() => setIsMenuOpen(true)}
-          style={styles.picker}
-        >
-          <StoredImage
-            businessId={businessId}
-            hash={value}
-            size={PREVIEW_SIZE}
-            fallback={<IconTile icon="camera-outline" size={PREVIEW_SIZE} />}
-          />
-          <Text variant="heading" color="primary">
-            {t(value === null ? 'images.add' : 'images.change')}
-          </Text>
-        </Touchable>
-        {value !== null && (
-          <IconButton
-            icon="trash-outline"
-            label={t('common.clearField', { label })}
-            color="mutedForeground"
-            onPress={() => onChange(null)}
+      <Column gap="md">
+        <Row>
+          <Touchable
+            aria-label={t('images.choose', { label })}
+            aria-busy={pickImage.isRunning}
+            disabled={pickImage.isRunning}
+            onPress={() => setIsMenuOpen(true)}
+            style={styles.picker}
+          >
+            <StoredImage
+              businessId={businessId}
+              hash={value}
+              size={PREVIEW_SIZE}
+              fallback={<IconTile icon="camera-outline" size={PREVIEW_SIZE} />}
+            />
+            <Text variant="heading" color="primary">
+              {t(value === null ? 'images.add' : 'images.change')}
+            </Text>
+          </Touchable>
+          {value !== null && (
+            <IconButton
+              icon="trash-outline"
+              label={t('common.clearField', { label })}
+              color="mutedForeground"
+              onPress={() => onChange(null)}
+            />
+          )}
+        </Row>
+        {isDenied && (
+          <Notice
+            message={t('images.denied')}
+            action={{ label: t('common.openSettings'), onPress: links.openAppSettings }}
           />
         )}
-      </Row>
-      {isDenied && (
-        <Notice
-          message={t('images.denied')}
-          action={{ label: t('common.openSettings'), onPress: links.openAppSettings }}
-        />
-      )}
+      </Column>
       {isMenuOpen && (
         <MenuSheet
           title={label}

@@ -45,7 +45,7 @@ function ImportSteps<Values extends RowValues, Plan extends RowPlan>({
     return (
       <Screen title={t('imports.title')}>
         <ProgressState
-          icon={isImporting ? 'download-outline' : 'grid-outline'}
+          icon={isImporting ? 'download-outline' : 'document-text-outline'}
           title={t(isImporting ? 'imports.importing' : 'imports.reading')}
           message={t('imports.keepOpen')}
           fraction={task.fraction}

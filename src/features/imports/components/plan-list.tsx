@@ -62,7 +62,11 @@ export function PlanList({ plan, children }: { plan: ImportPlan; children: React
         </>
       }
       hasTallHeader
-      empty={{ icon: 'grid-outline', tone: 'neutral', title: t('imports.fileErrors.empty') }}
+      empty={{
+        icon: 'document-text-outline',
+        tone: 'neutral',
+        title: t('imports.fileErrors.empty'),
+      }}
     />
   )
 }

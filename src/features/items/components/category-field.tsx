@@ -5,6 +5,7 @@ import { useFieldBinding } from '@/components/form/bound-fields'
 import { PickerField } from '@/components/form/picker-field'
 import type { MenuAction } from '@/components/overlay/menu-sheet'
 import { PickerList, PickerSheet } from '@/components/overlay/picker-sheet'
+import { Icon } from '@/components/ui/icon'
 import { useLocalQuery } from '@/hooks/use-local-query'
 import { useTranslate } from '@/i18n/use-translate'
 
@@ -36,7 +37,15 @@ export function CategoryField(): ReactNode {
         query={{ data, error, refetch }}
         actions={isNew ? [createAction] : []}
         getKey={(name) => name}
-        renderRow={(name) => <ListRow title={name} onPress={() => selectCategory(name)} />}
+        renderRow={(name) => (
+          <ListRow
+            role="radio"
+            isChecked={name === value}
+            title={name}
+            trailing={name === value && <Icon name="checkmark" color="primary" />}
+            onPress={() => selectCategory(name)}
+          />
+        )}
       />
     )
   }

@@ -1,14 +1,11 @@
 import { useState, type ReactNode } from 'react'
 
 import { QueryView } from '@/components/data/query-view'
-import { Column, Row } from '@/components/layout/flex'
+import { Column } from '@/components/layout/flex'
 import { Footer } from '@/components/layout/footer'
 import { Screen } from '@/components/layout/screen'
-import { AmountText } from '@/components/ui/amount-text'
-import { Badge } from '@/components/ui/badge'
 import { Notice } from '@/components/ui/notice'
 import { SegmentedControl } from '@/components/ui/segmented-control'
-import { Text } from '@/components/ui/text'
 import {
   usePermission,
   useServiceContext,
@@ -23,11 +20,10 @@ import { useTranslate } from '@/i18n/use-translate'
 import { spacing } from '@/theme/tokens'
 
 import { formatSalePrice } from '../item-format'
-import { isLowStock } from '../item-repository'
 import { restoreItem } from '../item-service'
-import { formatUnitQuantity } from '../units'
 import { ItemActions } from './item-actions'
 import { ItemDetailsTab } from './item-details-tab'
+import { ItemSummary } from './item-summary'
 
 type ItemTab = 'stock' | 'details'
 
@@ -62,7 +58,7 @@ function ItemView({ stock }: { stock: ItemStock }): ReactNode {
       title={item.name}
       subtitle={formatSalePrice(item, business)}
       actions={!isDeleted && <ItemActions item={item} />}
-      summary={hasStock && <StockSummary stock={stock} />}
+      summary={<ItemSummary stock={stock} />}
     >
       <Column
         gap="md"
@@ -98,35 +94,5 @@ function ItemView({ stock }: { stock: ItemStock }): ReactNode {
         </Footer>
       )}
     </Screen>
-  )
-}
-
-function StockSummary({ stock: { item, quantityMilli } }: { stock: ItemStock }): ReactNode {
-  const t = useTranslate()
-  const { store, stores, showsAllStores } = useWorkspace()
-  const label = t('stock.inStock')
-  const scope = showsAllStores ? t('common.allStores') : store.name
-  const quantity = formatUnitQuantity(quantityMilli, item.unit)
-  return (
-    <Row gap="md" align="flex-end">
-      <Column
-        accessible
-        role="group"
-        aria-label={`${label}: ${quantity}`}
-        style={{ flexShrink: 1 }}
-      >
-        <Text variant="caption" color="onNavigationMuted" numberOfLines={1}>
-          {stores.length > 1 ? `${label} · ${scope}` : label}
-        </Text>
-        <AmountText variant="display" color="onNavigation" fullSizeLength={14}>
-          {quantity}
-        </AmountText>
-      </Column>
-      {isLowStock(item, quantityMilli) && (
-        <Column style={{ paddingBottom: spacing.md }}>
-          <Badge label={t('items.lowStock')} tone="warning" />
-        </Column>
-      )}
-    </Row>
   )
 }

@@ -87,6 +87,7 @@ export function ItemStockTab({ stock }: { stock: ItemStock }): ReactNode {
 function CostSummary({ stock: { item, unitCost, valuePaise } }: { stock: ItemStock }): ReactNode {
   const t = useTranslate()
   if (unitCost === null) {
+    if (item.deletedAt !== null) return null
     return (
       <Notice
         message={t('stock.missingCost')}

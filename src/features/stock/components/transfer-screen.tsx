@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/card'
 import type { Option } from '@/components/ui/option'
 import type { Item } from '@/db/schema'
 import {
+  usePermission,
   useServiceContext,
   useToday,
   useWorkspace,
@@ -33,12 +34,15 @@ export function TransferScreen({ itemId }: { itemId?: string }): ReactNode {
     initialItem: itemId ? await requireItem(context, itemId) : null,
     businessStores: listActiveStoreOptions(await listBusinessStores(context)),
   }))
+  const canAddStore = usePermission('manage_business')
+  const addAction = { label: t('businesses.stores.add'), onPress: () => router.push('/stores/new') }
   const singleStoreState = (
     <Screen title={t('stock.transfer')}>
       <EmptyState
         icon="storefront-outline"
         title={t('stock.oneStoreTitle')}
         message={t('stock.oneStoreMessage')}
+        action={canAddStore ? addAction : undefined}
       />
     </Screen>
   )
