@@ -1,5 +1,9 @@
+import { updateBusiness } from '@/features/businesses/business-service'
+import { getToday } from '@/features/businesses/service-context'
+
 import { chooseOption, expectFigure, fillField, signIn, tapButton } from './support/app'
 import { openFromMore } from './support/auth-steps'
+import { addShopExpense } from './support/expense-steps'
 import { expect, test } from './support/fixtures'
 import { confirmDialog, getRow } from './support/party-steps'
 
@@ -36,4 +40,20 @@ test('the list follows a GST expense that is added, edited and deleted offline',
   await tapButton(page, 'Delete expense')
   await confirmDialog(page, 'Delete')
   await expect(page.getByRole('heading', { name: 'No expenses yet' })).toBeVisible()
+})
+
+test('a refused deletion keeps what was typed', async ({ page, shop }) => {
+  await addShopExpense(shop, 'rent', 700_000)
+  await updateBusiness(shop.context, { booksLockedThrough: getToday(shop.context) })
+  await shop.context.syncNow()
+  await signIn(page, shop.email)
+  await openFromMore(page, 'Expenses')
+  await getRow(page, 'Rent').click()
+  await fillField(page, 'Note', 'Entered twice')
+
+  await tapButton(page, 'Delete expense')
+  await confirmDialog(page, 'Delete')
+
+  await expect(page.getByText(/books are locked/i)).toBeVisible()
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Entered twice')
 })

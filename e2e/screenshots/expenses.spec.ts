@@ -1,16 +1,10 @@
-import { getToday } from '@/features/businesses/service-context'
-import {
-  addDefaultExpenseCategories,
-  getDefaultCategoryId,
-  type DefaultCategoryKey,
-} from '@/features/expenses/expense-category-service'
-import { createExpense, type ExpenseInput } from '@/features/expenses/expense-service'
 import { i18n } from '@/i18n/translate'
 
 import { openTab, signIn, tapButton } from '../support/app'
 import { openFromMore } from '../support/auth-steps'
 import { captureScreen, SMALL_HINDI_PHONE } from '../support/capture'
-import { test, type Shop } from '../support/fixtures'
+import { addShopExpense } from '../support/expense-steps'
+import { test } from '../support/fixtures'
 import { captureListStates, SIMULATED_SQL_ERROR } from '../support/list-states'
 import { getRow } from '../support/party-steps'
 
@@ -21,33 +15,20 @@ const GST = {
   hasInputCredit: true,
 }
 
-async function addExpense(
-  { context }: Shop,
-  key: DefaultCategoryKey,
-  amountPaise: number,
-  fields?: Partial<ExpenseInput>,
-) {
-  await addDefaultExpenseCategories(context)
-  await createExpense(context, {
-    categoryId: getDefaultCategoryId(context.businessId, key),
-    amountPaise,
-    date: getToday(context),
-    mode: 'cash',
-    note: null,
-    gst: null,
-    ...fields,
-  })
-  await context.syncNow()
-}
-
 test('expenses', async ({ page, shop }) => {
-  await addExpense(shop, 'rent', 2_360_000, { mode: 'bank', note: 'Shop and godown', gst: GST })
-  await addExpense(shop, 'electricity', 342_000, { mode: 'upi' })
-  await addExpense(shop, 'refreshments', 12_000)
+  await addShopExpense(shop, 'rent', 2_360_000, { mode: 'bank', note: 'Shop and godown', gst: GST })
+  await addShopExpense(shop, 'electricity', 342_000, { mode: 'upi' })
+  await addShopExpense(shop, 'refreshments', 12_000)
   await signIn(page, shop.email)
   await openFromMore(page, 'Expenses')
   await getRow(page, 'Rent').waitFor()
   await captureScreen(page, 'expenses/list')
+  await tapButton(page, /^Category: /)
+  await captureScreen(page, 'expenses/category-filter')
+  await page.getByRole('radio', { name: 'Salaries' }).click()
+  await page.getByText('Nothing matches').waitFor()
+  await captureScreen(page, 'expenses/no-match')
+  await tapButton(page, 'Clear filters')
   await tapButton(page, 'Expense categories')
   await getRow(page, 'Salaries').waitFor()
   await captureScreen(page, 'expenses/categories')
@@ -75,7 +56,7 @@ test.describe('on a small phone in Hindi', () => {
   const t = i18n.getFixedT('hi')
 
   test('an expense with a large amount', async ({ page, shop }) => {
-    await addExpense(shop, 'rent', 99_999_999_900, { gst: GST })
+    await addShopExpense(shop, 'rent', 99_999_999_900, { gst: GST })
     await signIn(page, shop.email)
     await openTab(page, t('shell.tabs.more'))
     await tapButton(page, t('shell.links.expenses'))

@@ -73,9 +73,9 @@ function ExpenseEditor(props: { expense: Expense | null }): ReactNode {
       isDestructive: true,
     })
     if (!isConfirmed) return
+    await deleteExpense(context, id)
     // Unsaved edits would otherwise trigger the discard question.
     form.reset()
-    await deleteExpense(context, id)
     showSuccess(t('expenses.editor.deleted'))
     navigateBack()
   })
