@@ -26,7 +26,8 @@ export const staff = {
   revokeTitle: 'Remove {{name}}?',
   revokeMessage:
     'This business leaves their phone at its next sync. Their synced bills stay; any that have not synced will not be saved.',
-  cancelInvitationMessage: 'The invitation and its code will stop working.',
+  cancelInvitationTitle: 'Remove this invitation?',
+  cancelInvitationMessage: 'The code sent to {{name}} will stop working.',
   revoked: '{{name}} removed',
   invitations: {
     title: 'Join a business',

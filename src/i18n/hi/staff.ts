@@ -27,7 +27,8 @@ export const staff: typeof en.staff = {
   cancelInvitation: 'इनवाइट कैंसिल करें',
   revokeTitle: '{{name}} को हटाएँ?',
   revokeMessage: 'अगले सिंक पर यह बिज़नेस उनके फ़ोन से हट जाएगा। सिंक हुए बिल रहेंगे, बाकी सेव नहीं होंगे।',
-  cancelInvitationMessage: 'इनवाइट और उसका कोड अब नहीं चलेगा।',
+  cancelInvitationTitle: 'यह इनवाइट हटाएँ?',
+  cancelInvitationMessage: '{{name}} पर भेजा गया कोड अब नहीं चलेगा।',
   revoked: '{{name}} को हटा दिया',
   invitations: {
     title: 'बिज़नेस से जुड़ें',

@@ -37,8 +37,8 @@ export function StaffMenu({ member, onChange, onClose }: StaffMenuProps): ReactN
 
   const revocation = useAction(async () => {
     const isConfirmed = await confirmAction({
-      title: t('staff.revokeTitle', { name }),
-      message: t(isInvitation ? 'staff.cancelInvitationMessage' : 'staff.revokeMessage'),
+      title: t(isInvitation ? 'staff.cancelInvitationTitle' : 'staff.revokeTitle', { name }),
+      message: t(isInvitation ? 'staff.cancelInvitationMessage' : 'staff.revokeMessage', { name }),
       confirmLabel: t('common.remove'),
       isDestructive: true,
     })
