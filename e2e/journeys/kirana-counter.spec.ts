@@ -192,7 +192,7 @@ test('a kirana counter runs a week offline', async ({ page, shop, openDevice }) 
     await openFromMore(page, 'Reports')
     await openReport(page, 'cash-flow-by-payment-mode')
     // Cash 895 + 75 + 420 − 135 + 500 − 150, and UPI 112 + 200.
-    await expectFigure(page, 'Net', '₹1,917')
+    await expectFigure(page, 'Net amount', '₹1,917')
 
     const secondPage = await openDevice()
     await signInOnSunday(secondPage, shop)
