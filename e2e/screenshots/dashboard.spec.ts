@@ -1,7 +1,7 @@
 import { updateBusiness } from '@/features/businesses/business-service'
 import { createTestInvoice, createTestItem, createTestParty } from '@dev/testing/factories'
 
-import { getButton, setPreviewSetting, signIn } from '../support/app'
+import { getButton, setPreviewSetting, signIn, tapButton } from '../support/app'
 import { captureScreen, SMALL_HINDI_PHONE } from '../support/capture'
 import { expect, test } from '../support/fixtures'
 
@@ -15,6 +15,22 @@ test('dashboard with data, and offline', async ({ page, demoShop }) => {
   await page.context().setOffline(true)
   await expect(getButton(page, 'Offline')).toBeVisible()
   await captureScreen(page, 'dashboard/offline')
+})
+
+test('every card on a narrow phone', async ({ page, shop }) => {
+  for (const name of ['Basmati Rice 5 kg', 'Sunflower Oil 1 L', 'Toor Dal']) {
+    await createTestItem(shop.context, {
+      name,
+      openingQuantityMilli: 2000,
+      lowStockLevelMilli: 5000,
+    })
+  }
+  await shop.context.syncNow()
+  await page.setViewportSize({ width: 360, height: 1000 })
+  await signIn(page, shop.email)
+  await tapButton(page, 'Hide this list')
+  await expect(getButton(page, /^3 items are low on stock .* and 1 more$/)).toBeVisible()
+  await captureScreen(page, 'dashboard/narrow')
 })
 
 test('dashboard as a cashier', async ({ page, demoShop }) => {

@@ -24,7 +24,7 @@ export const dashboard = {
   purchases: 'Purchases',
   lowStock_one: '{{count}} item is low on stock',
   lowStock_other: '{{count}} items are low on stock',
-  namesAndMore: '{{names}} and {{otherCount}} more',
+  andMore: 'and {{otherCount}} more',
   ownCollection: 'My collection today',
   setup: {
     title: 'Set up your shop',

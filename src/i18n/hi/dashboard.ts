@@ -26,7 +26,7 @@ export const dashboard: typeof en.dashboard = {
   purchases: 'खरीद',
   lowStock_one: '{{count}} आइटम का स्टॉक कम है',
   lowStock_other: '{{count}} आइटम का स्टॉक कम है',
-  namesAndMore: '{{names}} और {{otherCount}} दूसरे',
+  andMore: 'और {{otherCount}} दूसरे',
   ownCollection: 'आज का मेरा कलेक्शन',
   setup: {
     title: 'अपनी दुकान तैयार करें',

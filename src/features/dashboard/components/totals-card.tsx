@@ -50,7 +50,7 @@ export function TotalsCard({ dashboard }: { dashboard: Dashboard }): ReactNode {
           options={PERIODS.map((value) => ({ value, label: t(`common.period.${value}`) }))}
           value={period}
           onChange={setPeriod}
-          style={{ width: '68%' }}
+          style={{ flex: 1, maxWidth: 228 }}
         />
       </Row>
       <FigureRow figures={figures} />
