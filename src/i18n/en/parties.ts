@@ -15,6 +15,7 @@ export const parties = {
   },
   deletedLabel: 'Deleted',
   overdue: 'Overdue',
+  partOverdue: 'Part overdue',
   advance: 'Advance',
   openingBalance: 'Opening balance',
   creditDays: 'Credit days',

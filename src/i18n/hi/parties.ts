@@ -17,6 +17,7 @@ export const parties: typeof en.parties = {
   },
   deletedLabel: 'हटाई गई',
   overdue: 'तारीख निकली',
+  partOverdue: 'कुछ रकम लेट',
   advance: 'एडवांस',
   openingBalance: 'पुराना बैलेंस',
   creditDays: 'उधार के दिन',

@@ -1,9 +1,10 @@
-import { compact } from 'es-toolkit'
 import type { ReactNode } from 'react'
 
 import { ListRow } from '@/components/data/list-row'
+import { Row } from '@/components/layout/flex'
 import { Badge } from '@/components/ui/badge'
 import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
 import { useTranslate } from '@/i18n/use-translate'
 import { formatPhone } from '@/lib/phone'
 
@@ -18,14 +19,23 @@ interface ContactRowProps {
 export function ContactRow({ candidate, isSelected, onToggle }: ContactRowProps): ReactNode {
   const { name, phone, duplicateOf } = candidate
   const t = useTranslate()
-  const duplicateText =
-    duplicateOf && t(`contacts.duplicateOf.${duplicateOf.kind}`, { name: duplicateOf.name })
+  const duplicateDetails = duplicateOf && (
+    <>
+      <Row>
+        <Text variant="caption">{formatPhone(phone)}</Text>
+        <Badge label={t('contacts.duplicate')} tone="warning" />
+      </Row>
+      <Text variant="caption" numberOfLines={2}>
+        {t(`contacts.duplicateOf.${duplicateOf.kind}`, { name: duplicateOf.name })}
+      </Text>
+    </>
+  )
   return (
     <ListRow
       role="checkbox"
       isChecked={isSelected}
       title={name}
-      subtitle={compact([formatPhone(phone), duplicateText]).join('\n')}
+      subtitle={duplicateDetails ?? formatPhone(phone)}
       leading={
         <Icon
           name={isSelected ? 'checkbox' : 'square-outline'}
@@ -33,7 +43,6 @@ export function ContactRow({ candidate, isSelected, onToggle }: ContactRowProps)
           color={isSelected ? 'primary' : 'mutedForeground'}
         />
       }
-      trailing={duplicateOf && <Badge label={t('contacts.duplicate')} tone="warning" />}
       onPress={onToggle}
     />
   )

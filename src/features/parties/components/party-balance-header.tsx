@@ -30,26 +30,28 @@ export function PartyBalanceHeader({ summary }: { summary: PartySummary }): Reac
   const label = getBalanceLabel(useWorkspace().membership, summary)
   const amount = formatMoneyShort(Math.abs(balancePaise))
   return (
-    <Row align="flex-end">
-      <Row flex={1} align="flex-end" style={styles.figures}>
-        <Column accessible role="group" aria-label={`${label}: ${amount}`} style={styles.balance}>
-          <Text variant="caption" color="onNavigationMuted">
-            {label}
-          </Text>
-          <AmountText variant="display" color="onNavigation" fullSizeLength={12}>
-            {amount}
-          </AmountText>
+    <Row align="flex-end" style={styles.header}>
+      <Column accessible role="group" aria-label={`${label}: ${amount}`} style={styles.balance}>
+        <Text variant="caption" color="onNavigationMuted">
+          {label}
+        </Text>
+        <AmountText variant="display" color="onNavigation" fullSizeLength={12}>
+          {amount}
+        </AmountText>
+      </Column>
+      {overduePaise > 0 && (
+        <Column style={styles.badge}>
+          <Badge
+            tone="destructive"
+            label={t('parties.detail.overdueAmount', { amount: formatMoneyShort(overduePaise) })}
+          />
         </Column>
-        {overduePaise > 0 && (
-          <Column style={styles.badge}>
-            <Badge
-              tone="destructive"
-              label={t('parties.detail.overdueAmount', { amount: formatMoneyShort(overduePaise) })}
-            />
-          </Column>
-        )}
-      </Row>
-      {party.deletedAt === null && <NewBillChip party={party} />}
+      )}
+      {party.deletedAt === null && (
+        <Column style={styles.action}>
+          <NewBillChip party={party} />
+        </Column>
+      )}
     </Row>
   )
 }
@@ -74,8 +76,9 @@ function NewBillChip({ party }: { party: Party }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexWrap: 'wrap', rowGap: 0 },
+  header: { flexWrap: 'wrap', rowGap: 0 },
   balance: { maxWidth: '100%' },
   // Centres the badge on the amount's line.
-  badge: { marginBottom: 12 },
+  badge: { maxWidth: '100%', marginBottom: 12 },
+  action: { marginLeft: 'auto' },
 })

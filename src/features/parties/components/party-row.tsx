@@ -12,6 +12,8 @@ import { formatPhone } from '@/lib/phone'
 import { getBalanceLabel, getPartyTypeLabel } from '../party-labels'
 import type { PartySummary } from '../party-repository'
 
+const NO_BREAK_SPACE = '\u00a0'
+
 interface PartyRowProps {
   summary: PartySummary
   onPress(): void
@@ -22,11 +24,13 @@ export function PartyRow({ summary, onPress }: PartyRowProps): ReactNode {
   const t = useTranslate()
   const { membership } = useWorkspace()
   const balanceLabel = getBalanceLabel(membership, summary)
-  const details = [getPartyTypeLabel(membership, party), party.phone && formatPhone(party.phone)]
+  const phone = party.phone && formatPhone(party.phone).replace(' ', NO_BREAK_SPACE)
+  const details = [getPartyTypeLabel(membership, party), phone]
+  const overdueLabel = t(overduePaise < balancePaise ? 'parties.partOverdue' : 'parties.overdue')
   const balance = balancePaise !== 0 && {
     value: formatMoneyShort(Math.abs(balancePaise)),
     valueDetail:
-      overduePaise > 0 ? <Badge label={t('parties.overdue')} tone="destructive" /> : balanceLabel,
+      overduePaise > 0 ? <Badge label={overdueLabel} tone="destructive" /> : balanceLabel,
   }
   return (
     <ListRow

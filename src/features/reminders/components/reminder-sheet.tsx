@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 
@@ -101,9 +100,8 @@ function ReminderComposer(props: ReminderComposerProps): ReactNode {
   return (
     <>
       <Column>
-        <Text variant="bodyMedium">
-          {compact([party.name, party.phone && formatPhone(party.phone)]).join(' · ')}
-        </Text>
+        <Text variant="bodyMedium">{party.name}</Text>
+        {party.phone !== null && <Text variant="caption">{formatPhone(party.phone)}</Text>}
         <LastReminder partyId={party.id} />
       </Column>
       <SegmentedControl options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
