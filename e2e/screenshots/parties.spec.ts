@@ -1,4 +1,5 @@
 import { i18n } from '@/i18n/translate'
+import { saveDocument } from '@dev/demo/demo-state'
 import { createTestParty, recordTestPayment } from '@dev/testing/factories'
 
 import { fillField, openTab, setPreviewSetting, signIn, tapButton } from '../support/app'
@@ -58,10 +59,41 @@ test('party list and detail', async ({ page, shop }) => {
   await captureScreen(page, 'parties/group-editor')
 })
 
+test('a party with pending orders, and one with an advance', async ({ page, shop }) => {
+  const party = await createTestParty(shop.context, { name: 'Udupi Bhavan' })
+  for (const type of ['quotation', 'sales_order', 'delivery_challan', 'invoice'] as const) {
+    await saveDocument(shop.context, type, { party })
+  }
+  await createPartyLedgers(shop.context)
+  await signIn(page, shop.email)
+  await openParty(page, party.name)
+  await getRow(page, 'View').waitFor()
+  await captureScreen(page, 'parties/pending')
+  await tapButton(page, 'View')
+  await captureScreen(page, 'parties/pending-sheet')
+  await tapButton(page, 'Close')
+  await tapButton(page, 'Back')
+
+  await openParty(page, 'Khan Tea House')
+  await captureScreen(page, 'parties/advance')
+  await openTab(page, 'Unpaid bills')
+  await page.getByText('Nothing is unpaid').waitFor()
+  await captureScreen(page, 'parties/unpaid-empty')
+  await tapButton(page, 'Edit')
+  await fillField(page, 'Phone', '9000000011')
+  await page.getByText('Sharma Traders has this number too.').waitFor()
+  await captureScreen(page, 'parties/editor-duplicate-phone')
+})
+
 test('party editor and list states', async ({ page, shop, expectedErrors }) => {
   expectedErrors.push(SIMULATED_SQL_ERROR)
   await signIn(page, shop.email)
   await captureListStates(page, 'parties', 'from "parties"', () => openTab(page, 'Parties'))
+
+  await tapButton(page, 'More options')
+  await tapButton(page, 'Party groups')
+  await captureScreen(page, 'parties/groups-empty')
+  await tapButton(page, 'Back')
 
   await enterParty(page, { name: 'Patil Caterers', gstin: '29ZZZCZ0002Z1Z' })
   await fillField(page, 'Phone', '90000 00012')
@@ -85,26 +117,6 @@ test('parties as a cashier', async ({ page, shop }) => {
   await captureScreen(page, 'parties/cashier-list')
   await tapButton(page, 'New Party')
   await captureScreen(page, 'parties/cashier-editor')
-})
-
-test('contact import', async ({ page, shop }) => {
-  await createTestParty(shop.context, { name: 'Hotel Annapurna', phone: '9100000000' })
-  await shop.context.syncNow()
-  await signIn(page, shop.email)
-  await openTab(page, 'Parties')
-  for (const state of ['denied', 'limited', 'empty']) {
-    await setPreviewSetting(page, 'contacts', state)
-    await tapButton(page, 'More options')
-    await tapButton(page, 'Import from contacts')
-    await captureScreen(page, `contacts/${state}`)
-    await tapButton(page, 'Close')
-  }
-  await setPreviewSetting(page, 'contacts', null)
-  await tapButton(page, 'New Party')
-  await tapButton(page, 'From contacts')
-  await page.getByRole('checkbox').nth(1).click()
-  await page.getByRole('checkbox').nth(3).click()
-  await captureScreen(page, 'contacts/list')
 })
 
 test.describe('on a small phone in Hindi', () => {

@@ -1,6 +1,8 @@
+import { i18n } from '@/i18n/translate'
+
 import { fillField, openTab, signIn, tapButton } from '../support/app'
-import { openFromMore } from '../support/auth-steps'
-import { captureScreen } from '../support/capture'
+import { addShopStaff, openFromMore } from '../support/auth-steps'
+import { captureScreen, SMALL_HINDI_PHONE } from '../support/capture'
 import { test } from '../support/fixtures'
 import { captureListStates, SIMULATED_SQL_ERROR } from '../support/list-states'
 import { createPartyLedgers } from '../support/party-ledgers'
@@ -12,6 +14,12 @@ test('payments', async ({ page, shop }) => {
   await openFromMore(page, 'Payments')
   await getRow(page, 'Khan Tea House').waitFor()
   await captureScreen(page, 'payments/list')
+  await tapButton(page, /^Period: /)
+  await captureScreen(page, 'payments/period-sheet')
+  await page.getByRole('radio').last().click()
+  await getRow(page, 'Apply').waitFor()
+  await captureScreen(page, 'payments/date-range-sheet')
+  await tapButton(page, 'Apply')
   await page.getByRole('searchbox').fill('zzz')
   await page.getByText('Nothing matches').waitFor()
   await captureScreen(page, 'payments/no-match')
@@ -54,4 +62,32 @@ test('payment list states', async ({ page, shop, expectedErrors }) => {
   expectedErrors.push(SIMULATED_SQL_ERROR)
   await signIn(page, shop.email)
   await captureListStates(page, 'payments', 'from "payments"', () => openFromMore(page, 'Payments'))
+})
+
+test('payments as a cashier', async ({ page, shop }) => {
+  await createPartyLedgers(shop.context)
+  await signIn(page, await addShopStaff(shop, 'cashier'))
+  await openFromMore(page, 'Payments')
+  await getRow(page, 'Khan Tea House').waitFor()
+  await captureScreen(page, 'payments/cashier-list')
+  await getRow(page, 'Khan Tea House').click()
+  await page.getByText('Kept as advance').waitFor()
+  await captureScreen(page, 'payments/cashier-detail')
+})
+
+test.describe('on a small phone in Hindi', () => {
+  test.use(SMALL_HINDI_PHONE)
+  const t = i18n.getFixedT('hi')
+
+  test('payment list and party picker', async ({ page, shop }) => {
+    await createPartyLedgers(shop.context)
+    await signIn(page, shop.email)
+    await openTab(page, t('shell.tabs.more'))
+    await tapButton(page, t('shell.links.payments'))
+    await getRow(page, 'Khan Tea House').waitFor()
+    await captureScreen(page, 'payments/small-list')
+    await tapButton(page, t('payments.record'))
+    await getRow(page.getByRole('dialog'), 'Hotel Annapurna').waitFor()
+    await captureScreen(page, 'payments/small-party-picker')
+  })
 })

@@ -5,12 +5,8 @@ import type { WorkspaceContext } from '@/features/businesses/workspace'
 import { createListEntry } from '@/features/managed-lists/managed-list-service'
 import { cancelPayment } from '@/features/payments/payment-service'
 import { addDaysToDate } from '@/lib/dates'
-import {
-  createTestDocument,
-  createTestItem,
-  createTestParty,
-  recordTestPayment,
-} from '@dev/testing/factories'
+import { saveDocument } from '@dev/demo/demo-state'
+import { createTestItem, createTestParty, recordTestPayment } from '@dev/testing/factories'
 
 export const LONG_PARTY_NAME = 'Annapurna Agro Foods and General Provision Wholesale Pvt Ltd'
 
@@ -23,7 +19,7 @@ export async function createPartyLedgers(context: WorkspaceContext): Promise<voi
     ratePaise: number,
     ageDays: number,
   ): Promise<unknown> =>
-    createTestDocument(context, type, {
+    saveDocument(context, type, {
       party,
       lines: [{ item, ratePaise }],
       date: getPastDate(ageDays),
@@ -72,6 +68,6 @@ export async function createPartyLedgers(context: WorkspaceContext): Promise<voi
     direction: 'out',
     mode: 'bank',
   })
-  await createTestDocument(context, 'invoice', { item })
+  await saveDocument(context, 'invoice', { item })
   await context.syncNow()
 }
