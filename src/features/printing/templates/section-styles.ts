@@ -1,7 +1,8 @@
 /** Defaults for the parts in sections.ts. Lengths are in rem, so one font size scales a page. */
 export const SECTION_CSS = `
+  article { position: relative; }
   /* Chromium rounds the page's width up and then clips the excess, which can hold a border. */
-  article { position: relative; padding-right: 2px; }
+  @media print { article { padding-right: 2px; } }
   article + article { break-before: page; }
   h3 { font-size: 0.92rem; font-weight: 400; color: #576172; }
   dl > div { display: flex; justify-content: space-between; gap: 0 1.2rem; }

@@ -88,7 +88,12 @@ export function TransferLines({ form, storeId }: TransferLinesProps): ReactNode 
       )}
       {sheet === 'scanner' && (
         <ItemScannerSheet onItem={addItem} onClose={closeSheet}>
-          {lastLine && <DetailRow label={lastLine.item.name} value={lastLine.quantityMilli} />}
+          {lastLine && (
+            <DetailRow
+              label={lastLine.item.name}
+              value={formatUnitQuantity(getLineQuantity(lastLine), lastLine.item.unit)}
+            />
+          )}
           <Button label={t('common.done')} onPress={closeSheet} />
         </ItemScannerSheet>
       )}
