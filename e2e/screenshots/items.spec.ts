@@ -5,22 +5,14 @@ import { captureScreen, SMALL_HINDI_PHONE } from '../support/capture'
 import { createUniqueEmail, getApiTransport, test } from '../support/fixtures'
 import { createItemCatalogue, LONG_ITEM_NAME, RICE } from '../support/item-catalogue'
 import { chooseImage, getItemRow, openItem, presentBarcode } from '../support/item-steps'
+import { captureListStates, SIMULATED_SQL_ERROR } from '../support/list-states'
 
 const LIST_SQL = 'COLLATE NOCASE, "items"."id"'
 
 test('item list without data', async ({ page, shop, expectedErrors }) => {
-  expectedErrors.push(/Failed query|Simulated SQLite failure/)
+  expectedErrors.push(SIMULATED_SQL_ERROR)
   await signIn(page, shop.email)
-  await setPreviewSetting(page, 'stalledSql', LIST_SQL)
-  await openTab(page, 'Items')
-  await captureScreen(page, 'items/list-loading')
-  await setPreviewSetting(page, 'failingSql', LIST_SQL)
-  await setPreviewSetting(page, 'stalledSql', null)
-  await captureScreen(page, 'items/list-error')
-  await setPreviewSetting(page, 'failingSql', null)
-  await page.reload()
-  await page.getByText('No items yet').waitFor()
-  await captureScreen(page, 'items/list-empty')
+  await captureListStates(page, 'items', LIST_SQL, () => openTab(page, 'Items'))
 })
 
 test('item list and scanner', async ({ page, shop }) => {
@@ -36,6 +28,7 @@ test('item list and scanner', async ({ page, shop }) => {
   await page.getByRole('radio', { name: 'Low stock 2' }).click()
   await captureScreen(page, 'items/list-low-offline')
   await page.getByRole('searchbox').fill('Paneer')
+  await page.getByText('Nothing matches').waitFor()
   await captureScreen(page, 'items/list-no-match')
   await tapButton(page, 'Clear filters')
 
@@ -69,21 +62,27 @@ test('item screen and editor', async ({ page, shop }) => {
 
   await tapButton(page, 'Edit')
   await captureScreen(page, 'items/editor')
+  await tapButton(page, /^Unit: /)
+  await captureScreen(page, 'items/editor-unit')
+  await tapButton(page.getByRole('dialog'), 'Close')
   await tapButton(page, 'More details')
   await chooseImage(page, 'Photo')
   await setPreviewSetting(page, 'camera', 'denied')
   await tapButton(page, 'Choose Photo')
+  await captureScreen(page, 'items/editor-photo')
   await tapButton(page, 'Take a photo')
   await page.getByText('Open Settings').scrollIntoViewIfNeeded()
   await captureScreen(page, 'items/editor-more')
   await tapButton(page, 'Category: Grocery')
   await page.getByRole('searchbox').fill('Gr')
   await captureScreen(page, 'items/editor-category')
-  await tapButton(page, 'Grocery')
+  await page.getByRole('radio', { name: 'Grocery' }).click()
   await tapButton(page, 'Save')
   await openTab(page, 'Details')
+  await page.getByRole('img', { name: 'Photo' }).waitFor()
   await captureScreen(page, 'items/item-details')
   await tapButton(page, 'More options')
+  await captureScreen(page, 'items/item-menu')
   await tapButton(page, 'Delete item')
   await captureScreen(page, 'items/item-delete')
   await tapButton(page, 'Cancel')
@@ -94,6 +93,11 @@ test('item screen and editor', async ({ page, shop }) => {
   await fillField(page, 'Barcode', RICE.barcode)
   await tapButton(page, 'Save')
   await captureScreen(page, 'items/editor-errors')
+  await fillField(page, 'Item name', 'Basmati Rice 10 kg')
+  await fillField(page, 'Sale price', '1200')
+  await tapButton(page, 'Save')
+  await page.getByRole('alertdialog').waitFor()
+  await captureScreen(page, 'items/editor-duplicate-barcode')
 })
 
 test('items as a cashier', async ({ page, shop }) => {

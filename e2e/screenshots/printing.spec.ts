@@ -1,6 +1,7 @@
 import path from 'node:path'
 
 import { updateBusiness } from '@/features/businesses/business-service'
+import { addStaffMember } from '@dev/node/staff'
 import { OUTPUT_DIRECTORY } from '@dev/scripts/paths'
 import { createTestInvoice, createTestItem, createTestParty } from '@dev/testing/factories'
 import { addLetterhead, createWholesaleInvoice } from '@dev/testing/printed-invoices'
@@ -8,7 +9,7 @@ import { addLetterhead, createWholesaleInvoice } from '@dev/testing/printed-invo
 import { fillField, getButton, setPreviewSetting, signIn, tapButton } from '../support/app'
 import { captureScreen, SMALL_HINDI_PHONE } from '../support/capture'
 import { getDocumentPreview } from '../support/document-steps'
-import { expect, test } from '../support/fixtures'
+import { createUniqueEmail, expect, getApiTransport, test } from '../support/fixtures'
 import { choosePrinter, getPrintedReceipt, printReceipt } from '../support/printing-steps'
 
 const LONG_NAME = 'Shree Siddhivinayak Wholesale Grain and Provision Merchants Co'
@@ -79,6 +80,8 @@ test('receipts', async ({ page, shop }) => {
   }
   await shop.context.syncNow()
   await signIn(page, shop.email)
+  await page.goto(`/documents/${invoices.text.id}`)
+  await expect(getDocumentPreview(page).getByRole('img', { name: 'Logo' })).toBeVisible()
   await choosePrinter(page)
   for (const width of [58, 80]) {
     await page.goto('/settings/printers')
@@ -115,6 +118,33 @@ test('labels', async ({ page, shop }) => {
   await fillField(page, 'Labels already used on the first sheet', '40')
   await tapButton(page, 'Print')
   await captureScreen(page, 'printing/labels-invalid')
+})
+
+test('printing as a cashier', async ({ page, shop }) => {
+  const email = createUniqueEmail()
+  const item = await createTestItem(shop.context)
+  const invoice = await createTestInvoice(shop.context, { item })
+  await shop.context.syncNow()
+  await addStaffMember(getApiTransport(), shop.context, {
+    email,
+    role: 'cashier',
+    storeIds: [shop.context.storeId],
+  })
+  await signIn(page, email)
+  await choosePrinter(page)
+  await captureScreen(page, 'printing/cashier-printers')
+
+  await page.goto(`/documents/${invoice.id}`)
+  await expect(getDocumentPreview(page).getByText('Tax Invoice')).toBeVisible()
+  await tapButton(page, 'Print')
+  await captureScreen(page, 'printing/cashier-menu')
+  await tapButton(page, /^Print receipt/)
+  await expect(getPrintedReceipt(page)).toContainText(invoice.number)
+
+  await page.goto(`/labels?itemId=${item.id}`)
+  await tapButton(page, 'Print')
+  await expect(page.getByText('Ask the owner to add one.')).toBeVisible()
+  await captureScreen(page, 'printing/cashier-labels')
 })
 
 test.describe('on a small phone in Hindi', () => {

@@ -1,26 +1,20 @@
-import { fillField, openTab, setPreviewSetting, signIn, tapButton } from '../support/app'
+import { fillField, openTab, signIn, tapButton } from '../support/app'
 import { captureScreen } from '../support/capture'
 import { test } from '../support/fixtures'
 import { createItemCatalogue, RICE } from '../support/item-catalogue'
-import { getItemRow } from '../support/item-steps'
+import { getItemRow, presentBarcode } from '../support/item-steps'
+import { captureListStates, SIMULATED_SQL_ERROR } from '../support/list-states'
 
 const LIST_SQL = 'SELECT count(*) FROM stock_entry_lines'
 
 test('stock entries without data', async ({ page, shop, expectedErrors }) => {
-  expectedErrors.push(/Failed query|Simulated SQLite failure/)
+  expectedErrors.push(SIMULATED_SQL_ERROR)
   await signIn(page, shop.email)
   await openTab(page, 'Items')
   await tapButton(page, 'More options')
-  await setPreviewSetting(page, 'stalledSql', LIST_SQL)
-  await tapButton(page, 'Adjustments and transfers')
-  await captureScreen(page, 'stock/list-loading')
-  await setPreviewSetting(page, 'failingSql', LIST_SQL)
-  await setPreviewSetting(page, 'stalledSql', null)
-  await captureScreen(page, 'stock/list-error')
-  await setPreviewSetting(page, 'failingSql', null)
-  await page.reload()
-  await page.getByText('No adjustments yet').waitFor()
-  await captureScreen(page, 'stock/list-empty')
+  await captureListStates(page, 'stock', LIST_SQL, () =>
+    tapButton(page, 'Adjustments and transfers'),
+  )
   await page.goto('/stock/transfer')
   await page.getByText('A transfer needs a second store').waitFor()
   await captureScreen(page, 'stock/transfer-one-store')
@@ -34,8 +28,12 @@ test('adjustments and transfers', async ({ page, shop }) => {
   await tapButton(page, 'Adjustments and transfers')
   await captureScreen(page, 'stock/list')
   await page.getByRole('radio', { name: 'Count correction' }).click()
+  await page.getByText('Nothing matches').waitFor()
   await captureScreen(page, 'stock/list-no-match')
   await tapButton(page, 'Clear filters')
+  await tapButton(page, /^Sugar Opening stock/)
+  await captureScreen(page, 'stock/entry-opening')
+  await tapButton(page, 'Back')
 
   await tapButton(page, 'Adjust stock')
   await tapButton(page, 'Save')
@@ -53,7 +51,11 @@ test('adjustments and transfers', async ({ page, shop }) => {
   await tapButton(page, 'Transfer stock')
   await tapButton(page, 'Save')
   await captureScreen(page, 'stock/transfer-errors')
-  for (const name of ['Sugar', RICE.name, 'Sunflower Oil 1 L']) {
+  await tapButton(page, 'Scan')
+  await presentBarcode(page, RICE.barcode)
+  await captureScreen(page, 'stock/transfer-scanner')
+  await tapButton(page, 'Done')
+  for (const name of ['Sugar', 'Sunflower Oil 1 L']) {
     await tapButton(page, 'Add item')
     await getItemRow(page, name).click()
   }
@@ -63,7 +65,11 @@ test('adjustments and transfers', async ({ page, shop }) => {
   await tapButton(page, 'Save')
   await page.getByText('Cancel entry').waitFor()
   await captureScreen(page, 'stock/entry')
+  await tapButton(page, 'Print')
+  await captureScreen(page, 'stock/entry-print')
+  await tapButton(page, 'Close')
   await tapButton(page, 'Cancel entry')
+  await captureScreen(page, 'stock/entry-cancel')
   await tapButton(page.getByRole('alertdialog'), 'Cancel entry')
   await page.getByText(/^Cancelled on/).waitFor()
   await captureScreen(page, 'stock/entry-cancelled')
