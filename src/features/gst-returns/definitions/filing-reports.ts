@@ -3,11 +3,11 @@ import { sql } from 'drizzle-orm'
 import { NEWEST_FIRST } from '@/features/reports/definitions/shared-definitions'
 import type { Report } from '@/features/reports/report-types'
 
+import { GST_REPORT_FILTERS, defineUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
 import { NUMBER_RUN_ORDER, selectNumberRuns } from '../sources/gstr1-rows'
 import { HSN_ORDER, selectHsnTotals } from '../sources/hsn-rows'
 import { buildProblemQuery } from '../sources/problem-rows'
 import { addTaxTotal, TAX_AMOUNT_KEYS } from '../sources/supply-rows'
-import { GST_REPORT_FILTERS, defineUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
 
 export const hsnSummary: Report = {
   ...GST_REPORT_FILTERS,

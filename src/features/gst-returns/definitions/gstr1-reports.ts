@@ -4,11 +4,11 @@ import { NEWEST_FIRST } from '@/features/reports/definitions/shared-definitions'
 import type { Report, ReportId } from '@/features/reports/report-types'
 import type { ReportScope } from '@/features/reports/sources/report-sql'
 
+import { GST_REPORT_FILTERS, TAX_HEAD_KEYS } from './shared-definitions'
 import { PORTAL_SHARE_ACTIONS } from '../exports/portal-actions'
 import { selectGstSales, selectSales, type DocumentSection } from '../sources/gst-documents'
 import { selectDocumentRates, selectSupplyTotals } from '../sources/gstr1-rows'
 import { addTaxTotal, NET_TAX_SUMS, selectSupplies, TAX_AMOUNT_KEYS } from '../sources/supply-rows'
-import { GST_REPORT_FILTERS, TAX_HEAD_KEYS } from './shared-definitions'
 
 /** In the order of the form, with the report that lists each. */
 const SECTION_REPORTS: readonly [string, ReportId][] = [

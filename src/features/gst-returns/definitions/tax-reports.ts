@@ -5,10 +5,10 @@ import { NEWEST_FIRST } from '@/features/reports/definitions/shared-definitions'
 import type { Report } from '@/features/reports/report-types'
 
 import { loadGstr3bRows } from '../gstr3b'
+import { GST_REPORT_FILTERS, defineUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
 import { selectGstPurchases, selectGstSales } from '../sources/gst-documents'
 import { selectGstExpenses, selectInputRecords } from '../sources/input-rows'
 import { addTaxTotal, selectSupplies, TAX_AMOUNT_KEYS, TAX_PAISE } from '../sources/supply-rows'
-import { GST_REPORT_FILTERS, defineUnsummedColumns, TAX_HEAD_KEYS } from './shared-definitions'
 
 export const gstr3bSummary: Report = {
   ...GST_REPORT_FILTERS,

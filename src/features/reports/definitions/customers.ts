@@ -4,6 +4,7 @@ import { sumIntegers } from '@/db/sql-helpers'
 import { addDaysToDate } from '@/lib/dates'
 
 import type { Report } from '../report-types'
+import { IDLE_PERIODS, PARTY_NAME } from './shared-definitions'
 import { APPLIED_ALLOCATIONS } from '../sources/balance-rows'
 import { SALES_TYPES, selectDocuments } from '../sources/document-rows'
 import { selectPayments } from '../sources/money-rows'
@@ -15,7 +16,6 @@ import {
   divideRounded,
   includeHistory,
 } from '../sources/report-sql'
-import { IDLE_PERIODS, PARTY_NAME } from './shared-definitions'
 
 export const salesByCustomer: Report = {
   id: 'sales-by-customer',

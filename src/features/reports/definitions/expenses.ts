@@ -6,9 +6,9 @@ import { addDaysToDate } from '@/lib/dates'
 import { COLUMN_FORMATS } from '../report-columns'
 import { formatRowDate, listMonths } from '../report-dates'
 import type { Report, ReportColumn, ReportParameters } from '../report-types'
+import { NEWEST_FIRST, STORE_NAME } from './shared-definitions'
 import { selectExpenses } from '../sources/money-rows'
 import { calculateShareBps } from '../sources/report-sql'
-import { NEWEST_FIRST, STORE_NAME } from './shared-definitions'
 
 const MAX_MONTH_COLUMN_COUNT = 12
 

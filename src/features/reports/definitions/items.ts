@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm'
 
 import type { Report } from '../report-types'
+import { BY_ITEM_NAME, ITEM_NAME, PARTY_NAME, selectItemTotals } from './shared-definitions'
 import {
   PURCHASE_RATE,
   SALE_RATE,
@@ -15,7 +16,6 @@ import {
   type ReportScope,
 } from '../sources/report-sql'
 import { selectItems } from '../sources/stock-rows'
-import { BY_ITEM_NAME, ITEM_NAME, PARTY_NAME, selectItemTotals } from './shared-definitions'
 
 export const salesByItem: Report = {
   id: 'sales-by-item',

@@ -3,11 +3,11 @@ import { sql, type SQL } from 'drizzle-orm'
 import { DOCUMENT_TYPES } from '@/features/documents/document-rules'
 
 import type { Report } from '../report-types'
+import { NEWEST_FIRST } from './shared-definitions'
 import { APPLIED_ALLOCATIONS } from '../sources/balance-rows'
 import { selectDocuments } from '../sources/document-rows'
 import { selectExpenses, selectMoneyMovements, selectPayments } from '../sources/money-rows'
 import { getPriorScope, type ReportScope } from '../sources/report-sql'
-import { NEWEST_FIRST } from './shared-definitions'
 
 const MONEY_SUMS = sql`
   sum(receivedPaise) AS receivedPaise, sum(paidPaise) AS paidPaise,

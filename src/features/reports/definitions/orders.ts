@@ -3,10 +3,10 @@ import { sql } from 'drizzle-orm'
 import { DOCUMENT_STATUS } from '@/features/documents/document-sql'
 
 import type { Report } from '../report-types'
+import { NEWEST_FIRST, OLDEST_LINE_FIRST } from './shared-definitions'
 import { selectPendingLines } from '../sources/document-rows'
 import { countDays, isInScope } from '../sources/report-sql'
 import { selectStockBalances } from '../sources/stock-rows'
-import { NEWEST_FIRST, OLDEST_LINE_FIRST } from './shared-definitions'
 
 export const quotationOutcomes: Report = {
   id: 'quotation-outcomes',

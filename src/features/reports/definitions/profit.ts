@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm'
 
 import type { Report, StatementLine } from '../report-types'
+import { ITEM_NAME, NEWEST_FIRST } from './shared-definitions'
 import { selectIncomeStatements } from '../sources/income-rows'
 import { COST_SUMS, selectCostedDocuments, selectCostedLines } from '../sources/profit-rows'
 import { calculateBps, calculateShareBps, selectName } from '../sources/report-sql'
-import { ITEM_NAME, NEWEST_FIRST } from './shared-definitions'
 
 /** Over the sales whose cost is known. NULL when there are none, and for a credit. */
 const MARGIN_BPS = calculateBps(sql`profitPaise`, sql`max(netSalesPaise - uncostedSalesPaise, 0)`)

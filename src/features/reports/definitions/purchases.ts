@@ -1,6 +1,15 @@
 import { sql } from 'drizzle-orm'
 
 import type { Report } from '../report-types'
+import { salesRegister, salesReturnsRegister } from './sales-registers'
+import {
+  ITEM_NAME,
+  PARTY_NAME,
+  selectItemTotals,
+  selectRegister,
+  sumBills,
+  sumCredits,
+} from './shared-definitions'
 import {
   PURCHASE_COST,
   PURCHASE_CREDIT_TYPES,
@@ -11,15 +20,6 @@ import {
   selectLines,
 } from '../sources/document-rows'
 import { calculateRate, calculateShareBps } from '../sources/report-sql'
-import { salesRegister, salesReturnsRegister } from './sales-registers'
-import {
-  ITEM_NAME,
-  PARTY_NAME,
-  selectItemTotals,
-  selectRegister,
-  sumBills,
-  sumCredits,
-} from './shared-definitions'
 
 export const purchaseRegister: Report = {
   ...salesRegister,

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm'
 
 import type { Report } from '../report-types'
+import { NEWEST_FIRST, selectRegister } from './shared-definitions'
 import { SALES_CREDIT_TYPES, selectDocuments } from '../sources/document-rows'
 import { calculateBps, isInScope, selectStaffName, toBusinessDate } from '../sources/report-sql'
-import { NEWEST_FIRST, selectRegister } from './shared-definitions'
 
 export const salesRegister: Report = {
   id: 'sales-register',

@@ -3,10 +3,10 @@ import { sql, type SQL } from 'drizzle-orm'
 import { sumIntegers } from '@/db/sql-helpers'
 
 import type { Report } from '../report-types'
+import { sumBills, sumCredits } from './shared-definitions'
 import { APPLIED_ALLOCATIONS } from '../sources/balance-rows'
 import { SALES_TYPES, selectCharges, selectDocuments } from '../sources/document-rows'
 import { calculateBps, divideRounded, selectStaffName } from '../sources/report-sql'
-import { sumBills, sumCredits } from './shared-definitions'
 
 function defineSalesByPeriod(option: 'day' | 'month', period: SQL): Report {
   const previousNet = sql`lag(salesPaise - returnsPaise) OVER (ORDER BY period)`

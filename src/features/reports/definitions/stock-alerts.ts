@@ -4,10 +4,10 @@ import { buildLowStockCondition } from '@/features/items/item-repository'
 import { addDaysToDate } from '@/lib/dates'
 
 import type { Report } from '../report-types'
+import { BY_ITEM_NAME, IDLE_PERIODS, STORE_NAME } from './shared-definitions'
 import { selectPendingLines } from '../sources/document-rows'
 import { countDays, divideRounded, type ReportScope } from '../sources/report-sql'
 import { selectStockBalances } from '../sources/stock-rows'
-import { BY_ITEM_NAME, IDLE_PERIODS, STORE_NAME } from './shared-definitions'
 
 const SALES_RATE_DAY_COUNT = 30
 /** Daily sales are an average, so they are rounded to a tenth of a unit. */

@@ -6,9 +6,9 @@ import { MILLI_PER_UNIT } from '@/lib/money'
 
 import { COLUMN_FORMATS } from '../report-columns'
 import type { Report, ReportColumn, ReportParameters } from '../report-types'
+import { BY_ITEM_NAME } from './shared-definitions'
 import { calculateRate, divideRounded } from '../sources/report-sql'
 import { selectItems, selectMovements, selectStockBalances } from '../sources/stock-rows'
-import { BY_ITEM_NAME } from './shared-definitions'
 
 export const stockValuation: Report = {
   id: 'stock-valuation',

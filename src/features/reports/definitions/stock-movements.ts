@@ -3,10 +3,10 @@ import { sql, type SQL } from 'drizzle-orm'
 import { isOneOf, sumIntegers } from '@/db/sql-helpers'
 
 import type { ColumnKey, Report } from '../report-types'
+import { BY_ITEM_NAME, NEWEST_FIRST, STORE_NAME } from './shared-definitions'
 import { PURCHASE_CREDIT_TYPES, SALES_CREDIT_TYPES } from '../sources/document-rows'
 import { getPriorScope, selectName, type ReportScope } from '../sources/report-sql'
 import { selectMovements, selectStockBalances } from '../sources/stock-rows'
-import { BY_ITEM_NAME, NEWEST_FIRST, STORE_NAME } from './shared-definitions'
 
 /** Each flow has a quantity column, `<name>Milli`, and a value column, `<name>Paise`. */
 const FLOWS = [
