@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm'
+import { and, not, sql } from 'drizzle-orm'
 
 import type { Executor } from '@/db/database'
 import { lowStockItems } from '@/db/schema'
@@ -21,8 +21,14 @@ export async function refreshLowStock(
 ): Promise<void> {
   if (ids.length === 0) return
   const isAffected = isOneOf(sql.identifier(columnName), new Set(ids))
-  await transaction.delete(lowStockItems).where(isAffected)
-  await transaction.run(sql`
+  // An upsert does not write a row that stays the same, whereas deleting it first would.
+  const currentRows = await transaction.selectRows<{ rowId: number }>(sql`
     INSERT INTO ${lowStockItems} (store_id, item_id, business_id, low_stock_level_milli)
-    SELECT * FROM (${LOW_STOCK_ROWS}) WHERE ${isAffected}`)
+    SELECT * FROM (${LOW_STOCK_ROWS}) WHERE ${isAffected}
+    ON CONFLICT DO UPDATE SET low_stock_level_milli = excluded.low_stock_level_milli
+    RETURNING rowid AS rowId`)
+  const currentRowIds = currentRows.map((row) => row.rowId)
+  await transaction
+    .delete(lowStockItems)
+    .where(and(isAffected, not(isOneOf(sql`rowid`, currentRowIds))))
 }
