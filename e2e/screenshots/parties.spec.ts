@@ -2,7 +2,7 @@ import { i18n } from '@/i18n/translate'
 import { saveDocument } from '@dev/demo/demo-state'
 import { createTestParty, recordTestPayment } from '@dev/testing/factories'
 
-import { fillField, openTab, setPreviewSetting, signIn, tapButton } from '../support/app'
+import { fillField, openTab, signIn, tapButton } from '../support/app'
 import { addShopStaff } from '../support/auth-steps'
 import { captureScreen, SMALL_HINDI_PHONE } from '../support/capture'
 import { expect, test } from '../support/fixtures'
@@ -20,7 +20,7 @@ test('party list and detail', async ({ page, shop }) => {
   await createPartyLedgers(shop.context)
   await signIn(page, shop.email)
   await openTab(page, 'Parties')
-  await getRow(page, 'Sharma Traders').waitFor()
+  await expect(getRow(page, 'Sharma Traders')).toContainText('Part overdue')
   await captureScreen(page, 'parties/list')
   await page.getByRole('searchbox').fill('zzz')
   await page.getByText('Nothing matches').waitFor()

@@ -30,7 +30,7 @@ export function PartyBalanceHeader({ summary }: { summary: PartySummary }): Reac
   const label = getBalanceLabel(useWorkspace().membership, summary)
   const amount = formatMoneyShort(Math.abs(balancePaise))
   return (
-    <Row align="flex-end" style={styles.header}>
+    <Row align="flex-end" style={styles.wrapping}>
       <Column accessible role="group" aria-label={`${label}: ${amount}`} style={styles.balance}>
         <Text variant="caption" color="onNavigationMuted">
           {label}
@@ -39,19 +39,21 @@ export function PartyBalanceHeader({ summary }: { summary: PartySummary }): Reac
           {amount}
         </AmountText>
       </Column>
-      {overduePaise > 0 && (
-        <Column style={styles.badge}>
-          <Badge
-            tone="destructive"
-            label={t('parties.detail.overdueAmount', { amount: formatMoneyShort(overduePaise) })}
-          />
-        </Column>
-      )}
-      {party.deletedAt === null && (
-        <Column style={styles.action}>
-          <NewBillChip party={party} />
-        </Column>
-      )}
+      <Row align="flex-end" style={[styles.wrapping, styles.trailing]}>
+        {overduePaise > 0 && (
+          <Column style={styles.badge}>
+            <Badge
+              tone="destructive"
+              label={t('parties.detail.overdueAmount', { amount: formatMoneyShort(overduePaise) })}
+            />
+          </Column>
+        )}
+        {party.deletedAt === null && (
+          <Column style={styles.action}>
+            <NewBillChip party={party} />
+          </Column>
+        )}
+      </Row>
     </Row>
   )
 }
@@ -76,8 +78,9 @@ function NewBillChip({ party }: { party: Party }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { flexWrap: 'wrap', rowGap: 0 },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   balance: { maxWidth: '100%' },
+  trailing: { flexGrow: 1, maxWidth: '100%' },
   // Centres the badge on the amount's line.
   badge: { maxWidth: '100%', marginBottom: 12 },
   action: { marginLeft: 'auto' },
