@@ -79,9 +79,12 @@ export const PURCHASE_COST = sql`(taxablePaise + iif(registrationType = 'regular
 export const SALE_RATE = calculateRate(sql`taxablePaise`, sql`quantityMilli`)
 export const PURCHASE_RATE = calculateRate(PURCHASE_COST, sql`quantityMilli`)
 
-/** Aggregates to `rate` on the latest bill: the arrays compare as text, in date order. */
+/** Orders the rows of `selectLines` as text: a date, a UUID and four digits. */
+const LINE_SORT_KEY = sql`date || documentId || (1000 + position)`
+const LINE_SORT_KEY_LENGTH = 10 + 36 + 4
+
+/** Aggregates to `rate` on the latest bill. */
 export function selectLastRate(rate: SQL): SQL {
-  return sql`
-    max(json_array(date, documentId, printf('%03d', position), ${rate}))
-      FILTER (WHERE sign > 0) ->> 3`
+  const lastKeyAndRate = sql`max(${LINE_SORT_KEY} || ${rate}) FILTER (WHERE sign > 0)`
+  return sql`CAST(substr(${lastKeyAndRate}, ${LINE_SORT_KEY_LENGTH + 1}) AS INTEGER)`
 }
