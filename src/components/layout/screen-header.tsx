@@ -55,7 +55,7 @@ export function ScreenHeader({
         />
       )}
       <Column flex={1} style={styles.titles}>
-        <Text role="heading" variant="title" color={color} numberOfLines={1}>
+        <Text role="heading" variant="title" color={color} numberOfLines={2}>
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
