@@ -78,6 +78,7 @@ test('the catalogue, sheets and states', async ({ page, demoShop, expectedErrors
   await signIn(page, demoShop.email)
   await page.goto('/reports')
   await tapButton(page, 'Add Sales by day or month to favourites')
+  await expect(page.getByRole('heading', { name: 'Favourites' })).toBeVisible()
   await captureScreen(page, 'reports/catalogue')
   await page.getByRole('radio', { name: 'GST', exact: true }).click()
   await captureScreen(page, 'reports/catalogue-gst')
@@ -165,6 +166,7 @@ test.describe('on a small phone in Hindi', () => {
       'profit-and-loss',
       'profit-by-item',
       'receivables-ageing',
+      'negative-stock',
     ] as const) {
       await openReport(page, id, hi)
       await captureScreen(page, `reports/hindi-${id}`)

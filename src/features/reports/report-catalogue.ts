@@ -81,7 +81,7 @@ export const REPORT_GROUPS: readonly ReportGroup[] = [
   {
     id: 'gst',
     icon: 'document-text-outline',
-    tone: 'outflow',
+    tone: 'tax',
     reports: [
       gstr1.gstr1Summary,
       gstr1.gstr1B2b,

@@ -229,7 +229,7 @@ export const COLUMN_FORMATS: Record<ColumnKey, ColumnFormat> = {
   costFallCount: COUNT,
   outOfStockCount: COUNT,
 
-  ageDayCount: DAYS,
+  ageDayCount: { ...DAYS, showsZero: false },
   creditDayCount: DAYS,
   idleDayCount: DAYS,
   lateDayCount: DAYS,

@@ -230,7 +230,7 @@ export const reportTitles = {
   },
   'gstr1-credit-notes': {
     title: 'Credit notes to declare',
-    question: 'Which notes must be listed singly?',
+    question: 'Which returns go into GSTR-1 one by one?',
   },
   'untaxed-sales': {
     title: 'Sales with no GST',

@@ -63,7 +63,7 @@ test('untaxed-sales lists the soap', async () => {
 test('hsn-summary adds the delivery charge to the kettles', async () => {
   expect(await listReportCells(ledger.main, 'hsn-summary')).toEqual([
     [B2B, '7323', 'Kettle', 'PCS', 18, 2, 2000, 360, 0, 0],
-    [B2C, 'Missing', 'Soap', 'PCS', 0, 2, 100, 0, 0, 0],
+    [B2C, 'HSN missing', 'Soap', 'PCS', 0, 2, 100, 0, 0, 0],
     [B2C, '1006', 'Rice', 'BAG', 5, 10, 4500, 0, 112.5, 112.5],
     [B2C, '7323', 'Kettle', 'PCS', 18, 6, 5530, 0, 497.7, 497.7],
   ])
@@ -86,7 +86,7 @@ test('gstr3b-summary pays IGST from what is left of the CGST and SGST credit', a
     ['(a) Sales with GST', 12_030, 360, 610.2, 610.2],
     ['(c) Nil-rated and exempt', 100, 0, 0, 0],
     ['(e) Non-GST items', 0, 0, 0, 0],
-    ['Purchases less returns', null, 0, 885, 885],
+    ['Purchases after returns', null, 0, 885, 885],
     ['Expenses', null, 0, 45, 45],
     ['GST on sales', null, 360, 610.2, 610.2],
     ['Paid from IGST credit', null, 0, 0, 0],
@@ -136,11 +136,11 @@ test('gst-by-rate sets sales beside purchases and expenses', async () => {
 
 test('gst-data-errors lists each record once for each of its problems', async () => {
   expect(await listReportCells(ledger.main, 'gst-data-errors')).toEqual([
-    ['PB/26-27/0002', '2027-01-04', 'Bharat', 'No supplier’s bill number for the credit', 2640],
+    ['PB/26-27/0002', '2027-01-04', 'Bharat', 'The supplier’s bill number is missing', 2640],
     ['IN2/26-27/0001', '2027-01-08', 'Walk-in', 'No HSN or SAC', 100],
-    ['E-1', '2027-01-08', 'Electricity', 'No supplier’s GSTIN for the credit', 500],
-    ['PB/26-27/0002', '2027-01-04', 'Bharat', 'No supplier’s GSTIN for the credit', 2640],
-    ['PB/26-27/0001', '2026-11-02', 'Agarwal', 'No supplier’s GSTIN for the credit', 15_100],
+    ['E-1', '2027-01-08', 'Electricity', 'The supplier’s GSTIN is missing', 500],
+    ['PB/26-27/0002', '2027-01-04', 'Bharat', 'The supplier’s GSTIN is missing', 2640],
+    ['PB/26-27/0001', '2026-11-02', 'Agarwal', 'The supplier’s GSTIN is missing', 15_100],
   ])
 })
 
