@@ -1,4 +1,7 @@
+import { availableParallelism } from 'node:os'
+
 import { defineConfig } from '@playwright/test'
+import { clamp } from 'es-toolkit'
 
 import { getChromiumLaunchOptions } from './dev/node/chromium'
 
@@ -7,7 +10,7 @@ export default defineConfig({
   outputDir: 'output/test-results',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: clamp(availableParallelism() - 1, 2, 4),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
