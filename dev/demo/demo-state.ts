@@ -18,7 +18,7 @@ export interface DemoState {
 }
 
 /** Reserves numbers as opening the editor would, so no document uses the overflow series. */
-export async function reserveNumbers(context: WorkspaceContext, type: DocumentType): Promise<void> {
+async function reserveNumbers(context: WorkspaceContext, type: DocumentType): Promise<void> {
   await requestNumbers(context, type, getToday(context))
   await sendNumberRequests(context, context.businessId)
 }

@@ -5,9 +5,9 @@ import { IconButton } from '@/components/ui/icon-button'
 import { useTranslate } from '@/i18n/use-translate'
 
 import type { ReportRequest } from '../report-types'
+import { useReportSharing } from './use-report-sharing'
 import { PDF_SHARE_ACTION } from '../sharing/report-page'
 import { EXCEL_SHARE_ACTION } from '../sharing/report-sheet'
-import { useReportSharing } from './use-report-sharing'
 
 export function ShareReportButton({ request }: { request: ReportRequest }): ReactNode {
   const t = useTranslate()
