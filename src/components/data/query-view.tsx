@@ -26,12 +26,12 @@ export function QueryView<Data>({ query, children, screenTitle }: QueryViewProps
 export function PendingState({ query }: { query: QueryState<unknown> }): ReactNode {
   const t = useTranslate()
   if (query.error === null) return <Skeleton />
-  const isOffline = hasApiErrorCode(query.error, 'unreachable', 'timeout')
+  const isOffline = hasApiErrorCode(query.error, 'unreachable')
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       tone={isOffline ? 'neutral' : 'destructive'}
-      title={t('errors.loadTitle')}
+      title={t(isOffline ? 'errors.offlineTitle' : 'errors.loadTitle')}
       message={describeError(query.error)}
       action={{
         label: t('common.retry'),

@@ -1,4 +1,5 @@
 export const errors = {
+  offlineTitle: 'You are offline',
   loadTitle: 'This did not load',
   unexpected: 'Something went wrong. Please try again.',
   offline: 'This needs internet. Check your connection and try again.',

@@ -31,5 +31,4 @@ export const history = {
   unsynced: 'Your latest change will show here after it syncs.',
   emptyTitle: 'Not synced yet',
   emptyMessage: 'This bill’s history starts once it has synced.',
-  offlineTitle: 'You are offline',
 }

@@ -1,6 +1,7 @@
 import type * as en from '../en'
 
 export const errors: typeof en.errors = {
+  offlineTitle: 'आप ऑफ़लाइन हैं',
   loadTitle: 'यह खुल नहीं पाया',
   unexpected: 'कुछ गड़बड़ हो गई। फिर कोशिश करें।',
   offline: 'इसके लिए इंटरनेट चाहिए। कनेक्शन देखकर फिर कोशिश करें।',

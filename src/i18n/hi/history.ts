@@ -33,5 +33,4 @@ export const history: typeof en.history = {
   unsynced: 'आपका आखिरी बदलाव सिंक होने के बाद यहाँ दिखेगा।',
   emptyTitle: 'अभी सिंक नहीं हुआ',
   emptyMessage: 'सिंक होने के बाद इस बिल की हिस्ट्री दिखेगी।',
-  offlineTitle: 'आप ऑफ़लाइन हैं',
 }

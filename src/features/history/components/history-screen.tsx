@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react'
 
-import { hasApiErrorCode } from '@/api/api-error'
 import { DataList } from '@/components/data/data-list'
-import { EmptyState } from '@/components/data/empty-state'
 import { Screen } from '@/components/layout/screen'
 import { Notice } from '@/components/ui/notice'
 import { requireBusinessRecord } from '@/features/businesses/business-record'
@@ -30,34 +28,19 @@ export function HistoryScreen({ documentId }: { documentId: string }): ReactNode
 
   return (
     <Screen title={t('documents.view.history')} subtitle={document?.number}>
-      {hasApiErrorCode(entries.error, 'unreachable') ? (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="neutral"
-          title={t('history.offlineTitle')}
-          message={t('errors.offline')}
-          action={{
-            label: t('common.retry'),
-            icon: 'refresh',
-            variant: 'secondary',
-            onPress: entries.refetch,
-          }}
-        />
-      ) : (
-        <DataList
-          query={entries}
-          getKey={(entry) => entry.id}
-          renderRow={(entry) => <HistoryRow entry={entry} />}
-          header={
-            isIncomplete && <Notice icon="cloud-upload-outline" message={t('history.unsynced')} />
-          }
-          empty={{
-            icon: 'cloud-upload-outline',
-            title: t('history.emptyTitle'),
-            message: t('history.emptyMessage'),
-          }}
-        />
-      )}
+      <DataList
+        query={entries}
+        getKey={(entry) => entry.id}
+        renderRow={(entry) => <HistoryRow entry={entry} />}
+        header={
+          isIncomplete && <Notice icon="cloud-upload-outline" message={t('history.unsynced')} />
+        }
+        empty={{
+          icon: 'cloud-upload-outline',
+          title: t('history.emptyTitle'),
+          message: t('history.emptyMessage'),
+        }}
+      />
     </Screen>
   )
 }
