@@ -17,6 +17,8 @@ import {
   sharePdf,
 } from './support/printing-steps'
 
+const FIRST_INVOICE_FILE_NAME = /^INV-\d\d-\d\d-0001\.pdf$/
+
 /** The third line has a Hindi name. */
 async function signInWithInvoice(page: Page, shop: Shop, lineCount = 2): Promise<string> {
   await addLetterhead(shop.context)
@@ -47,7 +49,7 @@ test('a PDF shared offline has the document number as its name, and the logo', a
 
   const { fileName, html } = await sharePdf(page, 'Share')
 
-  expect(fileName).toBe('INV-26-27-0001.pdf')
+  expect(fileName).toMatch(FIRST_INVOICE_FILE_NAME)
   expect(html.includes(`data:image/png;base64,${LOGO_BASE64}`)).toBe(true)
 })
 
@@ -94,7 +96,7 @@ test('each printer problem is named and offers the PDF', async ({ page, shop }) 
   async function expectProblem(title: string) {
     await printReceipt(page)
     await expect(getButton(page.getByRole('dialog', { name: title }), 'Share PDF')).toBeVisible()
-    expect((await sharePdf(page, 'Share PDF')).fileName).toBe('INV-26-27-0001.pdf')
+    expect((await sharePdf(page, 'Share PDF')).fileName).toMatch(FIRST_INVOICE_FILE_NAME)
   }
   await page.goto(invoicePath)
   await expectProblem('No printer chosen')
